@@ -1,0 +1,53 @@
+"""Access tokens, and the caller that a token identifies."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from fastapi_users.jwt import decode_jwt, generate_jwt
+from sqlalchemy import bindparam
+from sqlmodel import select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from kitcall.accounts.models import Member, Workspace
+from kitcall.accounts.schemas import AccessToken
+from kitcall.core.errors import UnauthorizedError
+from kitcall.core.settings import Settings
+
+TOKEN_AUDIENCE = "kitcall:access"
+TOKEN_LIFETIME = timedelta(days=30)
+
+SELECT_CALLER = select(Member, Workspace).join(Workspace).where(Member.id == bindparam("member_id"))
+
+
+@dataclass(frozen=True)
+class Caller:
+    member: Member
+    workspace: Workspace
+
+
+def issue_access_token(settings: Settings, member: Member) -> AccessToken:
+    claims = {"sub": str(member.id), "aud": TOKEN_AUDIENCE, "ver": member.token_version}
+    lifetime_seconds = int(TOKEN_LIFETIME.total_seconds())
+    return AccessToken(access_token=generate_jwt(claims, settings.secret_key, lifetime_seconds))
+
+
+async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Caller:
+    """Return the token's member and workspace as they are stored now."""
+    try:
+        claims = decode_jwt(token, settings.secret_key, [TOKEN_AUDIENCE])
+    except (jwt.PyJWTError, UnicodeError) as error:
+        raise UnauthorizedError("invalid_token", "the token is invalid or expired") from error
+
+    row = (await session.exec(SELECT_CALLER, params={"member_id": UUID(claims["sub"])})).first()
+    # An unknown member is not reported as removed: that would make the phone erase its data,
+    # and a restore from an older backup also leaves a member unknown.
+    if row is None:
+        raise UnauthorizedError("invalid_token", "the token's member does not exist")
+    member, workspace = row
+    if not member.is_active:
+        raise UnauthorizedError("member_removed", "the member was removed from the workspace")
+    if claims["ver"] != member.token_version:
+        raise UnauthorizedError("invalid_token", "the token was revoked")
+    return Caller(member, workspace)

@@ -1,0 +1,33 @@
+from typing import Annotated
+
+from fastapi import Depends, Request
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from kitcall.accounts.access import Caller, authenticate_token
+from kitcall.core.dependencies import SessionDep, get_context
+from kitcall.core.errors import ForbiddenError, UnauthorizedError
+
+bearer_scheme = HTTPBearer(auto_error=False)
+
+
+async def get_caller(
+    request: Request,
+    session: SessionDep,
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+) -> Caller:
+    if credentials is None:
+        raise UnauthorizedError("invalid_token", "the Authorization header has no bearer token")
+    context = await get_context(request)
+    return await authenticate_token(session, context.settings, credentials.credentials)
+
+
+CallerDep = Annotated[Caller, Depends(get_caller)]
+
+
+async def require_admin(caller: CallerDep) -> None:
+    if not caller.member.is_admin:
+        raise ForbiddenError("admin_required", "this route requires the admin role")
+
+
+# Pass as `dependencies=` to a router or a route.
+ADMIN_ONLY = [Depends(require_admin)]

@@ -1,0 +1,3 @@
+from kitcall.jobs.definition import Job
+
+JOBS: list[Job] = []

@@ -1,0 +1,22 @@
+from collections.abc import AsyncIterator
+from typing import Annotated
+
+from fastapi import Depends, Request
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from kitcall.core.context import AppContext
+
+
+async def get_context(request: Request) -> AppContext:
+    context: AppContext = request.app.state.context
+    return context
+
+
+async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
+    async with (await get_context(request)).open_session() as session:
+        yield session
+
+
+ContextDep = Annotated[AppContext, Depends(get_context)]
+# The function scope releases the connection, and any lock, before the response is sent.
+SessionDep = Annotated[AsyncSession, Depends(get_session, scope="function")]

@@ -1,0 +1,28 @@
+from uuid import UUID
+
+from kitcall.core.fields import Email, Line, Name, Phone
+from kitcall.core.schemas import OMITTED, ApiModel, CreateModel, UpdateModel
+
+
+class OutsideCrewDetails(ApiModel):
+    company: Line | None = None
+    job_title: Line | None = None
+    phone: Phone | None = None
+    email: Email | None = None
+
+
+class OutsideCrewCreate(CreateModel, OutsideCrewDetails):
+    name: Name
+
+
+class OutsideCrewUpdate(UpdateModel, OutsideCrewDetails):
+    name: Name = OMITTED
+
+
+class OutsideCrewPublic(ApiModel):
+    id: UUID
+    name: str
+    company: str | None
+    job_title: str | None
+    phone: str | None
+    email: str | None

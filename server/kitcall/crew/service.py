@@ -1,0 +1,35 @@
+from uuid import UUID
+
+from sqlmodel import select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from kitcall.core.pagination import Page, PageRequest, fetch_page
+from kitcall.crew.models import OutsideCrew
+from kitcall.crew.schemas import OutsideCrewCreate, OutsideCrewPublic, OutsideCrewUpdate
+from kitcall.writes.transaction import Transaction
+
+
+async def list_outside_crew(
+    session: AsyncSession, workspace_id: UUID, page_request: PageRequest
+) -> Page[OutsideCrewPublic]:
+    statement = select(OutsideCrew).where(OutsideCrew.workspace_id == workspace_id)
+    return await fetch_page(
+        session, statement, OutsideCrewPublic, page_request, sort_fields=("name", "id")
+    )
+
+
+async def create_outside_crew(
+    transaction: Transaction, request: OutsideCrewCreate
+) -> OutsideCrewPublic:
+    person = OutsideCrew(workspace_id=transaction.workspace.id, **request.get_values())
+    await transaction.insert_record(person)
+    return OutsideCrewPublic.model_validate(person)
+
+
+async def update_outside_crew(
+    transaction: Transaction, crew_id: UUID, request: OutsideCrewUpdate
+) -> OutsideCrewPublic:
+    person = await transaction.get_record_or_raise(OutsideCrew, crew_id)
+    person.sqlmodel_update(request.get_changes())
+    transaction.save_record(person)
+    return OutsideCrewPublic.model_validate(person)

@@ -1,0 +1,3 @@
+from kitcall.sync.types import SyncedType
+
+SYNCED_TYPES: list[SyncedType] = []

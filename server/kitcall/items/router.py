@@ -1,0 +1,64 @@
+from typing import Annotated, Literal
+from uuid import UUID
+
+from fastapi import APIRouter, Query, Response
+
+from kitcall.accounts.dependencies import CallerDep
+from kitcall.core.dependencies import SessionDep
+from kitcall.core.fields import SearchQuery
+from kitcall.core.pagination import Page, PageRequestDep
+from kitcall.core.records import get_record_or_raise
+from kitcall.items import history, search, service
+from kitcall.items.models import Item, ItemStatus
+from kitcall.items.schemas import ItemCreate, ItemEventPublic, ItemPublic, ItemUpdate
+from kitcall.writes.writer import WriterDep
+
+router = APIRouter(tags=["items"])
+
+
+@router.get("/items")
+async def list_items(
+    caller: CallerDep,
+    session: SessionDep,
+    page_request: PageRequestDep,
+    query: Annotated[SearchQuery, Query()] = "",
+    status: ItemStatus | Literal[""] = "",
+    category: Annotated[SearchQuery, Query()] = "",
+) -> Page[ItemPublic]:
+    """An empty parameter does not filter."""
+    return await search.search_items(
+        session,
+        caller.workspace.id,
+        page_request,
+        query=query,
+        status=status or None,
+        category=category or None,
+    )
+
+
+@router.post("/items", status_code=201, response_model=ItemPublic)
+async def create_item(body: ItemCreate, writer: WriterDep) -> Response:
+    return await writer.run(lambda transaction: service.create_item(transaction, body))
+
+
+@router.get("/items/{item_id}")
+async def get_item(item_id: UUID, caller: CallerDep, session: SessionDep) -> ItemPublic:
+    item = await get_record_or_raise(session, Item, caller.workspace.id, item_id)
+    return ItemPublic.model_validate(item)
+
+
+@router.put("/items/{item_id}", response_model=ItemPublic)
+async def update_item(item_id: UUID, body: ItemUpdate, writer: WriterDep) -> Response:
+    return await writer.run(lambda transaction: service.update_item(transaction, item_id, body))
+
+
+@router.delete("/items/{item_id}", status_code=204)
+async def delete_item(item_id: UUID, writer: WriterDep) -> Response:
+    return await writer.run(lambda transaction: service.delete_item(transaction, item_id))
+
+
+@router.get("/items/{item_id}/history")
+async def list_item_events(
+    item_id: UUID, caller: CallerDep, session: SessionDep, page_request: PageRequestDep
+) -> Page[ItemEventPublic]:
+    return await history.list_item_events(session, caller.workspace.id, item_id, page_request)

@@ -1,0 +1,6 @@
+from kitcall.checkouts import jobs as checkouts
+from kitcall.imports import jobs as imports
+from kitcall.mail import jobs as mail
+from kitcall.parcels import jobs as parcels
+
+JOBS = [*mail.JOBS, *checkouts.JOBS, *parcels.JOBS, *imports.JOBS]

@@ -1,0 +1,589 @@
+"""Create the tables."""
+
+import sqlalchemy as sa
+import sqlmodel.sql.sqltypes
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "workspace",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("time_zone", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("currency", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("sync_epoch", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_workspace")),
+    )
+    op.create_table(
+        "applied_operation",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("client_op_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("request_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("status_code", sa.Integer(), nullable=False),
+        sa.Column("response_body", sa.LargeBinary(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_applied_operation_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "client_op_id", name=op.f("pk_applied_operation")),
+    )
+    op.create_table(
+        "change",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("collection", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_change_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "collection", "record_id", name=op.f("pk_change")),
+    )
+    op.create_index(
+        op.f("ix_change_workspace_id_version_collection_record_id"),
+        "change",
+        ["workspace_id", "version", "collection", "record_id"],
+        unique=False,
+    )
+    op.create_table(
+        "checkout",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "assignee_type",
+            sa.Enum("member", "crew", name="persontype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("shoot_id", sa.Uuid(), nullable=True),
+        sa.Column("kit_id", sa.Uuid(), nullable=True),
+        sa.Column("due_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "open", "partial", "closed", name="checkoutstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("closed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("client_op_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_checkout_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_checkout")),
+    )
+    op.create_index(
+        op.f("ix_checkout_workspace_id_created_at_id"),
+        "checkout",
+        ["workspace_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_checkout_workspace_id_shoot_id"),
+        "checkout",
+        ["workspace_id", "shoot_id"],
+        unique=False,
+        postgresql_where=sa.text("shoot_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_checkout_workspace_id_state_created_at_id"),
+        "checkout",
+        ["workspace_id", "state", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "checkout_line",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("checkout_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("item_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("asset_tag", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "out",
+                "missing",
+                "returned",
+                "damaged",
+                "handed_over",
+                "retired",
+                name="linestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("closed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_checkout_line_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "workspace_id", "checkout_id", "item_id", name=op.f("pk_checkout_line")
+        ),
+    )
+    op.create_index(
+        op.f("ix_checkout_line_workspace_id_item_id"),
+        "checkout_line",
+        ["workspace_id", "item_id"],
+        unique=True,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_table(
+        "invitation",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("admin", "member", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("token_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("invited_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_invitation_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_invitation")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_invitation_token_hash")),
+    )
+    op.create_table(
+        "item",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("asset_tag", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("serial", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("category", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("location", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "codes",
+            sa.JSON().with_variant(postgresql.JSONB(astext_type=sa.Text()), "postgresql"),
+            nullable=False,
+        ),
+        sa.Column("nfc_uid", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("photo_url", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("is_case", sa.Boolean(), nullable=False),
+        sa.Column("parent_case_id", sa.Uuid(), nullable=True),
+        sa.Column("day_rate", sa.Numeric(precision=11, scale=2), nullable=True),
+        sa.Column("replacement_value", sa.Numeric(precision=11, scale=2), nullable=True),
+        sa.Column("weight_grams", sa.Integer(), nullable=True),
+        sa.Column("origin_country", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "available",
+                "checked_out",
+                "in_repair",
+                "retired",
+                name="itemstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("holder_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "holder_type",
+            sa.Enum("member", "crew", name="persontype", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("checkout_id", sa.Uuid(), nullable=True),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("sort_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("search_text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'checked_out') = (holder_id IS NOT NULL)", name=op.f("ck_item_holder")
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_item_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_item")),
+    )
+    op.create_index(
+        op.f("ix_item_search_text"),
+        "item",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_item_workspace_id_nfc_uid"),
+        "item",
+        ["workspace_id", "nfc_uid"],
+        unique=True,
+        postgresql_where=sa.text("nfc_uid IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_item_workspace_id_parent_case_id"),
+        "item",
+        ["workspace_id", "parent_case_id"],
+        unique=False,
+        postgresql_where=sa.text("parent_case_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_item_workspace_id_sort_name_id"),
+        "item",
+        ["workspace_id", "sort_name", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "item_event",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "created",
+                "checked_out",
+                "returned",
+                "returned_damaged",
+                "reported_missing",
+                "handed_over",
+                "moved",
+                "repair_opened",
+                "repair_fixed",
+                "retired",
+                "restored",
+                "sold",
+                "deleted",
+                name="itemeventkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("occurred_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("person_id", sa.Uuid(), nullable=True),
+        sa.Column("person_name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("checkout_id", sa.Uuid(), nullable=True),
+        sa.Column("detail", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_item_event_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "workspace_id", "item_id", "version", "position", name=op.f("pk_item_event")
+        ),
+    )
+    op.create_table(
+        "kit",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "item_ids",
+            sa.JSON().with_variant(postgresql.JSONB(astext_type=sa.Text()), "postgresql"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspace.id"], name=op.f("fk_kit_workspace_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_kit")),
+    )
+    op.create_table(
+        "member",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("admin", "member", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("job_title", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("push_token", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("hashed_password", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("token_version", sa.Integer(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("is_superuser", sa.Boolean(), nullable=False),
+        sa.Column("is_verified", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_member_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_member")),
+        sa.UniqueConstraint("email", name=op.f("uq_member_email")),
+    )
+    op.create_index(op.f("ix_member_workspace_id"), "member", ["workspace_id"], unique=False)
+    op.create_table(
+        "notification",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("mention", "handover", name="notificationkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "shoot",
+                "task",
+                "ticket",
+                "checkout",
+                name="notificationtarget",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("read_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_notification_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_notification")),
+    )
+    op.create_index(
+        op.f("ix_notification_workspace_id_recipient_id_created_at_id"),
+        "notification",
+        ["workspace_id", "recipient_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "outside_crew",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("company", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("job_title", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("phone", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_outside_crew_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_outside_crew")),
+    )
+    op.create_index(
+        op.f("ix_outside_crew_workspace_id_name_id"),
+        "outside_crew",
+        ["workspace_id", "name", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "repair_ticket",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("issue", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "in_progress",
+                "fixed",
+                "scrapped",
+                name="ticketstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("photo_url", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_repair_ticket_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_repair_ticket")),
+    )
+    op.create_index(
+        op.f("ix_repair_ticket_workspace_id_created_at_id"),
+        "repair_ticket",
+        ["workspace_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_repair_ticket_workspace_id_item_id"),
+        "repair_ticket",
+        ["workspace_id", "item_id"],
+        unique=False,
+    )
+    op.create_table(
+        "shoot",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("start", sa.Date(), nullable=False),
+        sa.Column("end", sa.Date(), nullable=False),
+        sa.Column("location", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "crew_ids",
+            sa.JSON().with_variant(postgresql.JSONB(astext_type=sa.Text()), "postgresql"),
+            nullable=False,
+        ),
+        sa.Column("travel_rate_per_day", sa.Numeric(precision=11, scale=2), nullable=False),
+        sa.Column("currency", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_shoot_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_shoot")),
+    )
+    op.create_table(
+        "shoot_kit",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shoot_id", sa.Uuid(), nullable=False),
+        sa.Column("kit_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "ready", "picked_up", "returned", name="kitstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_shoot_kit_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_shoot_kit")),
+        sa.UniqueConstraint(
+            "workspace_id",
+            "shoot_id",
+            "kit_id",
+            name=op.f("uq_shoot_kit_workspace_id_shoot_id_kit_id"),
+        ),
+    )
+    op.create_table(
+        "item_code",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "item_id"],
+            ["item.workspace_id", "item.id"],
+            name=op.f("fk_item_code_workspace_id_item_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_item_code_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "key", name=op.f("pk_item_code")),
+    )
+    op.create_index(
+        op.f("ix_item_code_workspace_id_item_id"),
+        "item_code",
+        ["workspace_id", "item_id"],
+        unique=False,
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_item_code_workspace_id_item_id"), table_name="item_code")
+    op.drop_table("item_code")
+    op.drop_table("shoot_kit")
+    op.drop_table("shoot")
+    op.drop_index(op.f("ix_repair_ticket_workspace_id_item_id"), table_name="repair_ticket")
+    op.drop_index(op.f("ix_repair_ticket_workspace_id_created_at_id"), table_name="repair_ticket")
+    op.drop_table("repair_ticket")
+    op.drop_index(op.f("ix_outside_crew_workspace_id_name_id"), table_name="outside_crew")
+    op.drop_table("outside_crew")
+    op.drop_index(
+        op.f("ix_notification_workspace_id_recipient_id_created_at_id"), table_name="notification"
+    )
+    op.drop_table("notification")
+    op.drop_index(op.f("ix_member_workspace_id"), table_name="member")
+    op.drop_table("member")
+    op.drop_table("kit")
+    op.drop_table("item_event")
+    op.drop_index(op.f("ix_item_workspace_id_sort_name_id"), table_name="item")
+    op.drop_index(
+        op.f("ix_item_workspace_id_parent_case_id"),
+        table_name="item",
+        postgresql_where=sa.text("parent_case_id IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_item_workspace_id_nfc_uid"),
+        table_name="item",
+        postgresql_where=sa.text("nfc_uid IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_item_search_text"),
+        table_name="item",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_table("item")
+    op.drop_table("invitation")
+    op.drop_index(
+        op.f("ix_checkout_line_workspace_id_item_id"),
+        table_name="checkout_line",
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.drop_table("checkout_line")
+    op.drop_index(op.f("ix_checkout_workspace_id_state_created_at_id"), table_name="checkout")
+    op.drop_index(
+        op.f("ix_checkout_workspace_id_shoot_id"),
+        table_name="checkout",
+        postgresql_where=sa.text("shoot_id IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_checkout_workspace_id_created_at_id"), table_name="checkout")
+    op.drop_table("checkout")
+    op.drop_index(op.f("ix_change_workspace_id_version_collection_record_id"), table_name="change")
+    op.drop_table("change")
+    op.drop_table("applied_operation")
+    op.drop_table("workspace")

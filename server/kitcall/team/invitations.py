@@ -1,0 +1,62 @@
+from datetime import timedelta
+
+from sqlmodel import select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from kitcall.accounts.models import Member
+from kitcall.accounts.service import create_member
+from kitcall.core.clock import get_now
+from kitcall.core.errors import GoneError
+from kitcall.core.tokens import generate_token, hash_token
+from kitcall.team.models import Invitation
+from kitcall.team.schemas import (
+    InvitationAcceptance,
+    InvitationCreate,
+    InvitationPublic,
+    InvitationWithToken,
+)
+from kitcall.writes.transaction import Transaction
+
+INVITATION_LIFETIME = timedelta(days=7)
+
+
+async def create_invitation(
+    transaction: Transaction, request: InvitationCreate
+) -> InvitationWithToken:
+    token = generate_token()
+    now = get_now()
+    invitation = Invitation(
+        workspace_id=transaction.workspace.id,
+        email=request.email,
+        role=request.role,
+        token_hash=hash_token(token),
+        invited_by=transaction.member.id,
+        created_at=now,
+        expires_at=now + INVITATION_LIFETIME,
+    )
+    transaction.session.add(invitation)
+    return InvitationWithToken(**dict(InvitationPublic.model_validate(invitation)), token=token)
+
+
+async def get_valid_invitation(session: AsyncSession, token: str) -> Invitation:
+    statement = select(Invitation).where(
+        Invitation.token_hash == hash_token(token), Invitation.expires_at > get_now()
+    )
+    invitation = (await session.exec(statement)).first()
+    if invitation is None:
+        raise GoneError("invitation_expired", "token is unknown, used, revoked or expired")
+    return invitation
+
+
+async def accept_invitation(
+    transaction: Transaction, request: InvitationAcceptance, hashed_password: str
+) -> Member:
+    invitation = await get_valid_invitation(transaction.session, request.token)
+    await transaction.session.delete(invitation)
+    return await create_member(
+        transaction,
+        name=request.name,
+        email=invitation.email,
+        role=invitation.role,
+        hashed_password=hashed_password,
+    )

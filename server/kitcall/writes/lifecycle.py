@@ -1,0 +1,59 @@
+"""The start and the end of every workspace write, from a request or from a job."""
+
+from datetime import datetime
+
+from sqlalchemy import bindparam, update
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from kitcall.accounts.models import Member, Workspace
+from kitcall.core.clock import get_now
+from kitcall.core.context import AppContext
+from kitcall.sync.change_log import build_events, store_changes
+from kitcall.writes.transaction import Transaction
+
+INCREMENT_VERSION = (
+    update(Workspace)
+    .where(col(Workspace.id) == bindparam("workspace_id"))
+    .values(version=Workspace.version + 1)
+    .returning(col(Workspace.version))
+    .execution_options(synchronize_session=False)
+)
+
+
+async def begin_write(
+    session: AsyncSession,
+    workspace: Workspace,
+    *,
+    actor: Member | None = None,
+    occurred_at: datetime | None = None,
+    client_op_id: str | None = None,
+) -> Transaction:
+    """Lock the workspace, which makes version order equal commit order.
+
+    Do hashing, file I/O and SMTP before this call. A row that was loaded before it may be stale.
+    Closing `session` without commit_write rolls the write back.
+    """
+    result = await session.exec(INCREMENT_VERSION, params={"workspace_id": workspace.id})
+    now = get_now()
+    return Transaction(
+        session=session,
+        workspace=workspace,
+        version=result.scalar_one(),
+        # A phone's clock can run ahead.
+        occurred_at=min(occurred_at or now, now),
+        actor=actor,
+        client_op_id=client_op_id,
+    )
+
+
+async def commit_write(context: AppContext, transaction: Transaction) -> None:
+    await store_changes(transaction)
+    await transaction.session.commit()
+
+    for event in build_events(transaction):
+        context.events.publish_event(event)
+    for member_id in transaction.disconnected_member_ids:
+        context.events.disconnect_member(member_id)
+    for job_name in transaction.job_names:
+        context.jobs.enqueue_job(job_name)

@@ -1,0 +1,89 @@
+from collections.abc import Iterable
+from dataclasses import dataclass, field
+from datetime import datetime
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlmodel import SQLModel
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from kitcall.accounts.models import Member, Workspace
+from kitcall.core.errors import ConflictError
+from kitcall.core.models import WorkspaceRecord
+from kitcall.core.records import RecordT, get_record, get_record_or_raise
+
+
+class ChangeMark(NamedTuple):
+    is_deleted: bool
+    recipient_id: UUID | None
+
+
+@dataclass
+class Transaction:
+    """One write to one workspace, which holds the workspace's lock. Services never commit it."""
+
+    session: AsyncSession
+    workspace: Workspace
+    version: int
+    # When the user acted. For an offline operation, this is earlier than the commit.
+    occurred_at: datetime
+    # None for a background job, and before a new member's account exists.
+    actor: Member | None = None
+    client_op_id: str | None = None
+    changes: dict[type[SQLModel], dict[UUID, ChangeMark]] = field(default_factory=dict)
+    # Both take effect after the commit.
+    job_names: set[str] = field(default_factory=set)
+    disconnected_member_ids: set[UUID] = field(default_factory=set)
+    _position: int = 0
+
+    @property
+    def member(self) -> Member:
+        if self.actor is None:
+            raise RuntimeError("the transaction has no acting member")
+        return self.actor
+
+    async def get_record(self, model: type[RecordT], record_id: UUID | None) -> RecordT | None:
+        if record_id is None:
+            return None
+        return await get_record(self.session, model, self.workspace.id, record_id)
+
+    async def get_record_or_raise(
+        self, model: type[RecordT], record_id: UUID, *, field: str | None = None
+    ) -> RecordT:
+        return await get_record_or_raise(
+            self.session, model, self.workspace.id, record_id, field=field
+        )
+
+    async def insert_record(self, record: WorkspaceRecord) -> None:
+        """Add a synced record whose id the client may have chosen."""
+        if await self.get_record(type(record), record.id) is not None:
+            raise ConflictError("id_already_used", f"id {record.id} is already used", field="id")
+        self.save_record(record)
+
+    def save_record(self, record: WorkspaceRecord) -> None:
+        """Store the changes to a synced record."""
+        self.session.add(record)
+        self.mark_changed(type(record), [record.id])
+
+    async def delete_record(self, record: WorkspaceRecord) -> None:
+        await self.session.delete(record)
+        self.mark_deleted(type(record), [record.id])
+
+    def mark_changed(
+        self, model: type[SQLModel], record_ids: Iterable[UUID], recipient_id: UUID | None = None
+    ) -> None:
+        """Sync these records. With `recipient_id`, only that member receives them."""
+        mark = ChangeMark(is_deleted=False, recipient_id=recipient_id)
+        self.changes.setdefault(model, {}).update(dict.fromkeys(record_ids, mark))
+
+    def mark_deleted(
+        self, model: type[SQLModel], record_ids: Iterable[UUID], recipient_id: UUID | None = None
+    ) -> None:
+        """Remove these records from the replicas."""
+        mark = ChangeMark(is_deleted=True, recipient_id=recipient_id)
+        self.changes.setdefault(model, {}).update(dict.fromkeys(record_ids, mark))
+
+    def get_next_position(self) -> int:
+        """Return an increasing number that orders the history entries of this transaction."""
+        self._position += 1
+        return self._position
