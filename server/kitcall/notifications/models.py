@@ -21,13 +21,18 @@ class NotificationTarget(StrEnum):
 
 
 class Notification(WorkspaceRecord, table=True):
-    __table_args__ = (Index(None, "workspace_id", "recipient_id", "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "workspace_id", "recipient_id", "created_at", "id"),
+        Index(None, "workspace_id", "target_id"),
+    )
 
     recipient_id: UUID
     actor_id: UUID
     kind: NotificationKind = Field(sa_type=build_enum_type(NotificationKind))
     target_type: NotificationTarget = Field(sa_type=build_enum_type(NotificationTarget))
     target_id: UUID
+    # Set for a mention.
+    comment_id: UUID | None = None
     # The comment, or the names of the items that were handed over.
     text: str
     created_at: datetime

@@ -1,3 +1,5 @@
 from kitcall.sync.types import SyncedType
+from kitcall.tasks.models import Task
+from kitcall.tasks.schemas import TaskPublic
 
-SYNCED_TYPES: list[SyncedType] = []
+SYNCED_TYPES = [SyncedType("tasks", "task.updated", Task, TaskPublic)]

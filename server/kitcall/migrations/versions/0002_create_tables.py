@@ -61,6 +61,79 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "checklist_run",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum("shoot", "checkout", name="checklisttargettype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "steps",
+            sa.JSON().with_variant(postgresql.JSONB(astext_type=sa.Text()), "postgresql"),
+            nullable=False,
+        ),
+        sa.Column(
+            "checked",
+            sa.JSON().with_variant(postgresql.JSONB(astext_type=sa.Text()), "postgresql"),
+            nullable=False,
+        ),
+        sa.Column(
+            "checked_by",
+            sa.JSON().with_variant(postgresql.JSONB(astext_type=sa.Text()), "postgresql"),
+            nullable=False,
+        ),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_checklist_run_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_checklist_run")),
+    )
+    op.create_index(
+        op.f("ix_checklist_run_workspace_id_created_at_id"),
+        "checklist_run",
+        ["workspace_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_checklist_run_workspace_id_target_id"),
+        "checklist_run",
+        ["workspace_id", "target_id"],
+        unique=False,
+    )
+    op.create_table(
+        "checklist_template",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "steps",
+            sa.JSON().with_variant(postgresql.JSONB(astext_type=sa.Text()), "postgresql"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_checklist_template_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_checklist_template")),
+    )
+    op.create_index(
+        op.f("ix_checklist_template_workspace_id_name_id"),
+        "checklist_template",
+        ["workspace_id", "name", "id"],
+        unique=False,
+    )
+    op.create_table(
         "checkout",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -150,6 +223,47 @@ def upgrade() -> None:
         ["workspace_id", "item_id"],
         unique=True,
         postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_table(
+        "comment",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "parent_type",
+            sa.Enum(
+                "shoot", "task", "ticket", name="commentparenttype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("parent_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "mention_ids",
+            sa.JSON().with_variant(postgresql.JSONB(astext_type=sa.Text()), "postgresql"),
+            nullable=False,
+        ),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("edited_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_comment_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_comment")),
+    )
+    op.create_index(
+        op.f("ix_comment_workspace_id_created_at_id"),
+        "comment",
+        ["workspace_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_comment_workspace_id_parent_id_created_at_id"),
+        "comment",
+        ["workspace_id", "parent_id", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "invitation",
@@ -371,6 +485,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("comment_id", sa.Uuid(), nullable=True),
         sa.Column("text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("read_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
@@ -386,6 +501,12 @@ def upgrade() -> None:
         op.f("ix_notification_workspace_id_recipient_id_created_at_id"),
         "notification",
         ["workspace_id", "recipient_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notification_workspace_id_target_id"),
+        "notification",
+        ["workspace_id", "target_id"],
         unique=False,
     )
     op.create_table(
@@ -504,6 +625,48 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "task",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("notes", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("due_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("shoot_id", sa.Uuid(), nullable=True),
+        sa.Column("done", sa.Boolean(), nullable=False),
+        sa.Column("completed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_task_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_task")),
+    )
+    op.create_index(
+        op.f("ix_task_workspace_id_assignee_id_created_at_id"),
+        "task",
+        ["workspace_id", "assignee_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_task_workspace_id_created_at_id"),
+        "task",
+        ["workspace_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_task_workspace_id_done_created_at_id"),
+        "task",
+        ["workspace_id", "done", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_task_workspace_id_shoot_id"), "task", ["workspace_id", "shoot_id"], unique=False
+    )
+    op.create_table(
         "item_code",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -535,6 +698,11 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_item_code_workspace_id_item_id"), table_name="item_code")
     op.drop_table("item_code")
+    op.drop_index(op.f("ix_task_workspace_id_shoot_id"), table_name="task")
+    op.drop_index(op.f("ix_task_workspace_id_done_created_at_id"), table_name="task")
+    op.drop_index(op.f("ix_task_workspace_id_created_at_id"), table_name="task")
+    op.drop_index(op.f("ix_task_workspace_id_assignee_id_created_at_id"), table_name="task")
+    op.drop_table("task")
     op.drop_table("shoot_kit")
     op.drop_table("shoot")
     op.drop_index(op.f("ix_repair_ticket_workspace_id_item_id"), table_name="repair_ticket")
@@ -542,6 +710,7 @@ def downgrade() -> None:
     op.drop_table("repair_ticket")
     op.drop_index(op.f("ix_outside_crew_workspace_id_name_id"), table_name="outside_crew")
     op.drop_table("outside_crew")
+    op.drop_index(op.f("ix_notification_workspace_id_target_id"), table_name="notification")
     op.drop_index(
         op.f("ix_notification_workspace_id_recipient_id_created_at_id"), table_name="notification"
     )
@@ -569,6 +738,9 @@ def downgrade() -> None:
     )
     op.drop_table("item")
     op.drop_table("invitation")
+    op.drop_index(op.f("ix_comment_workspace_id_parent_id_created_at_id"), table_name="comment")
+    op.drop_index(op.f("ix_comment_workspace_id_created_at_id"), table_name="comment")
+    op.drop_table("comment")
     op.drop_index(
         op.f("ix_checkout_line_workspace_id_item_id"),
         table_name="checkout_line",
@@ -583,6 +755,13 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_checkout_workspace_id_created_at_id"), table_name="checkout")
     op.drop_table("checkout")
+    op.drop_index(
+        op.f("ix_checklist_template_workspace_id_name_id"), table_name="checklist_template"
+    )
+    op.drop_table("checklist_template")
+    op.drop_index(op.f("ix_checklist_run_workspace_id_target_id"), table_name="checklist_run")
+    op.drop_index(op.f("ix_checklist_run_workspace_id_created_at_id"), table_name="checklist_run")
+    op.drop_table("checklist_run")
     op.drop_index(op.f("ix_change_workspace_id_version_collection_record_id"), table_name="change")
     op.drop_table("change")
     op.drop_table("applied_operation")
