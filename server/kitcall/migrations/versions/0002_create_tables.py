@@ -39,6 +39,25 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("workspace_id", "client_op_id", name=op.f("pk_applied_operation")),
     )
     op.create_table(
+        "booking",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "item_ids",
+            sa.JSON().with_variant(postgresql.JSONB(astext_type=sa.Text()), "postgresql"),
+            nullable=False,
+        ),
+        sa.Column("start", sa.Date(), nullable=False),
+        sa.Column("end", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_booking_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_booking")),
+    )
+    op.create_table(
         "change",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("collection", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -263,6 +282,30 @@ def upgrade() -> None:
         op.f("ix_comment_workspace_id_parent_id_created_at_id"),
         "comment",
         ["workspace_id", "parent_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "customer",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("phone", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("address", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("notes", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("search_text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_customer_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_customer")),
+    )
+    op.create_index(
+        op.f("ix_customer_workspace_id_name_id"),
+        "customer",
+        ["workspace_id", "name", "id"],
         unique=False,
     )
     op.create_table(
@@ -533,6 +576,122 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "parcel",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("tracking_no", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("carrier", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("contents", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "direction",
+            sa.Enum("in", "out", name="parceldirection", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("transit_from", sa.Date(), nullable=False),
+        sa.Column("transit_to", sa.Date(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "created",
+                "in_transit",
+                "delivered",
+                "exception",
+                name="parcelstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("notify_email", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("is_late", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_parcel_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_parcel")),
+    )
+    op.create_index(
+        op.f("ix_parcel_status_is_late_transit_to"),
+        "parcel",
+        ["status", "is_late", "transit_to"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_parcel_workspace_id_created_at_id"),
+        "parcel",
+        ["workspace_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "quote",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "lines",
+            sa.JSON().with_variant(postgresql.JSONB(astext_type=sa.Text()), "postgresql"),
+            nullable=False,
+        ),
+        sa.Column("discount_pct", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("shipping", sa.Numeric(precision=11, scale=2), nullable=False),
+        sa.Column("total", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("currency", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("quote", "rental", name="quotekind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "sent",
+                "accepted",
+                "declined",
+                name="quotestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("start", sa.Date(), nullable=True),
+        sa.Column("end", sa.Date(), nullable=True),
+        sa.Column("terms", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_quote_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_quote")),
+    )
+    op.create_index(
+        op.f("ix_quote_workspace_id_customer_id_number"),
+        "quote",
+        ["workspace_id", "customer_id", "number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_quote_workspace_id_number"), "quote", ["workspace_id", "number"], unique=True
+    )
+    op.create_table(
+        "quote_counter",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("last_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_quote_counter_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", name=op.f("pk_quote_counter")),
+    )
+    op.create_table(
         "repair_ticket",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -572,6 +731,42 @@ def upgrade() -> None:
         op.f("ix_repair_ticket_workspace_id_item_id"),
         "repair_ticket",
         ["workspace_id", "item_id"],
+        unique=False,
+    )
+    op.create_table(
+        "sale",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "lines",
+            sa.JSON().with_variant(postgresql.JSONB(astext_type=sa.Text()), "postgresql"),
+            nullable=False,
+        ),
+        sa.Column("discount_pct", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("shipping", sa.Numeric(precision=11, scale=2), nullable=False),
+        sa.Column("total", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("currency", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("quote_id", sa.Uuid(), nullable=True),
+        sa.Column("sold_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_sale_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_sale")),
+    )
+    op.create_index(
+        op.f("ix_sale_workspace_id_customer_id_sold_at_id"),
+        "sale",
+        ["workspace_id", "customer_id", "sold_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_sale_workspace_id_sold_at_id"),
+        "sale",
+        ["workspace_id", "sold_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -705,9 +900,19 @@ def downgrade() -> None:
     op.drop_table("task")
     op.drop_table("shoot_kit")
     op.drop_table("shoot")
+    op.drop_index(op.f("ix_sale_workspace_id_sold_at_id"), table_name="sale")
+    op.drop_index(op.f("ix_sale_workspace_id_customer_id_sold_at_id"), table_name="sale")
+    op.drop_table("sale")
     op.drop_index(op.f("ix_repair_ticket_workspace_id_item_id"), table_name="repair_ticket")
     op.drop_index(op.f("ix_repair_ticket_workspace_id_created_at_id"), table_name="repair_ticket")
     op.drop_table("repair_ticket")
+    op.drop_table("quote_counter")
+    op.drop_index(op.f("ix_quote_workspace_id_number"), table_name="quote")
+    op.drop_index(op.f("ix_quote_workspace_id_customer_id_number"), table_name="quote")
+    op.drop_table("quote")
+    op.drop_index(op.f("ix_parcel_workspace_id_created_at_id"), table_name="parcel")
+    op.drop_index(op.f("ix_parcel_status_is_late_transit_to"), table_name="parcel")
+    op.drop_table("parcel")
     op.drop_index(op.f("ix_outside_crew_workspace_id_name_id"), table_name="outside_crew")
     op.drop_table("outside_crew")
     op.drop_index(op.f("ix_notification_workspace_id_target_id"), table_name="notification")
@@ -738,6 +943,8 @@ def downgrade() -> None:
     )
     op.drop_table("item")
     op.drop_table("invitation")
+    op.drop_index(op.f("ix_customer_workspace_id_name_id"), table_name="customer")
+    op.drop_table("customer")
     op.drop_index(op.f("ix_comment_workspace_id_parent_id_created_at_id"), table_name="comment")
     op.drop_index(op.f("ix_comment_workspace_id_created_at_id"), table_name="comment")
     op.drop_table("comment")
@@ -764,5 +971,6 @@ def downgrade() -> None:
     op.drop_table("checklist_run")
     op.drop_index(op.f("ix_change_workspace_id_version_collection_record_id"), table_name="change")
     op.drop_table("change")
+    op.drop_table("booking")
     op.drop_table("applied_operation")
     op.drop_table("workspace")

@@ -1,0 +1,26 @@
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import Field
+
+from kitcall.core.fields import Timestamp
+from kitcall.core.schemas import OMITTED, CreateModel, UpdateModel
+from kitcall.quotes.schemas import PricedLines, PricedRecordPublic, PricingInput
+
+
+class SaleCreate(CreateModel, PricingInput):
+    customer_id: UUID
+    lines: PricedLines = Field(min_length=1)
+    quote_id: UUID | None = None
+    sold_at: Timestamp | None = Field(default=None, description="Defaults to when the user acted.")
+
+
+class SaleUpdate(UpdateModel, PricingInput):
+    customer_id: UUID = OMITTED
+    lines: PricedLines = Field(default=OMITTED, min_length=1)
+    sold_at: Timestamp = OMITTED
+
+
+class SalePublic(PricedRecordPublic):
+    quote_id: UUID | None
+    sold_at: datetime
