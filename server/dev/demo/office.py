@@ -1,0 +1,5 @@
+from dev.demo.company import Demo
+
+
+async def seed(demo: Demo) -> None:
+    """Add the demo company's customers, quotes, sales and parcels."""

@@ -1,0 +1,66 @@
+"""The stand-in for PostgreSQL and Redis: the real app on SQLite, within one process."""
+
+import sqlite3
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, closing
+from typing import Any
+from uuid import uuid4
+
+from limits.aio.storage import MemoryStorage
+from sqlalchemy import AsyncAdaptedQueuePool, event
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlmodel import SQLModel
+
+# Importing the routes registers every table.
+import kitcall.routers  # noqa: F401
+from dev.jobs import InProcessJobQueue
+from kitcall.core.context import AppContext
+from kitcall.core.rate_limit import RateLimiter
+from kitcall.core.settings import Settings
+from kitcall.realtime.managers import LocalManager
+from kitcall.realtime.publisher import EventPublisher
+
+
+def copy_partial_index_conditions() -> None:
+    """Give SQLite the conditions of partial indexes, such as one open checkout per item."""
+    for table in SQLModel.metadata.tables.values():
+        for index in table.indexes:
+            index.dialect_options["sqlite"]["where"] = index.dialect_options["postgresql"]["where"]
+
+
+def enable_foreign_keys(connection: Any, connection_record: Any) -> None:
+    connection.cursor().execute("PRAGMA foreign_keys = ON")
+
+
+async def create_sqlite_engine(database_uri: str) -> AsyncEngine:
+    # A pool of one serializes transactions. The default pool would interleave them.
+    engine = create_async_engine(
+        f"sqlite+aiosqlite:///{database_uri}&uri=true",
+        poolclass=AsyncAdaptedQueuePool,
+        pool_size=1,
+        max_overflow=0,
+    )
+    event.listen(engine.sync_engine, "connect", enable_foreign_keys)
+    copy_partial_index_conditions()
+    async with engine.begin() as connection:
+        await connection.run_sync(SQLModel.metadata.create_all)
+    return engine
+
+
+@asynccontextmanager
+async def open_in_memory_context(settings: Settings) -> AsyncIterator[AppContext]:
+    """Yield a context on an empty database. Jobs run only under run_jobs_in_process."""
+    database_uri = f"file:{uuid4().hex}?mode=memory&cache=shared"
+    # SQLite discards the data with its last connection, and the pool may replace its own.
+    with closing(sqlite3.connect(database_uri, uri=True)):
+        context = AppContext(
+            settings=settings,
+            engine=await create_sqlite_engine(database_uri),
+            events=EventPublisher(LocalManager()),
+            jobs=InProcessJobQueue(),
+            rate_limiter=RateLimiter(MemoryStorage()),
+        )
+        try:
+            yield context
+        finally:
+            await context.close()
