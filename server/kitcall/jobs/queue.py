@@ -16,7 +16,7 @@ class JobQueue(Protocol):
 
 
 def create_celery(settings: Settings) -> Celery:
-    celery = Celery("kitcall", broker=settings.redis_url)
+    celery = Celery("kitcall", broker=settings.redis_url, set_as_current=False)
     celery.conf.update(
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_prefix}:",
@@ -26,6 +26,7 @@ def create_celery(settings: Settings) -> Celery:
         task_acks_late=True,
         task_reject_on_worker_lost=True,
         task_ignore_result=True,
+        worker_prefetch_multiplier=1,
     )
     return celery
 

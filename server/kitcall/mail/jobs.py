@@ -1,3 +1,7 @@
-from kitcall.jobs.definition import Job
+from datetime import timedelta
 
-JOBS: list[Job] = []
+from kitcall.jobs.definition import Job
+from kitcall.mail.delivery import deliver_mail
+from kitcall.mail.outbox import DELIVERY_JOB_NAME
+
+JOBS = [Job(DELIVERY_JOB_NAME, deliver_mail, interval=timedelta(seconds=10))]

@@ -7,7 +7,9 @@ from kitcall.accounts.models import Member
 from kitcall.accounts.service import create_member
 from kitcall.core.clock import get_now
 from kitcall.core.errors import GoneError
+from kitcall.core.settings import Settings
 from kitcall.core.tokens import generate_token, hash_token
+from kitcall.mail.outbox import enqueue_mail
 from kitcall.team.models import Invitation
 from kitcall.team.schemas import (
     InvitationAcceptance,
@@ -15,13 +17,14 @@ from kitcall.team.schemas import (
     InvitationPublic,
     InvitationWithToken,
 )
+from kitcall.web.links import build_token_url
 from kitcall.writes.transaction import Transaction
 
 INVITATION_LIFETIME = timedelta(days=7)
 
 
 async def create_invitation(
-    transaction: Transaction, request: InvitationCreate
+    transaction: Transaction, settings: Settings, request: InvitationCreate
 ) -> InvitationWithToken:
     token = generate_token()
     now = get_now()
@@ -35,7 +38,18 @@ async def create_invitation(
         expires_at=now + INVITATION_LIFETIME,
     )
     transaction.session.add(invitation)
-    return InvitationWithToken(**dict(InvitationPublic.model_validate(invitation)), token=token)
+    url = build_token_url(settings, "accept-invitation", token)
+    if request.send_mail:
+        enqueue_mail(
+            transaction,
+            recipient=request.email,
+            subject=f"Join {transaction.workspace.name} on Kitcall",
+            template="team/templates/invitation",
+            inviter_name=transaction.member.name,
+            url=url,
+        )
+    public_invitation = InvitationPublic.model_validate(invitation)
+    return InvitationWithToken(**dict(public_invitation), token=token, url=url)
 
 
 async def get_valid_invitation(session: AsyncSession, token: str) -> Invitation:

@@ -17,9 +17,11 @@ router = APIRouter(tags=["team"])
 @router.post(
     "/invitations", status_code=201, response_model=InvitationWithToken, dependencies=ADMIN_ONLY
 )
-async def create_invitation(body: InvitationCreate, writer: WriterDep) -> Response:
+async def create_invitation(
+    body: InvitationCreate, writer: WriterDep, context: ContextDep
+) -> Response:
     return await writer.run(
-        lambda transaction: invitations.create_invitation(transaction, body),
+        lambda transaction: invitations.create_invitation(transaction, context.settings, body),
         has_secret_response=True,
     )
 

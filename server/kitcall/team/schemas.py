@@ -13,6 +13,8 @@ Token = Annotated[str, limit_line(200, min_length=1)]
 class InvitationCreate(ApiModel):
     email: Email
     role: Role = Role.MEMBER
+    # False if the admin passes the link on by other means.
+    send_mail: bool = True
 
 
 class InvitationPublic(ApiModel):
@@ -25,6 +27,7 @@ class InvitationPublic(ApiModel):
 
 class InvitationWithToken(InvitationPublic):
     token: str
+    url: str
 
 
 class InvitationAcceptance(ApiModel):

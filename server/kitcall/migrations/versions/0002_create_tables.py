@@ -553,6 +553,28 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "outbox_mail",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("subject", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("text_body", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("html_body", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_outbox_mail_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_outbox_mail")),
+    )
+    op.create_index(
+        op.f("ix_outbox_mail_next_attempt_at"), "outbox_mail", ["next_attempt_at"], unique=False
+    )
+    op.create_table(
         "outside_crew",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -915,6 +937,8 @@ def downgrade() -> None:
     op.drop_table("parcel")
     op.drop_index(op.f("ix_outside_crew_workspace_id_name_id"), table_name="outside_crew")
     op.drop_table("outside_crew")
+    op.drop_index(op.f("ix_outbox_mail_next_attempt_at"), table_name="outbox_mail")
+    op.drop_table("outbox_mail")
     op.drop_index(op.f("ix_notification_workspace_id_target_id"), table_name="notification")
     op.drop_index(
         op.f("ix_notification_workspace_id_recipient_id_created_at_id"), table_name="notification"
