@@ -8,6 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kitcall.accounts.models import Member
 from kitcall.core.errors import NotFoundError
+from kitcall.core.records import get_existing_ids
 from kitcall.crew.models import OutsideCrew, PersonType
 from kitcall.writes.transaction import Transaction
 
@@ -37,3 +38,14 @@ async def get_person_names(
         )
         names.update((await session.exec(statement)).all())
     return names
+
+
+async def get_active_person_ids(
+    session: AsyncSession, workspace_id: UUID, person_ids: Collection[UUID]
+) -> set[UUID]:
+    """Return the subset of `person_ids` that are active members or outside crew."""
+    select_members = select(Member.id).where(
+        Member.workspace_id == workspace_id, col(Member.id).in_(person_ids), col(Member.is_active)
+    )
+    member_ids = set(await session.exec(select_members))
+    return member_ids | await get_existing_ids(session, OutsideCrew, workspace_id, person_ids)

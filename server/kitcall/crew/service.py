@@ -3,9 +3,13 @@ from uuid import UUID
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from kitcall.checkouts.models import Checkout
+from kitcall.core.errors import ConflictError
 from kitcall.core.pagination import Page, PageRequest, fetch_page
 from kitcall.crew.models import OutsideCrew
 from kitcall.crew.schemas import OutsideCrewCreate, OutsideCrewPublic, OutsideCrewUpdate
+from kitcall.shoots.kit_state import IS_OPEN_CHECKOUT
+from kitcall.shoots.service import remove_person_from_shoots
 from kitcall.writes.transaction import Transaction
 
 
@@ -33,3 +37,17 @@ async def update_outside_crew(
     person.sqlmodel_update(request.get_changes())
     transaction.save_record(person)
     return OutsideCrewPublic.model_validate(person)
+
+
+async def delete_outside_crew(transaction: Transaction, crew_id: UUID) -> None:
+    """Delete a person who holds nothing. Item history keeps their name."""
+    person = await transaction.get_record_or_raise(OutsideCrew, crew_id)
+    select_open_checkouts = select(Checkout.id).where(
+        Checkout.workspace_id == person.workspace_id,
+        IS_OPEN_CHECKOUT,
+        Checkout.assignee_id == person.id,
+    )
+    if (await transaction.session.exec(select_open_checkouts.limit(1))).first():
+        raise ConflictError("crew_holds_items", f"outside crew {crew_id} holds items")
+    await remove_person_from_shoots(transaction, person.id)
+    await transaction.delete_record(person)

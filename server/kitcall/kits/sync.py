@@ -1,3 +1,5 @@
+from kitcall.kits.models import Kit
+from kitcall.kits.schemas import KitPublic
 from kitcall.sync.types import SyncedType
 
-SYNCED_TYPES: list[SyncedType] = []
+SYNCED_TYPES = [SyncedType("kits", "kit.updated", Kit, KitPublic)]

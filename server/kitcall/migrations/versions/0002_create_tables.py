@@ -469,10 +469,20 @@ def upgrade() -> None:
             sa.JSON().with_variant(postgresql.JSONB(astext_type=sa.Text()), "postgresql"),
             nullable=False,
         ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "ready", "picked_up", "returned", name="kitstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(
             ["workspace_id"], ["workspace.id"], name=op.f("fk_kit_workspace_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_kit")),
+    )
+    op.create_index(
+        op.f("ix_kit_workspace_id_name_id"), "kit", ["workspace_id", "name", "id"], unique=False
     )
     op.create_table(
         "member",
@@ -814,6 +824,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_shoot")),
     )
+    op.create_index(
+        op.f("ix_shoot_workspace_id_start_id"),
+        "shoot",
+        ["workspace_id", "start", "id"],
+        unique=False,
+    )
     op.create_table(
         "shoot_kit",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -840,6 +856,12 @@ def upgrade() -> None:
             "kit_id",
             name=op.f("uq_shoot_kit_workspace_id_shoot_id_kit_id"),
         ),
+    )
+    op.create_index(
+        op.f("ix_shoot_kit_workspace_id_kit_id"),
+        "shoot_kit",
+        ["workspace_id", "kit_id"],
+        unique=False,
     )
     op.create_table(
         "task",
@@ -920,7 +942,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_task_workspace_id_created_at_id"), table_name="task")
     op.drop_index(op.f("ix_task_workspace_id_assignee_id_created_at_id"), table_name="task")
     op.drop_table("task")
+    op.drop_index(op.f("ix_shoot_kit_workspace_id_kit_id"), table_name="shoot_kit")
     op.drop_table("shoot_kit")
+    op.drop_index(op.f("ix_shoot_workspace_id_start_id"), table_name="shoot")
     op.drop_table("shoot")
     op.drop_index(op.f("ix_sale_workspace_id_sold_at_id"), table_name="sale")
     op.drop_index(op.f("ix_sale_workspace_id_customer_id_sold_at_id"), table_name="sale")
@@ -946,6 +970,7 @@ def downgrade() -> None:
     op.drop_table("notification")
     op.drop_index(op.f("ix_member_workspace_id"), table_name="member")
     op.drop_table("member")
+    op.drop_index(op.f("ix_kit_workspace_id_name_id"), table_name="kit")
     op.drop_table("kit")
     op.drop_table("item_event")
     op.drop_index(op.f("ix_item_workspace_id_sort_name_id"), table_name="item")

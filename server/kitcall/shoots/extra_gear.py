@@ -1,0 +1,120 @@
+from uuid import UUID
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from kitcall.checkouts.models import Checkout, LineStatus
+from kitcall.checkouts.queries import load_line_statuses
+from kitcall.checkouts.rejections import build_rejected_lines, load_item_states
+from kitcall.checkouts.returns import return_items
+from kitcall.checkouts.schemas import RejectedLine, ReturnRequest
+from kitcall.core.errors import NotFoundError
+from kitcall.core.records import split_into_batches
+from kitcall.items.models import Item
+from kitcall.kits.id_lists import parse_ids
+from kitcall.kits.models import Kit
+from kitcall.shoots.kit_state import IS_OPEN_CHECKOUT
+from kitcall.shoots.models import Shoot, ShootKit
+from kitcall.shoots.schemas import CheckoutItems, ExtraGear, ExtraGearReturn, ExtraGearReturnResult
+from kitcall.writes.transaction import Transaction
+
+
+async def load_kit_item_ids(session: AsyncSession, shoot: Shoot) -> set[UUID]:
+    """Return the items of the shoot's kits, with the contents of their cases."""
+    assigned_kit_ids = select(ShootKit.kit_id).where(
+        ShootKit.workspace_id == shoot.workspace_id, ShootKit.shoot_id == shoot.id
+    )
+    select_lists = select(col(Kit.item_ids)).where(
+        Kit.workspace_id == shoot.workspace_id, col(Kit.id).in_(assigned_kit_ids)
+    )
+    new_ids = {id_ for item_ids in await session.exec(select_lists) for id_ in parse_ids(item_ids)}
+    kit_item_ids: set[UUID] = set()
+    while new_ids:
+        kit_item_ids |= new_ids
+        new_ids = await load_child_ids(session, shoot.workspace_id, new_ids) - kit_item_ids
+    return kit_item_ids
+
+
+async def load_child_ids(
+    session: AsyncSession, workspace_id: UUID, case_ids: set[UUID]
+) -> set[UUID]:
+    child_ids: set[UUID] = set()
+    for batch in split_into_batches(list(case_ids)):
+        statement = select(Item.id).where(
+            Item.workspace_id == workspace_id, col(Item.parent_case_id).in_(batch)
+        )
+        child_ids.update(await session.exec(statement))
+    return child_ids
+
+
+async def load_extra_gear(session: AsyncSession, shoot: Shoot) -> ExtraGear:
+    """Return the shoot's extra gear. An item that is flagged as missing is left out."""
+    statement = (
+        select(Checkout.id)
+        .where(
+            Checkout.workspace_id == shoot.workspace_id,
+            Checkout.shoot_id == shoot.id,
+            col(Checkout.kit_id).is_(None),
+            IS_OPEN_CHECKOUT,
+        )
+        .order_by(col(Checkout.created_at))
+    )
+    checkout_ids = (await session.exec(statement)).all()
+    line_statuses = await load_line_statuses(session, shoot.workspace_id, checkout_ids)
+    kit_item_ids = await load_kit_item_ids(session, shoot)
+
+    checkouts = []
+    for checkout_id in checkout_ids:
+        item_ids = [
+            item_id
+            for item_id, status in line_statuses[checkout_id].items()
+            if status is LineStatus.OUT and item_id not in kit_item_ids
+        ]
+        if item_ids:
+            checkouts.append(CheckoutItems(checkout_id=checkout_id, item_ids=item_ids))
+    return ExtraGear(checkouts=checkouts)
+
+
+async def return_extra_gear(
+    transaction: Transaction, shoot_id: UUID, request: ExtraGearReturn
+) -> ExtraGearReturnResult:
+    """Return the listed lines. One that is not extra gear of the shoot is rejected."""
+    shoot = await transaction.get_record(Shoot, shoot_id)
+    # A shoot that was deleted while the request was queued has left its checkouts without a shoot.
+    statement = select(Checkout.id).where(
+        Checkout.workspace_id == transaction.workspace.id,
+        col(Checkout.id).in_([entry.checkout_id for entry in request.checkouts]),
+        Checkout.shoot_id == (shoot.id if shoot else None),
+        col(Checkout.kit_id).is_(None),
+    )
+    extra_checkout_ids = set(await transaction.session.exec(statement))
+    if shoot is None and not extra_checkout_ids:
+        raise NotFoundError("Shoot", shoot_id)
+    kit_item_ids = await load_kit_item_ids(transaction.session, shoot) if shoot else set()
+
+    rejected_lines: list[RejectedLine] = []
+    returned_ids: list[UUID] = []
+    for entry in request.checkouts:
+        excluded_ids = (
+            kit_item_ids if entry.checkout_id in extra_checkout_ids else set(entry.item_ids)
+        )
+        entry_rejections = await return_checkout_items(transaction, entry, excluded_ids)
+        rejected_ids = {line.item_id for line in entry_rejections}
+        rejected_lines += entry_rejections
+        returned_ids += [item_id for item_id in entry.item_ids if item_id not in rejected_ids]
+    return ExtraGearReturnResult(returned_item_ids=returned_ids, rejected_lines=rejected_lines)
+
+
+async def return_checkout_items(
+    transaction: Transaction, entry: CheckoutItems, excluded_ids: set[UUID]
+) -> list[RejectedLine]:
+    """Return the items of `entry` that are not in `excluded_ids`, and reject the others."""
+    rejected_lines = []
+    if rejected_ids := [item_id for item_id in entry.item_ids if item_id in excluded_ids]:
+        states = await load_item_states(transaction, rejected_ids)
+        rejected_lines += await build_rejected_lines(transaction, rejected_ids, states)
+    if item_ids := [item_id for item_id in entry.item_ids if item_id not in excluded_ids]:
+        request = ReturnRequest(item_ids=item_ids)
+        result = await return_items(transaction, entry.checkout_id, request)
+        rejected_lines += result.rejected_lines
+    return rejected_lines
