@@ -27,7 +27,10 @@ export interface PdfViewProps {
 /** Fills its parent. */
 export type PdfView = ComponentType<PdfViewProps>;
 
-/** Both methods also resolve when the user dismisses the sheet. */
+/**
+ * Both methods also resolve when the user dismisses the sheet. On Android, the
+ * receiving app may read a shared file after `shareFile` has resolved.
+ */
 export interface ShareSheet {
   shareFile(file: LocalFile): Promise<void>;
   shareText(text: string, title: string): Promise<void>;
