@@ -2,16 +2,23 @@ from uuid import UUID
 
 from sqlmodel import col, update
 
+from kitcall.checklists.runs import delete_shoot_runs
 from kitcall.checkouts.models import Checkout, CheckoutState
+from kitcall.comments.models import CommentParentType
+from kitcall.comments.service import delete_thread
 from kitcall.shoots.assignments import delete_assignments
 from kitcall.shoots.models import Shoot, ShootKit
+from kitcall.tasks.service import detach_shoot_tasks
 from kitcall.writes.transaction import Transaction
 
 
 async def delete_shoot(transaction: Transaction, shoot_id: UUID) -> None:
-    """Delete the shoot. Gear that is out for it stays out."""
+    """Delete the shoot with its comments and checklists. Its tasks and checkouts stay."""
     shoot = await transaction.get_record_or_raise(Shoot, shoot_id)
     await detach_checkouts(transaction, shoot)
+    await detach_shoot_tasks(transaction, shoot.id)
+    await delete_thread(transaction, CommentParentType.SHOOT, shoot.id)
+    await delete_shoot_runs(transaction, shoot.id)
     await delete_assignments(transaction, col(ShootKit.shoot_id) == shoot.id)
     await transaction.delete_record(shoot)
 
