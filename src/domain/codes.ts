@@ -21,7 +21,8 @@ export function normalizeCode(code: string): string {
     .trim()
     .toUpperCase();
   if (URL_SCHEME.test(key)) {
-    return key.replace(URL_SCHEME, '').replace(/\/+$/, '');
+    // The leading slashes keep a URL's key apart from every ordinary tag.
+    return key.replace(URL_SCHEME, '//').replace(/\/+$/, '');
   }
   // iOS reports a UPC-A code as an EAN-13 code with a leading zero.
   if (ZERO_PADDED_UPC.test(key) && hasValidCheckDigit(key)) {

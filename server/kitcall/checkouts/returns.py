@@ -11,8 +11,9 @@ from kitcall.crew.people import get_person_names
 from kitcall.items.bulk import update_items
 from kitcall.items.history import record_item_events
 from kitcall.items.models import Item, ItemEventKind, ItemStatus
+from kitcall.repairs.queries import get_item_ids_needing_repair
 from kitcall.repairs.schemas import TicketCreate
-from kitcall.repairs.service import create_ticket, get_item_ids_needing_repair
+from kitcall.repairs.service import create_ticket
 from kitcall.writes.transaction import Transaction
 
 EVENT_KINDS_BY_LINE_STATUS = {

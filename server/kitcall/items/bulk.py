@@ -7,7 +7,15 @@ from sqlmodel import col, update
 from kitcall.core.clock import get_now
 from kitcall.core.records import split_into_batches
 from kitcall.items.models import Item
+from kitcall.items.schemas import ItemPublic
 from kitcall.writes.transaction import Transaction
+
+
+def save_item(transaction: Transaction, item: Item, **values: Any) -> ItemPublic:
+    """Set the column `values` on one loaded item."""
+    item.sqlmodel_update({**values, "updated_at": get_now()})
+    transaction.save_record(item)
+    return ItemPublic.model_validate(item)
 
 
 async def update_items(transaction: Transaction, item_ids: Sequence[UUID], **values: Any) -> None:

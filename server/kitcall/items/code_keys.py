@@ -18,7 +18,8 @@ def normalize_code(code: str) -> str:
     """Return the key under which two spellings of one code compare equal."""
     key = unicodedata.normalize("NFC", code).strip(WHITESPACE).upper()
     if URL_SCHEME.match(key):
-        return URL_SCHEME.sub("", key).rstrip("/")
+        # The leading slashes keep a URL's key apart from every ordinary tag.
+        return URL_SCHEME.sub("//", key).rstrip("/")
     # iOS reports a UPC-A code as an EAN-13 code with a leading zero.
     if ZERO_PADDED_UPC.fullmatch(key) and has_valid_check_digit(key):
         return key[1:]

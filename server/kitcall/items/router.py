@@ -8,12 +8,32 @@ from kitcall.core.dependencies import SessionDep
 from kitcall.core.fields import SearchQuery
 from kitcall.core.pagination import Page, PageRequestDep
 from kitcall.core.records import get_record_or_raise
-from kitcall.items import history, search, service
+from kitcall.items import (
+    cases,
+    copies,
+    history,
+    identifiers,
+    label_page,
+    retirement,
+    search,
+    service,
+)
 from kitcall.items.models import Item, ItemStatus
-from kitcall.items.schemas import ItemCreate, ItemEventPublic, ItemPublic, ItemUpdate
+from kitcall.items.schemas import (
+    CaseContentsChange,
+    ItemCodeChange,
+    ItemCopiesCreate,
+    ItemCopiesPublic,
+    ItemCreate,
+    ItemEventPublic,
+    ItemPublic,
+    ItemUpdate,
+    NfcLink,
+)
 from kitcall.writes.writer import WriterDep
 
 router = APIRouter(tags=["items"])
+router.include_router(label_page.router)
 
 
 @router.get("/items")
@@ -62,3 +82,53 @@ async def list_item_events(
     item_id: UUID, caller: CallerDep, session: SessionDep, page_request: PageRequestDep
 ) -> Page[ItemEventPublic]:
     return await history.list_item_events(session, caller.workspace.id, item_id, page_request)
+
+
+@router.post("/items/{item_id}/codes", response_model=ItemPublic)
+async def add_item_code(item_id: UUID, body: ItemCodeChange, writer: WriterDep) -> Response:
+    return await writer.run(
+        lambda transaction: identifiers.add_code(transaction, item_id, body.code)
+    )
+
+
+@router.post("/items/{item_id}/codes/remove", response_model=ItemPublic)
+async def remove_item_code(item_id: UUID, body: ItemCodeChange, writer: WriterDep) -> Response:
+    return await writer.run(
+        lambda transaction: identifiers.remove_code(transaction, item_id, body.code)
+    )
+
+
+@router.put("/items/{item_id}/nfc-tag", response_model=ItemPublic)
+async def link_nfc_tag(item_id: UUID, body: NfcLink, writer: WriterDep) -> Response:
+    """An item that had this UID loses it."""
+    return await writer.run(
+        lambda transaction: identifiers.link_nfc_tag(transaction, item_id, body.uid)
+    )
+
+
+@router.delete("/items/{item_id}/nfc-tag", response_model=ItemPublic)
+async def unlink_nfc_tag(item_id: UUID, writer: WriterDep) -> Response:
+    return await writer.run(lambda transaction: identifiers.unlink_nfc_tag(transaction, item_id))
+
+
+@router.post("/items/{item_id}/contents", status_code=204)
+async def change_case_contents(
+    item_id: UUID, body: CaseContentsChange, writer: WriterDep
+) -> Response:
+    return await writer.run(lambda transaction: cases.change_contents(transaction, item_id, body))
+
+
+@router.post("/items/{item_id}/copies", status_code=201, response_model=ItemCopiesPublic)
+async def create_item_copies(item_id: UUID, body: ItemCopiesCreate, writer: WriterDep) -> Response:
+    return await writer.run(lambda transaction: copies.create_copies(transaction, item_id, body))
+
+
+@router.post("/items/{item_id}/retire", response_model=ItemPublic)
+async def retire_item(item_id: UUID, writer: WriterDep) -> Response:
+    """An item that is checked out can be retired only by an admin, once it is reported missing."""
+    return await writer.run(lambda transaction: retirement.retire_item(transaction, item_id))
+
+
+@router.post("/items/{item_id}/restore", response_model=ItemPublic)
+async def restore_item(item_id: UUID, writer: WriterDep) -> Response:
+    return await writer.run(lambda transaction: retirement.restore_item(transaction, item_id))

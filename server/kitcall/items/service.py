@@ -2,12 +2,14 @@ from uuid import UUID
 
 from kitcall.core.clock import get_now
 from kitcall.core.errors import ConflictError
-from kitcall.items.cases import check_parent_case, unpack_case
+from kitcall.items.cases import resolve_parent_case, unpack_case
 from kitcall.items.code_index import index_item_codes, release_item_codes
 from kitcall.items.history import record_item_events
 from kitcall.items.models import Item, ItemEventKind, ItemStatus
 from kitcall.items.schemas import ItemCreate, ItemPublic, ItemUpdate
 from kitcall.items.search import build_search_fields
+from kitcall.notes.service import delete_item_notes
+from kitcall.repairs.service import delete_item_tickets
 from kitcall.writes.transaction import Transaction
 
 
@@ -18,7 +20,7 @@ async def create_item(transaction: Transaction, request: ItemCreate) -> ItemPubl
         **request.get_values(),
         **build_search_fields(request.name, request.asset_tag, request.serial),
     )
-    await check_parent_case(transaction, item)
+    await resolve_parent_case(transaction, item)
     await transaction.insert_record(item)
     await index_item_codes(transaction, item)
     await record_item_events(transaction, [item.id], ItemEventKind.CREATED)
@@ -35,7 +37,7 @@ async def update_item(transaction: Transaction, item_id: UUID, request: ItemUpda
     if item.asset_tag != previous.asset_tag:
         await index_item_codes(transaction, item)
     if item.parent_case_id != previous.parent_case_id:
-        await check_parent_case(transaction, item)
+        await resolve_parent_case(transaction, item)
     if previous.is_case and not item.is_case:
         await unpack_case(transaction, item)
     if item.location != previous.location:
@@ -49,5 +51,7 @@ async def delete_item(transaction: Transaction, item_id: UUID) -> None:
         raise ConflictError("item_checked_out", f"item {item_id} is checked out")
     await unpack_case(transaction, item)
     await record_item_events(transaction, [item.id], ItemEventKind.DELETED, detail=item.name)
+    await delete_item_notes(transaction, item.id)
+    await delete_item_tickets(transaction, item.id)
     await release_item_codes(transaction, item)
     await transaction.delete_record(item)

@@ -23,6 +23,7 @@ class RepairTicket(WorkspaceRecord, table=True):
     __table_args__ = (
         Index(None, "workspace_id", "item_id"),
         Index(None, "workspace_id", "created_at", "id"),
+        Index(None, "workspace_id", "status", "created_at", "id"),
     )
 
     item_id: UUID

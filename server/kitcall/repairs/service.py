@@ -1,13 +1,14 @@
-from collections.abc import Collection
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import select
 
-from kitcall.items.bulk import update_items
+from kitcall.items.bulk import save_item
 from kitcall.items.history import record_item_events
 from kitcall.items.models import Item, ItemEventKind, ItemStatus
-from kitcall.repairs.models import UNRESOLVED_TICKET_STATUSES, RepairTicket
-from kitcall.repairs.schemas import TicketCreate, TicketPublic
+from kitcall.items.retirement import retire_items
+from kitcall.repairs.models import UNRESOLVED_TICKET_STATUSES, RepairTicket, TicketStatus
+from kitcall.repairs.queries import get_unheld_status
+from kitcall.repairs.schemas import TicketCreate, TicketPublic, TicketUpdate
 from kitcall.writes.transaction import Transaction
 
 
@@ -21,20 +22,59 @@ async def create_ticket(transaction: Transaction, request: TicketCreate) -> Tick
         **request.get_values(),
     )
     await transaction.insert_record(ticket)
-    if item.status is ItemStatus.AVAILABLE:
-        await update_items(transaction, [item.id], status=ItemStatus.IN_REPAIR)
-    await record_item_events(
-        transaction, [item.id], ItemEventKind.REPAIR_OPENED, detail=ticket.issue
-    )
+    await record_ticket_event(transaction, ticket, ItemEventKind.REPAIR_OPENED)
+    await refresh_item_status(transaction, item.id)
     return TicketPublic.model_validate(ticket)
 
 
-async def get_item_ids_needing_repair(
-    transaction: Transaction, item_ids: Collection[UUID]
-) -> set[UUID]:
-    statement = select(RepairTicket.item_id).where(
-        RepairTicket.workspace_id == transaction.workspace.id,
-        col(RepairTicket.item_id).in_(item_ids),
-        col(RepairTicket.status).in_(UNRESOLVED_TICKET_STATUSES),
+async def update_ticket(
+    transaction: Transaction, ticket_id: UUID, request: TicketUpdate
+) -> TicketPublic:
+    ticket = await transaction.get_record_or_raise(RepairTicket, ticket_id)
+    previous_status = ticket.status
+    ticket.sqlmodel_update(request.get_changes())
+    transaction.save_record(ticket)
+    if ticket.status is not previous_status:
+        await apply_ticket_status(transaction, ticket, previous_status)
+    return TicketPublic.model_validate(ticket)
+
+
+async def apply_ticket_status(
+    transaction: Transaction, ticket: RepairTicket, previous_status: TicketStatus
+) -> None:
+    if ticket.status is TicketStatus.SCRAPPED:
+        await retire_items(transaction, [ticket.item_id], detail=ticket.issue, field="status")
+    elif ticket.status is TicketStatus.FIXED:
+        await record_ticket_event(transaction, ticket, ItemEventKind.REPAIR_FIXED)
+    elif previous_status not in UNRESOLVED_TICKET_STATUSES:
+        await record_ticket_event(transaction, ticket, ItemEventKind.REPAIR_OPENED)
+    await refresh_item_status(transaction, ticket.item_id)
+
+
+async def delete_ticket(transaction: Transaction, ticket_id: UUID) -> None:
+    ticket = await transaction.get_record_or_raise(RepairTicket, ticket_id)
+    await transaction.delete_record(ticket)
+    await refresh_item_status(transaction, ticket.item_id)
+
+
+async def delete_item_tickets(transaction: Transaction, item_id: UUID) -> None:
+    statement = select(RepairTicket).where(
+        RepairTicket.workspace_id == transaction.workspace.id, RepairTicket.item_id == item_id
     )
-    return set(await transaction.session.exec(statement))
+    for ticket in (await transaction.session.exec(statement)).all():
+        await transaction.delete_record(ticket)
+
+
+async def record_ticket_event(
+    transaction: Transaction, ticket: RepairTicket, kind: ItemEventKind
+) -> None:
+    await record_item_events(transaction, [ticket.item_id], kind, detail=ticket.issue)
+
+
+async def refresh_item_status(transaction: Transaction, item_id: UUID) -> None:
+    """Move the item into or out of repair. A checked-out or retired item keeps its status."""
+    item = await transaction.get_record_or_raise(Item, item_id)
+    if item.status in (ItemStatus.AVAILABLE, ItemStatus.IN_REPAIR):
+        status = await get_unheld_status(transaction, item.id)
+        if status is not item.status:
+            save_item(transaction, item, status=status)

@@ -309,6 +309,28 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "gear_note",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_gear_note_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_gear_note")),
+    )
+    op.create_index(
+        op.f("ix_gear_note_workspace_id_item_id_created_at_id"),
+        "gear_note",
+        ["workspace_id", "item_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "invitation",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -765,6 +787,12 @@ def upgrade() -> None:
         ["workspace_id", "item_id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_repair_ticket_workspace_id_status_created_at_id"),
+        "repair_ticket",
+        ["workspace_id", "status", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "sale",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -949,6 +977,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sale_workspace_id_sold_at_id"), table_name="sale")
     op.drop_index(op.f("ix_sale_workspace_id_customer_id_sold_at_id"), table_name="sale")
     op.drop_table("sale")
+    op.drop_index(
+        op.f("ix_repair_ticket_workspace_id_status_created_at_id"), table_name="repair_ticket"
+    )
     op.drop_index(op.f("ix_repair_ticket_workspace_id_item_id"), table_name="repair_ticket")
     op.drop_index(op.f("ix_repair_ticket_workspace_id_created_at_id"), table_name="repair_ticket")
     op.drop_table("repair_ticket")
@@ -992,6 +1023,8 @@ def downgrade() -> None:
     )
     op.drop_table("item")
     op.drop_table("invitation")
+    op.drop_index(op.f("ix_gear_note_workspace_id_item_id_created_at_id"), table_name="gear_note")
+    op.drop_table("gear_note")
     op.drop_index(op.f("ix_customer_workspace_id_name_id"), table_name="customer")
     op.drop_table("customer")
     op.drop_index(op.f("ix_comment_workspace_id_parent_id_created_at_id"), table_name="comment")
