@@ -46,8 +46,12 @@ async def authenticate_token(session: AsyncSession, settings: Settings, token: s
     if row is None:
         raise UnauthorizedError("invalid_token", "the token's member does not exist")
     member, workspace = row
+    check_token_version(member, claims["ver"])
+    return Caller(member, workspace)
+
+
+def check_token_version(member: Member, token_version: int) -> None:
     if not member.is_active:
         raise UnauthorizedError("member_removed", "the member was removed from the workspace")
-    if claims["ver"] != member.token_version:
+    if token_version != member.token_version:
         raise UnauthorizedError("invalid_token", "the token was revoked")
-    return Caller(member, workspace)

@@ -4,6 +4,7 @@ from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from kitcall.accounts.access import Caller, authenticate_token
+from kitcall.accounts.models import Member
 from kitcall.core.dependencies import SessionDep, get_context
 from kitcall.core.errors import ForbiddenError, UnauthorizedError
 
@@ -24,9 +25,13 @@ async def get_caller(
 CallerDep = Annotated[Caller, Depends(get_caller)]
 
 
-async def require_admin(caller: CallerDep) -> None:
-    if not caller.member.is_admin:
+def check_admin(member: Member) -> None:
+    if not member.is_admin:
         raise ForbiddenError("admin_required", "this route requires the admin role")
+
+
+async def require_admin(caller: CallerDep) -> None:
+    check_admin(caller.member)
 
 
 # Pass as `dependencies=` to a router or a route.

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger
+from sqlalchemy import BigInteger, Index
 from sqlmodel import Field, SQLModel
 
 from kitcall.core.clock import get_now
@@ -29,8 +29,10 @@ class Workspace(SQLModel, table=True):
 class Member(SQLModel, table=True):
     """An account. It belongs to one workspace and is the user model of fastapi-users."""
 
+    __table_args__ = (Index(None, "workspace_id", "name", "id"),)
+
     id: UUID = Field(primary_key=True, default_factory=uuid4)
-    workspace_id: UUID = Field(foreign_key="workspace.id", ondelete="CASCADE", index=True)
+    workspace_id: UUID = Field(foreign_key="workspace.id", ondelete="CASCADE")
     name: str
     email: str = Field(unique=True)
     role: Role = Field(sa_type=build_enum_type(Role))
@@ -41,6 +43,8 @@ class Member(SQLModel, table=True):
     token_version: int = 0
     # False once the member is removed. The row stays, so that history keeps its names.
     is_active: bool = True
+    # True once the account is deleted. Only the name remains, and it cannot be restored.
+    is_deleted: bool = False
     # Required by the user protocol of fastapi-users; access depends on `role` alone.
     is_superuser: bool = False
     is_verified: bool = False
@@ -49,3 +53,11 @@ class Member(SQLModel, table=True):
     @property
     def is_admin(self) -> bool:
         return self.role is Role.ADMIN
+
+
+class DeletedWorkspace(SQLModel, table=True):
+    """A deleted workspace whose files are still in the storage directory."""
+
+    __tablename__ = "deleted_workspace"
+
+    id: UUID = Field(primary_key=True)

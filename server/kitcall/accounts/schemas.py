@@ -5,11 +5,12 @@ from uuid import UUID
 from pydantic import StringConstraints
 
 from kitcall.accounts.models import Role
-from kitcall.core.fields import Currency, Email, Name, TimeZone
-from kitcall.core.schemas import ApiModel
+from kitcall.core.fields import Currency, Email, Line, Name, TimeZone, limit_line
+from kitcall.core.schemas import OMITTED, ApiModel, UpdateModel
 
 Password = Annotated[str, StringConstraints(min_length=1, max_length=200)]
 NewPassword = Annotated[str, StringConstraints(min_length=8, max_length=200)]
+Token = Annotated[str, limit_line(500, min_length=1)]
 
 
 class SignupRequest(ApiModel):
@@ -24,6 +25,31 @@ class SignupRequest(ApiModel):
 class LoginRequest(ApiModel):
     email: Email
     password: Password
+
+
+class PasswordResetRequest(ApiModel):
+    email: Email
+
+
+class PasswordReset(ApiModel):
+    token: Token
+    password: NewPassword
+
+
+class PasswordChange(ApiModel):
+    current_password: Password
+    new_password: NewPassword
+
+
+class ProfileUpdate(UpdateModel):
+    name: Name = OMITTED
+    job_title: Line | None = None
+
+
+class AccountDeletion(ApiModel):
+    password: Password
+    # The only active member must set this, because the workspace is deleted with the account.
+    delete_workspace: bool = False
 
 
 class AccessToken(ApiModel):

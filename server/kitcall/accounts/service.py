@@ -1,8 +1,9 @@
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from kitcall.accounts.access import check_token_version
 from kitcall.accounts.manager import MemberDatabase, MemberManager
 from kitcall.accounts.models import Member, Role, Workspace
-from kitcall.accounts.schemas import LoginRequest, SignupRequest
+from kitcall.accounts.schemas import LoginRequest, MemberPublic, ProfileUpdate, SignupRequest
 from kitcall.core.errors import UnauthorizedError
 from kitcall.writes.transaction import Transaction
 
@@ -51,3 +52,25 @@ async def verify_login(session: AsyncSession, request: LoginRequest) -> Member:
         message = "email and password do not match"
         raise UnauthorizedError("invalid_credentials", message, field="password")
     return member
+
+
+async def update_profile(transaction: Transaction, request: ProfileUpdate) -> MemberPublic:
+    member = await reload_actor(transaction)
+    member.sqlmodel_update(request.get_changes())
+    transaction.mark_changed(Member, [member.id])
+    return MemberPublic.model_validate(member)
+
+
+async def reload_actor(transaction: Transaction) -> Member:
+    """Return the acting member as stored now. Authentication read it before the lock was held."""
+    member = transaction.member
+    token_version = member.token_version
+    await transaction.session.refresh(member)
+    check_token_version(member, token_version)
+    return member
+
+
+def revoke_access(transaction: Transaction, member: Member) -> None:
+    """End the member's tokens, password reset links and sockets."""
+    member.token_version += 1
+    transaction.disconnected_member_ids.add(member.id)

@@ -1,6 +1,7 @@
+from kitcall.accounts import jobs as accounts
 from kitcall.checkouts import jobs as checkouts
 from kitcall.imports import jobs as imports
 from kitcall.mail import jobs as mail
 from kitcall.parcels import jobs as parcels
 
-JOBS = [*mail.JOBS, *checkouts.JOBS, *parcels.JOBS, *imports.JOBS]
+JOBS = [*mail.JOBS, *accounts.JOBS, *checkouts.JOBS, *parcels.JOBS, *imports.JOBS]

@@ -1,6 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import Index
 from sqlmodel import Field
 
 from kitcall.accounts.models import Role
@@ -9,6 +10,8 @@ from kitcall.core.models import WorkspaceRecord, build_enum_type
 
 class Invitation(WorkspaceRecord, table=True):
     """A pending invitation. Accepting or revoking it deletes the row."""
+
+    __table_args__ = (Index(None, "workspace_id", "email", unique=True),)
 
     email: str
     role: Role = Field(sa_type=build_enum_type(Role))

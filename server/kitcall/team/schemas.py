@@ -1,13 +1,10 @@
 from datetime import datetime
-from typing import Annotated
 from uuid import UUID
 
 from kitcall.accounts.models import Role
-from kitcall.accounts.schemas import NewPassword
-from kitcall.core.fields import Email, Name, limit_line
-from kitcall.core.schemas import ApiModel
-
-Token = Annotated[str, limit_line(200, min_length=1)]
+from kitcall.accounts.schemas import MemberPublic, NewPassword, Token
+from kitcall.core.fields import Currency, Email, Name, TimeZone
+from kitcall.core.schemas import OMITTED, ApiModel, UpdateModel
 
 
 class InvitationCreate(ApiModel):
@@ -30,7 +27,32 @@ class InvitationWithToken(InvitationPublic):
     url: str
 
 
-class InvitationAcceptance(ApiModel):
+class InvitationToken(ApiModel):
     token: Token
+
+
+class InvitationPreview(ApiModel):
+    email: str
+    role: Role
+    workspace_name: str
+    inviter_name: str
+
+
+class InvitationAcceptance(InvitationToken):
     name: Name
     password: NewPassword
+
+
+class TeamMember(MemberPublic):
+    is_deleted: bool
+    held_item_count: int
+
+
+class RoleUpdate(ApiModel):
+    role: Role
+
+
+class WorkspaceUpdate(UpdateModel):
+    name: Name = OMITTED
+    time_zone: TimeZone = OMITTED
+    currency: Currency = OMITTED

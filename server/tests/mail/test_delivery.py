@@ -2,13 +2,12 @@ import asyncio
 from datetime import timedelta
 
 import pytest
-import time_machine
 from sqlmodel import select
 
-from kitcall.core.clock import get_now
 from kitcall.mail.delivery import MAX_RETRY_DELAY, deliver_mail, get_retry_delay
 from kitcall.mail.models import OutboxMail
 from tests.support.clients import generate_email, sign_up
+from tests.support.team import advance_clock
 
 
 async def send_invitation(admin, email=None):
@@ -19,10 +18,6 @@ async def send_invitation(admin, email=None):
 async def load_outbox(context):
     async with context.open_session() as session:
         return (await session.exec(select(OutboxMail))).all()
-
-
-def advance_clock(**duration):
-    return time_machine.travel(get_now() + timedelta(**duration))
 
 
 async def test_message_has_text_and_html_parts(mailbox, admin):

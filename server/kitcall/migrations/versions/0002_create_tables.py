@@ -11,6 +11,11 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "deleted_workspace",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deleted_workspace")),
+    )
+    op.create_table(
         "workspace",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -353,6 +358,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_invitation")),
         sa.UniqueConstraint("token_hash", name=op.f("uq_invitation_token_hash")),
     )
+    op.create_index(
+        op.f("ix_invitation_workspace_id_email"),
+        "invitation",
+        ["workspace_id", "email"],
+        unique=True,
+    )
     op.create_table(
         "item",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -522,6 +533,7 @@ def upgrade() -> None:
         sa.Column("hashed_password", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("token_version", sa.Integer(), nullable=False),
         sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
         sa.Column("is_superuser", sa.Boolean(), nullable=False),
         sa.Column("is_verified", sa.Boolean(), nullable=False),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
@@ -534,7 +546,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_member")),
         sa.UniqueConstraint("email", name=op.f("uq_member_email")),
     )
-    op.create_index(op.f("ix_member_workspace_id"), "member", ["workspace_id"], unique=False)
+    op.create_index(
+        op.f("ix_member_workspace_id_name_id"),
+        "member",
+        ["workspace_id", "name", "id"],
+        unique=False,
+    )
     op.create_table(
         "notification",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -628,6 +645,19 @@ def upgrade() -> None:
         "outside_crew",
         ["workspace_id", "name", "id"],
         unique=False,
+    )
+    op.create_table(
+        "overdue_reminder",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("holder_id", sa.Uuid(), nullable=False),
+        sa.Column("sent_on", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_overdue_reminder_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "holder_id", name=op.f("pk_overdue_reminder")),
     )
     op.create_table(
         "parcel",
@@ -990,6 +1020,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_parcel_workspace_id_created_at_id"), table_name="parcel")
     op.drop_index(op.f("ix_parcel_status_is_late_transit_to"), table_name="parcel")
     op.drop_table("parcel")
+    op.drop_table("overdue_reminder")
     op.drop_index(op.f("ix_outside_crew_workspace_id_name_id"), table_name="outside_crew")
     op.drop_table("outside_crew")
     op.drop_index(op.f("ix_outbox_mail_next_attempt_at"), table_name="outbox_mail")
@@ -999,7 +1030,7 @@ def downgrade() -> None:
         op.f("ix_notification_workspace_id_recipient_id_created_at_id"), table_name="notification"
     )
     op.drop_table("notification")
-    op.drop_index(op.f("ix_member_workspace_id"), table_name="member")
+    op.drop_index(op.f("ix_member_workspace_id_name_id"), table_name="member")
     op.drop_table("member")
     op.drop_index(op.f("ix_kit_workspace_id_name_id"), table_name="kit")
     op.drop_table("kit")
@@ -1022,6 +1053,7 @@ def downgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.drop_table("item")
+    op.drop_index(op.f("ix_invitation_workspace_id_email"), table_name="invitation")
     op.drop_table("invitation")
     op.drop_index(op.f("ix_gear_note_workspace_id_item_id_created_at_id"), table_name="gear_note")
     op.drop_table("gear_note")
@@ -1056,3 +1088,4 @@ def downgrade() -> None:
     op.drop_table("booking")
     op.drop_table("applied_operation")
     op.drop_table("workspace")
+    op.drop_table("deleted_workspace")

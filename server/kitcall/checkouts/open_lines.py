@@ -1,0 +1,17 @@
+"""SQL conditions that join Checkout to its open lines, through the partial index on them."""
+
+from sqlalchemy import ColumnElement, and_
+from sqlmodel import col
+
+from kitcall.checkouts.models import Checkout, CheckoutLine
+from kitcall.core.clock import get_now
+
+IS_OPEN_LINE = and_(
+    col(CheckoutLine.workspace_id) == Checkout.workspace_id,
+    col(CheckoutLine.checkout_id) == Checkout.id,
+    col(CheckoutLine.closed_at).is_(None),
+)
+
+
+def build_overdue_condition() -> ColumnElement[bool]:
+    return and_(IS_OPEN_LINE, col(Checkout.due_at) < get_now())

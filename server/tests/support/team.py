@@ -1,0 +1,32 @@
+from datetime import timedelta
+
+import time_machine
+
+from kitcall.core.clock import get_now
+from tests.support.clients import PASSWORD, generate_email
+
+
+def advance_clock(**duration):
+    return time_machine.travel(get_now() + timedelta(**duration))
+
+
+def read_error(response):
+    return response.status_code, response.json()["code"]
+
+
+async def create_invitation(admin, **fields):
+    return await admin.post_json("/invitations", {"email": generate_email(), **fields})
+
+
+async def accept_invitation(client, token, password=PASSWORD):
+    body = {"token": token, "name": "Ana Silva", "password": password}
+    return await client.post("/auth/accept-invitation", json=body)
+
+
+async def log_in(client, email, password=PASSWORD):
+    return await client.post("/auth/login", json={"email": email, "password": password})
+
+
+async def get_team_member(client, member_id):
+    page = await client.get_json("/members")
+    return next(member for member in page["results"] if member["id"] == member_id)
