@@ -13,7 +13,7 @@ from sqlmodel import SQLModel
 
 # Importing the routes registers every table.
 import kitcall.routers  # noqa: F401
-from dev.jobs import InProcessJobQueue
+from dev.jobs import InProcessJobQueue, run_jobs_in_process
 from kitcall.core.context import AppContext
 from kitcall.core.rate_limit import RateLimiter
 from kitcall.core.settings import Settings
@@ -49,7 +49,7 @@ async def create_sqlite_engine(database_uri: str) -> AsyncEngine:
 
 @asynccontextmanager
 async def open_in_memory_context(settings: Settings) -> AsyncIterator[AppContext]:
-    """Yield a context on an empty database. Jobs run only under run_jobs_in_process."""
+    """Yield a context on an empty database."""
     database_uri = f"file:{uuid4().hex}?mode=memory&cache=shared"
     # SQLite discards the data with its last connection, and the pool may replace its own.
     with closing(sqlite3.connect(database_uri, uri=True)):
@@ -61,6 +61,7 @@ async def open_in_memory_context(settings: Settings) -> AsyncIterator[AppContext
             rate_limiter=RateLimiter(MemoryStorage()),
         )
         try:
-            yield context
+            async with run_jobs_in_process(context) as context_with_jobs:
+                yield context_with_jobs
         finally:
             await context.close()

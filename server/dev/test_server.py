@@ -8,7 +8,6 @@ import argparse
 import asyncio
 import json
 import os
-import signal
 import socket
 import sys
 import threading
@@ -16,24 +15,16 @@ from contextlib import AsyncExitStack
 
 from dev.demo.runner import seed_demo
 from dev.jobs import run_jobs_in_process
-from dev.serving import bind_loopback_socket, get_socket_url, serve_dev_app
+from dev.serving import bind_socket, get_socket_url, serve_dev_app, watch_stop_signals
 from dev.temporary_settings import build_environment, create_temporary_settings
 from kitcall.connections import create_context
 from kitcall.core.settings import Settings
 
 
-def watch_for_stop_request() -> threading.Event:
-    stop_request = threading.Event()
-
-    def wait_for_end_of_input() -> None:
-        while os.read(sys.stdin.fileno(), 1024):
-            pass
-        stop_request.set()
-
-    threading.Thread(target=wait_for_end_of_input, daemon=True).start()
-    for signal_number in (signal.SIGINT, signal.SIGTERM):
-        signal.signal(signal_number, lambda *_: stop_request.set())
-    return stop_request
+def wait_for_end_of_input(stop_request: threading.Event) -> None:
+    while os.read(sys.stdin.fileno(), 1024):
+        pass
+    stop_request.set()
 
 
 async def serve_until_stopped(
@@ -61,8 +52,9 @@ def main() -> None:
     parser.add_argument("--jobs", action="store_true", help="run background jobs in this process")
     arguments = parser.parse_args()
 
-    stop_request = watch_for_stop_request()
-    listener = bind_loopback_socket()
+    stop_request = watch_stop_signals()
+    threading.Thread(target=wait_for_end_of_input, args=[stop_request], daemon=True).start()
+    listener = bind_socket()
     with create_temporary_settings(get_socket_url(listener)) as settings:
         asyncio.run(serve_until_stopped(settings, listener, arguments, stop_request))
 

@@ -37,7 +37,7 @@ async def create_company(app: FastAPI) -> Demo:
     )
     members = [admin]
     for login in MEMBER_LOGINS:
-        invitation = await admin.post("/invitations", {"email": login["email"]})
+        invitation = await admin.post("/invitations", {"email": login["email"], "sendMail": False})
         path = "/auth/accept-invitation"
         members.append(await create_account(app, path, login, token=invitation["token"]))
     first_names = [login["name"].split()[0].lower() for login in LOGINS["members"]]

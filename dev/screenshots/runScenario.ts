@@ -1,0 +1,97 @@
+import type {Browser} from 'playwright-core';
+import '../preview/previewWindow';
+import {setFaults} from '../serverControls';
+import type {Accounts} from './accounts';
+import type {ColorScheme, Options} from './options';
+import {PhonePage} from './phonePage';
+import type {Scenario, ScenarioContext} from './scenario';
+
+export interface Environment {
+  browser: Browser;
+  previewUrl: string;
+  serverUrl: string;
+  accounts: Accounts;
+  options: Options;
+}
+
+export type ScreenshotHandler = (
+  name: string,
+  scheme: ColorScheme,
+  image: Buffer,
+) => void;
+
+/** Runs `scenario` on a phone of its own. After a failure it captures the screen and rejects. */
+export async function runScenario(
+  scenario: Scenario,
+  {browser, previewUrl, serverUrl, accounts, options}: Environment,
+  onScreenshot: ScreenshotHandler,
+): Promise<void> {
+  const {api, storageState} = await accounts.getSession(
+    scenario.account ?? 'admin',
+  );
+  const phone = await PhonePage.create(
+    browser,
+    previewUrl,
+    options.width,
+    storageState,
+  );
+  const {page} = phone;
+
+  async function capture(name: string) {
+    await page.mouse.move(0, 0);
+    for (const colorScheme of options.schemes) {
+      await page.emulateMedia({colorScheme});
+      await phone.waitUntilSettled();
+      onScreenshot(name, colorScheme, await page.screenshot());
+    }
+  }
+
+  const context: ScenarioContext = {
+    page,
+    api,
+    capture,
+    getApi: firstName => accounts.getDemoApi(firstName),
+    open: path => phone.open(path),
+    press: name => phone.press(name),
+    fill: (label, text) => phone.fill(label, text),
+    setFaults: faults => setFaults(serverUrl, faults),
+    setOffline: isOffline =>
+      page.evaluate(isOn => window.phone.setAirplaneMode(isOn), isOffline),
+    useDevice: (action, argument) =>
+      page.evaluate(
+        `(${action})(window.phone.device, ${JSON.stringify(argument)})`,
+      ),
+    async scanCode(code) {
+      await page.waitForFunction(() => window.phone.device.camera.isScanning);
+      await page.evaluate(
+        value => window.phone.device.camera.scanCode(value),
+        code,
+      );
+    },
+    async scroll(distance) {
+      await page.mouse.move(options.width / 2, 400);
+      await page.mouse.wheel(0, distance);
+      await phone.waitUntilSettled();
+    },
+  };
+
+  const initializers = [
+    `device => { device.localization.languageTags = ${JSON.stringify([options.language === 'en' ? 'en-GB' : options.language])}; }`,
+    scenario.prepareDevice ?? '',
+  ];
+  await page.addInitScript(`window.deviceInitializers = [${initializers}]`);
+  await page.emulateMedia({colorScheme: options.schemes[0]});
+
+  try {
+    await scenario.run(context);
+    if (phone.uncaughtErrors[0]) {
+      throw phone.uncaughtErrors[0];
+    }
+  } catch (error) {
+    await capture(`FAILED ${scenario.name}`);
+    throw phone.uncaughtErrors[0] ?? error;
+  } finally {
+    await page.close();
+    await setFaults(serverUrl, {});
+  }
+}
