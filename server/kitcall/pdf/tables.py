@@ -51,4 +51,6 @@ def build_data_table(
 
 def build_columns(columns: Sequence[Sequence[Flowable]], column_widths: Sequence[float]) -> Table:
     """Place each list of flowables beside the previous one."""
-    return Table([[list(column) for column in columns]], column_widths, style=LAYOUT_TABLE_STYLE)
+    cells = [[list(column) for column in columns]]
+    # Without splitInRow, a column that is taller than a page raises LayoutError.
+    return Table(cells, column_widths, style=LAYOUT_TABLE_STYLE, splitInRow=1)

@@ -1,0 +1,71 @@
+from uuid import UUID
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from kitcall.core.errors import ConflictError
+from kitcall.core.pagination import Page, PageRequest, fetch_page
+from kitcall.items.bulk import update_items
+from kitcall.items.history import record_item_events
+from kitcall.items.models import Item, ItemEventKind, ItemStatus
+from kitcall.quotes.models import Quote
+from kitcall.quotes.pricing import get_item_ids, price_record
+from kitcall.sales.models import Sale
+from kitcall.sales.schemas import SaleCreate, SalePublic, SaleUpdate
+from kitcall.writes.transaction import Transaction
+
+
+async def list_sales(
+    session: AsyncSession, workspace_id: UUID, page_request: PageRequest, customer_id: UUID | None
+) -> Page[SalePublic]:
+    statement = select(Sale).where(Sale.workspace_id == workspace_id)
+    if customer_id:
+        statement = statement.where(Sale.customer_id == customer_id)
+    return await fetch_page(
+        session, statement, SalePublic, page_request, sort_fields=("sold_at", "id"), descending=True
+    )
+
+
+async def create_sale(transaction: Transaction, request: SaleCreate) -> SalePublic:
+    # A quote that was deleted while the request was queued is dropped.
+    quote = await transaction.get_record(Quote, request.quote_id)
+    sale = Sale(
+        workspace_id=transaction.workspace.id,
+        currency=quote.currency if quote else transaction.workspace.currency,
+        **request.get_values(),
+    )
+    sale.quote_id = quote.id if quote else None
+    sale.sold_at = request.sold_at or transaction.occurred_at
+    await price_record(transaction, sale)
+    await transaction.insert_record(sale)
+    await retire_sold_items(transaction, get_item_ids(sale))
+    return SalePublic.model_validate(sale)
+
+
+async def update_sale(transaction: Transaction, sale_id: UUID, request: SaleUpdate) -> SalePublic:
+    sale = await transaction.get_record_or_raise(Sale, sale_id)
+    previous_item_ids = set(get_item_ids(sale))
+    sale.sqlmodel_update(request.get_changes())
+    await price_record(transaction, sale)
+    transaction.save_record(sale)
+    added_item_ids = [id_ for id_ in get_item_ids(sale) if id_ not in previous_item_ids]
+    await retire_sold_items(transaction, added_item_ids)
+    return SalePublic.model_validate(sale)
+
+
+async def delete_sale(transaction: Transaction, sale_id: UUID) -> None:
+    await transaction.delete_record(await transaction.get_record_or_raise(Sale, sale_id))
+
+
+async def retire_sold_items(transaction: Transaction, item_ids: list[UUID]) -> None:
+    statement = select(Item.id).where(
+        Item.workspace_id == transaction.workspace.id,
+        col(Item.id).in_(item_ids),
+        Item.status == ItemStatus.CHECKED_OUT,
+    )
+    if checked_out_id := (await transaction.session.exec(statement)).first():
+        message = f"item {checked_out_id} is checked out"
+        raise ConflictError("item_checked_out", message, field="lines")
+    await update_items(transaction, item_ids, status=ItemStatus.RETIRED)
+    # Members can read an item's history, so the entry names no customer and no price.
+    await record_item_events(transaction, item_ids, ItemEventKind.SOLD)

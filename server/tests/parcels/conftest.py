@@ -1,0 +1,1 @@
+from tests.support.mail import mailbox, worker  # noqa: F401
