@@ -14,7 +14,9 @@ CUSTOMERS = [
     {"name": "Nordwind TV", "phone": "+49 431 555 0109"},
 ]
 
-RENTAL_TERMS = "Collection from 09:00 on the first day. The customer insures the gear while it is out."
+RENTAL_TERMS = (
+    "Collection from 09:00 on the first day. The customer insures the gear while it is out."
+)
 
 
 def build_gear_line(demo: Demo, asset_tag: str, days: int, **fields: object) -> Record:
