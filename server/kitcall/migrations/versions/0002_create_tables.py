@@ -518,6 +518,53 @@ def upgrade() -> None:
         op.f("ix_kit_workspace_id_name_id"), "kit", ["workspace_id", "name", "id"], unique=False
     )
     op.create_table(
+        "lockbox_doc",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("document", "policy", name="lockboxdockind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("file_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("mime_type", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("byte_count", sa.Integer(), nullable=False),
+        sa.Column("encrypted_blob_path", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("iv", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("wrapped_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("uploaded_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_lockbox_doc_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_lockbox_doc")),
+    )
+    op.create_index(
+        op.f("ix_lockbox_doc_workspace_id_created_at_id"),
+        "lockbox_doc",
+        ["workspace_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "lockbox_key",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("wrapped_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_lockbox_key_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_lockbox_key")),
+        sa.UniqueConstraint("workspace_id", name=op.f("uq_lockbox_key_workspace_id")),
+    )
+    op.create_table(
         "member",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -990,9 +1037,42 @@ def upgrade() -> None:
         ["workspace_id", "item_id"],
         unique=False,
     )
+    op.create_table(
+        "share_link",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("doc_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("revoked", sa.Boolean(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "doc_id"],
+            ["lockbox_doc.workspace_id", "lockbox_doc.id"],
+            name=op.f("fk_share_link_workspace_id_doc_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_share_link_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_share_link")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_share_link_token_hash")),
+    )
+    op.create_index(
+        op.f("ix_share_link_workspace_id_doc_id_created_at_id"),
+        "share_link",
+        ["workspace_id", "doc_id", "created_at", "id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_share_link_workspace_id_doc_id_created_at_id"), table_name="share_link")
+    op.drop_table("share_link")
     op.drop_index(op.f("ix_item_code_workspace_id_item_id"), table_name="item_code")
     op.drop_table("item_code")
     op.drop_index(op.f("ix_task_workspace_id_shoot_id"), table_name="task")
@@ -1032,6 +1112,9 @@ def downgrade() -> None:
     op.drop_table("notification")
     op.drop_index(op.f("ix_member_workspace_id_name_id"), table_name="member")
     op.drop_table("member")
+    op.drop_table("lockbox_key")
+    op.drop_index(op.f("ix_lockbox_doc_workspace_id_created_at_id"), table_name="lockbox_doc")
+    op.drop_table("lockbox_doc")
     op.drop_index(op.f("ix_kit_workspace_id_name_id"), table_name="kit")
     op.drop_table("kit")
     op.drop_table("item_event")
