@@ -14,7 +14,7 @@ from tests.support.shoots import (
     pick_up_kit,
 )
 
-VECTORS = json.loads((Path(__file__).parents[3] / "test/vectors/shootKitIds.json").read_text())
+VECTORS = json.loads((Path(__file__).parents[3] / "test/vectors/shoot-kit-ids.json").read_text())
 
 
 @pytest.fixture
