@@ -2,6 +2,7 @@ import csv
 from pathlib import Path
 
 from dev.demo.company import Demo
+from dev.demo.maintenance import create_finished_repairs, create_notes, create_open_repairs
 
 # A case comes before its contents.
 ITEM_ROWS = list(
@@ -22,12 +23,16 @@ OUTSIDE_CREW = [
 
 
 async def seed(demo: Demo) -> None:
-    """Add the demo company's items, outside crew and checkouts."""
+    """Add the demo company's items, outside crew, checkouts, repairs and notes."""
     await create_items(demo)
     for person in OUTSIDE_CREW:
         demo.outside_crew[person["name"]] = await demo.admin.post("/outside-crew", person)
+    await link_codes(demo)
+    await create_finished_repairs(demo)
     await create_closed_checkouts(demo)
     await create_open_checkouts(demo)
+    await create_open_repairs(demo)
+    await create_notes(demo)
 
 
 async def create_items(demo: Demo) -> None:
@@ -36,6 +41,13 @@ async def create_items(demo: Demo) -> None:
         if case_tag := body.pop("caseTag", None):
             body["parentCaseId"] = demo.get_item_id(case_tag)
         demo.items[row["assetTag"]] = await demo.admin.post("/items", body, demo.get_time(-90))
+
+
+async def link_codes(demo: Demo) -> None:
+    for asset_tag, uid in [("C-0007", "04A224B2C35E80"), ("K-0001", "04B91C6AD27F81")]:
+        await demo.admin.put(f"/items/{demo.get_item_id(asset_tag)}/nfc-tag", {"uid": uid})
+    for code in ("036000291452", "https://assets.northlight.example/hardware/118"):
+        await demo.admin.post(f"/items/{demo.get_item_id('C-0007')}/codes", {"code": code})
 
 
 async def create_closed_checkouts(demo: Demo) -> None:

@@ -8,6 +8,7 @@ from kitcall.items.history import record_item_events
 from kitcall.items.models import Item, ItemEventKind, ItemStatus
 from kitcall.items.schemas import ItemCreate, ItemPublic, ItemUpdate
 from kitcall.items.search import build_search_fields
+from kitcall.kits.service import remove_item_from_kits
 from kitcall.notes.service import delete_item_notes
 from kitcall.repairs.service import delete_item_tickets
 from kitcall.writes.transaction import Transaction
@@ -51,6 +52,7 @@ async def delete_item(transaction: Transaction, item_id: UUID) -> None:
         raise ConflictError("item_checked_out", f"item {item_id} is checked out")
     await unpack_case(transaction, item)
     await record_item_events(transaction, [item.id], ItemEventKind.DELETED, detail=item.name)
+    await remove_item_from_kits(transaction, item.id)
     await delete_item_notes(transaction, item.id)
     await delete_item_tickets(transaction, item.id)
     await release_item_codes(transaction, item)

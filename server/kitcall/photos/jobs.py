@@ -23,7 +23,7 @@ MIN_FILE_AGE = timedelta(days=1)
 async def delete_unused_photos(context: AppContext) -> None:
     async with context.open_session() as session:
         for workspace_id in (await session.exec(select(Workspace.id))).all():
-            directory = get_photo_directory(context.settings) / str(workspace_id)
+            directory = get_photo_directory(context.settings, workspace_id)
             used_urls = await load_photo_urls(session, workspace_id)
             await anyio.to_thread.run_sync(delete_unused_files, directory, used_urls)
 

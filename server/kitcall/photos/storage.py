@@ -26,12 +26,12 @@ class PhotoSize(StrEnum):
     THUMBNAIL = auto()
 
 
-def get_photo_directory(settings: Settings) -> Path:
-    return settings.storage_directory / "photos"
+def get_photo_directory(settings: Settings, workspace_id: UUID) -> Path:
+    return settings.storage_directory / str(workspace_id) / "photos"
 
 
 def get_photo_path(settings: Settings, workspace_id: UUID, photo_id: UUID, size: PhotoSize) -> Path:
-    return get_photo_directory(settings) / str(workspace_id) / f"{photo_id}.{size}.jpg"
+    return get_photo_directory(settings, workspace_id) / f"{photo_id}.{size}.jpg"
 
 
 def build_photo_url(photo_id: UUID | str) -> str:

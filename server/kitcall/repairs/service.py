@@ -2,6 +2,8 @@ from uuid import UUID
 
 from sqlmodel import select
 
+from kitcall.comments.models import CommentParentType
+from kitcall.comments.service import delete_thread
 from kitcall.items.bulk import save_item
 from kitcall.items.history import record_item_events
 from kitcall.items.models import Item, ItemEventKind, ItemStatus
@@ -53,7 +55,7 @@ async def apply_ticket_status(
 
 async def delete_ticket(transaction: Transaction, ticket_id: UUID) -> None:
     ticket = await transaction.get_record_or_raise(RepairTicket, ticket_id)
-    await transaction.delete_record(ticket)
+    await delete_ticket_and_comments(transaction, ticket)
     await refresh_item_status(transaction, ticket.item_id)
 
 
@@ -62,7 +64,12 @@ async def delete_item_tickets(transaction: Transaction, item_id: UUID) -> None:
         RepairTicket.workspace_id == transaction.workspace.id, RepairTicket.item_id == item_id
     )
     for ticket in (await transaction.session.exec(statement)).all():
-        await transaction.delete_record(ticket)
+        await delete_ticket_and_comments(transaction, ticket)
+
+
+async def delete_ticket_and_comments(transaction: Transaction, ticket: RepairTicket) -> None:
+    await delete_thread(transaction, CommentParentType.TICKET, ticket.id)
+    await transaction.delete_record(ticket)
 
 
 async def record_ticket_event(

@@ -62,3 +62,12 @@ async def test_list_continues_from_its_cursor(admin):
 
     names = [item["name"] for item in first_page["results"] + second_page["results"]]
     assert (names, second_page["nextCursor"]) == (["a", "B", "C"], None)
+
+
+async def test_deleting_an_item_removes_it_from_its_kits(admin):
+    item = await create_item(admin)
+    await admin.post_json("/kits", {"name": "Camera kit", "itemIds": [item["id"]]})
+
+    await admin.delete(f"/items/{item['id']}")
+
+    assert (await admin.pull_collection("kits"))[0]["itemIds"] == []

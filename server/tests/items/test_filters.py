@@ -1,0 +1,50 @@
+import pytest
+
+from tests.support.gear import check_out, create_item
+from tests.support.items import (
+    get_event_kinds,
+)
+
+
+async def list_names(client, **params):
+    return [item["name"] for item in (await client.get_json("/items", **params))["results"]]
+
+
+@pytest.mark.parametrize(
+    ("params", "expected_names"),
+    [
+        ({"status": "checked_out"}, ["FX6"]),
+        ({"category": "Camera"}, ["FX3", "FX6"]),
+        ({"category": "Camera", "status": "available"}, ["FX3"]),
+        ({"query": "", "category": "", "status": ""}, ["FX3", "FX6", "Tripod"]),
+    ],
+)
+async def test_list_applies_its_filters(admin, params, expected_names):
+    await create_item(admin, name="FX3", category="Camera")
+    await create_item(admin, name="Tripod", category="Grip")
+    await check_out(admin, [await create_item(admin, name="FX6", category="Camera")])
+
+    assert await list_names(admin, **params) == expected_names
+
+
+@pytest.mark.parametrize("query", ["%", "_", "\\"])
+async def test_search_treats_wildcards_as_text(admin, query):
+    await create_item(admin, name="50% ND_filter \\ 4x4")
+    await create_item(admin, name="Tripod")
+
+    assert await list_names(admin, query=query) == ["50% ND_filter \\ 4x4"]
+
+
+async def test_list_omits_other_workspaces(admin, outsider):
+    await create_item(outsider)
+
+    assert await list_names(admin) == []
+
+
+async def test_deleted_item_keeps_its_history(admin):
+    item = await create_item(admin)
+    await admin.put_json(f"/items/{item['id']}", {"location": "Bay 3"})
+
+    await admin.delete(f"/items/{item['id']}")
+
+    assert await get_event_kinds(admin, item) == ["deleted", "moved", "created"]
