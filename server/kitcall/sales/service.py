@@ -1,13 +1,11 @@
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from kitcall.core.errors import ConflictError
 from kitcall.core.pagination import Page, PageRequest, fetch_page
-from kitcall.items.bulk import update_items
-from kitcall.items.history import record_item_events
-from kitcall.items.models import Item, ItemEventKind, ItemStatus
+from kitcall.items.models import ItemEventKind
+from kitcall.items.retirement import retire_items
 from kitcall.quotes.models import Quote
 from kitcall.quotes.pricing import get_item_ids, price_record
 from kitcall.sales.models import Sale
@@ -58,14 +56,5 @@ async def delete_sale(transaction: Transaction, sale_id: UUID) -> None:
 
 
 async def retire_sold_items(transaction: Transaction, item_ids: list[UUID]) -> None:
-    statement = select(Item.id).where(
-        Item.workspace_id == transaction.workspace.id,
-        col(Item.id).in_(item_ids),
-        Item.status == ItemStatus.CHECKED_OUT,
-    )
-    if checked_out_id := (await transaction.session.exec(statement)).first():
-        message = f"item {checked_out_id} is checked out"
-        raise ConflictError("item_checked_out", message, field="lines")
-    await update_items(transaction, item_ids, status=ItemStatus.RETIRED)
     # Members can read an item's history, so the entry names no customer and no price.
-    await record_item_events(transaction, item_ids, ItemEventKind.SOLD)
+    await retire_items(transaction, item_ids, ItemEventKind.SOLD, field="lines")
