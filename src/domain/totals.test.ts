@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import vectors from '../../test/vectors/totals.json';
 import {computeTotals} from './totals';
 
@@ -11,7 +11,7 @@ test.each(vectors)('totals match the shared vector: $name', vector => {
 });
 
 test('the total equals the formula in integer arithmetic, rounded half up', () => {
-  const cents = fc.bigInt(0n, 99_999_999_999n);
+  const cents = fc.bigInt({min: 0n, max: 99_999_999_999n});
   const line = fc.record({
     qty: fc.integer({min: 1, max: 9999}),
     priceCents: cents,
@@ -21,7 +21,7 @@ test('the total equals the formula in integer arithmetic, rounded half up', () =
   fc.assert(
     fc.property(
       fc.array(line),
-      fc.bigInt(0n, 10_000n),
+      fc.bigInt({min: 0n, max: 10_000n}),
       cents,
       (lines, basisPoints, shippingCents) => {
         const subtotalCents = lines.reduce(
