@@ -1,6 +1,6 @@
 from typing import NamedTuple
 
-from dev.demo.company import Demo, Record
+from dev.demo.company import LOGINS, Demo, Record
 
 KIT_TAGS = {
     "Camera kit A": ["K-0003", "L-0108", "R-0002", "M-0016", "D-0004", "D-0005"],
@@ -58,7 +58,9 @@ SHOOT_PLANS = [
 
 
 async def seed(demo: Demo) -> None:
-    """Add the demo company's shoots, kits and pickups."""
+    """Add the demo company's shoots, kits and pickups, and the crew's job titles."""
+    for member, login in zip(demo.members.values(), LOGINS["members"], strict=True):
+        await member.put("/me", {"jobTitle": login["jobTitle"]})
     kits = {
         name: await demo.admin.post(
             "/kits", {"name": name, "itemIds": [demo.get_item_id(tag) for tag in asset_tags]}
