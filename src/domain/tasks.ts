@@ -1,0 +1,69 @@
+import type {Schemas} from '../services/types';
+
+type Task = Schemas['TaskPublic'];
+
+export const TASK_FILTERS = ['mine', 'all', 'done'] as const;
+export type TaskFilter = (typeof TASK_FILTERS)[number];
+
+export type DueGroup = 'overdue' | 'today' | 'upcoming' | 'undated';
+
+/** `mine` and `all` hold open tasks; `done` holds everyone's completed tasks. */
+export function matchesTaskFilter(
+  task: Task,
+  filter: TaskFilter,
+  memberId: string,
+): boolean {
+  switch (filter) {
+    case 'mine':
+      return !task.done && task.assigneeId === memberId;
+    case 'all':
+      return !task.done;
+    case 'done':
+      return task.done;
+  }
+}
+
+function getSortTime(task: Task): number {
+  if (task.done) {
+    return -Date.parse(task.completedAt ?? task.createdAt);
+  }
+  return task.dueAt ? Date.parse(task.dueAt) : Number.MAX_SAFE_INTEGER;
+}
+
+/** Sorts open tasks by due time with undated ones last, then completed tasks, latest first. */
+export function sortTasks<Row extends Task>(tasks: readonly Row[]): Row[] {
+  return tasks
+    .map(task => ({
+      task,
+      sortTime: getSortTime(task),
+      createdTime: Date.parse(task.createdAt),
+    }))
+    .sort(
+      (a, b) =>
+        Number(a.task.done) - Number(b.task.done) ||
+        a.sortTime - b.sortTime ||
+        a.createdTime - b.createdTime ||
+        (a.task.id < b.task.id ? -1 : 1),
+    )
+    .map(({task}) => task);
+}
+
+export function isTaskOverdue(task: Task, nowMs: number): boolean {
+  return !task.done && task.dueAt !== null && Date.parse(task.dueAt) < nowMs;
+}
+
+/** `endOfTodayMs` is the last millisecond of the current day. */
+export function getDueGroup(
+  dueAt: string | null,
+  nowMs: number,
+  endOfTodayMs: number,
+): DueGroup {
+  if (dueAt === null) {
+    return 'undated';
+  }
+  const dueMs = Date.parse(dueAt);
+  if (dueMs < nowMs) {
+    return 'overdue';
+  }
+  return dueMs <= endOfTodayMs ? 'today' : 'upcoming';
+}
