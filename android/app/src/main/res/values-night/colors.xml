@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#6DB1FF</color>
+</resources>
