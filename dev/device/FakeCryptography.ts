@@ -13,6 +13,23 @@ export class FakeCryptography implements Cryptography {
     return crypto.getRandomValues(new Uint8Array(length));
   }
 
+  async deriveKey(secret: Uint8Array, info: string): Promise<Uint8Array> {
+    const key = await crypto.subtle.importKey(
+      'raw',
+      new Uint8Array(secret),
+      'HKDF',
+      false,
+      ['deriveBits'],
+    );
+    const algorithm = {
+      name: 'HKDF',
+      hash: 'SHA-256',
+      salt: new Uint8Array(),
+      info: new TextEncoder().encode(info),
+    };
+    return new Uint8Array(await crypto.subtle.deriveBits(algorithm, key, 256));
+  }
+
   async encrypt(
     key: Uint8Array,
     iv: Uint8Array,

@@ -1,5 +1,7 @@
 export interface Cryptography {
   getRandomBytes(length: number): Uint8Array;
+  /** HKDF-SHA256 with no salt. Returns 32 bytes. */
+  deriveKey(secret: Uint8Array, info: string): Promise<Uint8Array>;
   /** AES-256-GCM. The result is the ciphertext followed by its 16-byte tag. */
   encrypt(
     key: Uint8Array,

@@ -2,6 +2,7 @@ import {
   Buffer,
   createCipheriv,
   createDecipheriv,
+  hkdfSync,
   randomBytes,
 } from 'react-native-quick-crypto';
 import type {Cryptography} from '../cryptography';
@@ -11,6 +12,10 @@ const TAG_BYTE_COUNT = 16;
 
 export const cryptography: Cryptography = {
   getRandomBytes: length => randomBytes(length),
+
+  // RFC 5869 defines an absent salt as 32 zero bytes.
+  deriveKey: async (secret, info) =>
+    hkdfSync('sha256', secret, new Uint8Array(32), info, 32),
 
   async encrypt(key, iv, plaintext) {
     const cipher = createCipheriv(ALGORITHM, key, iv);
