@@ -8,6 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kitcall.checkouts.models import Checkout, CheckoutLine, LineStatus
 from kitcall.checkouts.open_lines import IS_OPEN_LINE, build_overdue_condition
+from kitcall.core.clock import get_now
 from kitcall.core.pagination import Page, PageRequest, fetch_page
 from kitcall.core.text import split_search_terms
 from kitcall.crew.people import get_person_names
@@ -62,12 +63,14 @@ async def build_rows(
     )
     lines = (await session.exec(statement)).all()
     due_times = {item_id: due_at for item_id, due_at, _ in lines}
+    overdue_ids = {item_id for item_id, due_at, _ in lines if due_at and due_at < get_now()}
     missing_ids = {item_id for item_id, _, status in lines if status is LineStatus.MISSING}
     return [
         BoardRow(
             item=item,
             holder_name=holder_names.get(item.holder_id) if item.holder_id else None,
             due_at=due_times.get(item.id),
+            is_overdue=item.id in overdue_ids,
             is_missing=item.id in missing_ids,
         )
         for item in items

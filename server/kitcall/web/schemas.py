@@ -19,6 +19,7 @@ class BoardRow(ApiModel):
     item: ItemPublic
     holder_name: str | None
     due_at: datetime | None
+    is_overdue: bool
     is_missing: bool
 
 

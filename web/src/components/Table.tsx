@@ -1,0 +1,18 @@
+import type {ReactNode} from 'react';
+import styles from './Table.module.css';
+
+interface TableProps {
+  label: string;
+  /** A `thead` and a `tbody`. Cells with `data-wide-only` are hidden in a narrow window. */
+  children: ReactNode;
+}
+
+export function Table({label, children}: TableProps) {
+  return (
+    <div className={styles.scroller}>
+      <table className={styles.table} aria-label={label}>
+        {children}
+      </table>
+    </div>
+  );
+}

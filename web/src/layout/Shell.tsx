@@ -1,0 +1,41 @@
+import {useQuery} from '@tanstack/react-query';
+import {Navigate, Outlet, ScrollRestoration, useLocation} from 'react-router';
+import {profileQuery} from '../api/profile';
+import {useToken} from '../api/session';
+import {useLiveUpdates} from '../api/useLiveUpdates';
+import {Card} from '../components/Card';
+import {QueryContent} from '../components/QueryContent';
+import {Header} from './Header';
+import styles from './Shell.module.css';
+
+/** The frame of every page that needs a signed-in member. */
+export function Shell() {
+  const token = useToken();
+  const location = useLocation();
+  if (!token) {
+    return <Navigate to="/sign-in" replace state={{from: location}} />;
+  }
+  return <SignedInShell key={token} token={token} />;
+}
+
+function SignedInShell({token}: {token: string}) {
+  const profile = useQuery(profileQuery);
+  const isLive = useLiveUpdates(token);
+  return (
+    <div className={styles.shell}>
+      <Header profile={profile.data} isLive={isLive} />
+      <main>
+        {profile.data ? (
+          <Outlet />
+        ) : (
+          <div className={styles.loading}>
+            <Card>
+              <QueryContent query={profile}>{() => null}</QueryContent>
+            </Card>
+          </div>
+        )}
+      </main>
+      <ScrollRestoration />
+    </div>
+  );
+}
