@@ -1,3 +1,5 @@
+from kitcall.stocktakes.models import Stocktake
+from kitcall.stocktakes.schemas import StocktakePublic
 from kitcall.sync.types import SyncedType
 
-SYNCED_TYPES: list[SyncedType] = []
+SYNCED_TYPES = [SyncedType("stocktakes", "stocktake.updated", Stocktake, StocktakePublic)]

@@ -336,6 +336,51 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "inventory_import",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "uploaded",
+                "running",
+                "succeeded",
+                "failed",
+                name="importstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column(
+            "options",
+            sa.JSON().with_variant(postgresql.JSONB(astext_type=sa.Text()), "postgresql"),
+            nullable=False,
+        ),
+        sa.Column(
+            "counts",
+            sa.JSON().with_variant(postgresql.JSONB(astext_type=sa.Text()), "postgresql"),
+            nullable=False,
+        ),
+        sa.Column("error_message", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_inventory_import_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_inventory_import")),
+    )
+    op.create_index(
+        op.f("ix_inventory_import_state_created_at"),
+        "inventory_import",
+        ["state", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "invitation",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -969,6 +1014,53 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "stocktake",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("case_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "found_item_ids",
+            sa.JSON().with_variant(postgresql.JSONB(astext_type=sa.Text()), "postgresql"),
+            nullable=False,
+        ),
+        sa.Column(
+            "missing_item_ids",
+            sa.JSON().with_variant(postgresql.JSONB(astext_type=sa.Text()), "postgresql"),
+            nullable=False,
+        ),
+        sa.Column(
+            "checked_out_item_ids",
+            sa.JSON().with_variant(postgresql.JSONB(astext_type=sa.Text()), "postgresql"),
+            nullable=False,
+        ),
+        sa.Column(
+            "unexpected_item_ids",
+            sa.JSON().with_variant(postgresql.JSONB(astext_type=sa.Text()), "postgresql"),
+            nullable=False,
+        ),
+        sa.Column(
+            "moved_item_ids",
+            sa.JSON().with_variant(postgresql.JSONB(astext_type=sa.Text()), "postgresql"),
+            nullable=False,
+        ),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("finished_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_stocktake_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_stocktake")),
+    )
+    op.create_index(
+        op.f("ix_stocktake_workspace_id_finished_at_id"),
+        "stocktake",
+        ["workspace_id", "finished_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "task",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1080,6 +1172,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_task_workspace_id_created_at_id"), table_name="task")
     op.drop_index(op.f("ix_task_workspace_id_assignee_id_created_at_id"), table_name="task")
     op.drop_table("task")
+    op.drop_index(op.f("ix_stocktake_workspace_id_finished_at_id"), table_name="stocktake")
+    op.drop_table("stocktake")
     op.drop_index(op.f("ix_shoot_kit_workspace_id_kit_id"), table_name="shoot_kit")
     op.drop_table("shoot_kit")
     op.drop_index(op.f("ix_shoot_workspace_id_start_id"), table_name="shoot")
@@ -1138,6 +1232,8 @@ def downgrade() -> None:
     op.drop_table("item")
     op.drop_index(op.f("ix_invitation_workspace_id_email"), table_name="invitation")
     op.drop_table("invitation")
+    op.drop_index(op.f("ix_inventory_import_state_created_at"), table_name="inventory_import")
+    op.drop_table("inventory_import")
     op.drop_index(op.f("ix_gear_note_workspace_id_item_id_created_at_id"), table_name="gear_note")
     op.drop_table("gear_note")
     op.drop_index(op.f("ix_customer_workspace_id_name_id"), table_name="customer")

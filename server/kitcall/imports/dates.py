@@ -1,0 +1,49 @@
+"""Dates as people type them, with the day or the month first."""
+
+import re
+from datetime import datetime
+from functools import lru_cache
+
+from dateutil import parser
+
+from kitcall.core.fields import MAX_YEAR, MIN_YEAR
+from kitcall.imports.schemas import DateOrder
+
+MAX_DATE_LENGTH = 40
+NUMERIC_DATE = re.compile(r"(\d{1,2})[./-] ?(\d{1,2})[./-] ?(\d{4}|\d{2})(?!\d)")
+YEAR_FIRST_OR_NAMED_MONTH = re.compile(r"\d{4}[./-]\d|\d{8}$|.*[A-Za-z]{3}")
+# dateutil takes a missing part from its default, so a complete date is equal under both.
+DEFAULT_DATES = (datetime.fromisoformat("2000-01-01"), datetime.fromisoformat("2004-03-02"))
+
+
+@lru_cache(maxsize=4096)
+def parse_date(text: str) -> dict[DateOrder, datetime]:
+    """Return the date under each order that fits `text`. Empty if it is not a complete date."""
+    if len(text) > MAX_DATE_LENGTH:
+        return {}
+    if match := NUMERIC_DATE.match(text):
+        days = {DateOrder.DAY_FIRST: int(match[1]), DateOrder.MONTH_FIRST: int(match[2])}
+        readings = {
+            order: parse_complete_date(text, is_day_first=order is DateOrder.DAY_FIRST)
+            for order in DateOrder
+        }
+        # dateutil swaps the day and the month if the requested order is impossible.
+        return {
+            order: value for order, value in readings.items() if value and value.day == days[order]
+        }
+    if YEAR_FIRST_OR_NAMED_MONTH.match(text):
+        value = parse_complete_date(text, is_day_first=False)
+        return dict.fromkeys(DateOrder, value) if value else {}
+    return {}
+
+
+def parse_complete_date(text: str, *, is_day_first: bool) -> datetime | None:
+    try:
+        first, second = (
+            parser.parse(text, dayfirst=is_day_first, default=default) for default in DEFAULT_DATES
+        )
+        # Also raises for an offset of 24 hours or more.
+        first.utcoffset()
+    except (ValueError, OverflowError):
+        return None
+    return first if first == second and MIN_YEAR < first.year < MAX_YEAR else None

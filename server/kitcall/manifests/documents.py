@@ -1,0 +1,119 @@
+"""A manifest as PDF and as CSV, with the columns of an ATA Carnet's general list."""
+
+from collections.abc import AsyncIterator
+from datetime import date
+from decimal import Decimal
+
+from babel.dates import format_date
+from fastapi import Response
+from reportlab.platypus import Flowable, Spacer, TableStyle
+
+from kitcall.accounts.models import Workspace
+from kitcall.core.clock import get_today
+from kitcall.exports.spreadsheets import (
+    SpreadsheetFormat,
+    SpreadsheetRow,
+    build_spreadsheet_response,
+)
+from kitcall.manifests.schemas import Manifest
+from kitcall.manifests.service import LOCALE
+from kitcall.pdf import colors
+from kitcall.pdf.document import build_document, get_content_width
+from kitcall.pdf.responses import PdfResponse, render_pdf_response
+from kitcall.pdf.tables import build_columns, build_data_table
+from kitcall.pdf.text import BODY, CAPTION, HEADING, TITLE, build_paragraph
+
+COLUMN_WIDTH_RATIOS = (0.075, 0.27, 0.17, 0.09, 0.125, 0.155, 0.115)
+NUMERIC_COLUMN_INDEXES = (3, 4, 5)
+MISSING_MARK = "missing"
+TOTALS_ROW_STYLE = TableStyle([("BACKGROUND", (0, -1), (-1, -1), colors.ACCENT_TINT)])
+
+
+def convert_to_kilograms(grams: int | None) -> Decimal | None:
+    return None if grams is None else Decimal(grams).scaleb(-3)
+
+
+def build_headings(manifest: Manifest) -> list[str]:
+    value_heading = f"Value ({manifest.currency})"
+    return ["No.", "Description", "Serial", "Pieces", "Weight (kg)", value_heading, "Origin"]
+
+
+def build_rows(manifest: Manifest) -> list[SpreadsheetRow]:
+    """Return the lines and then the totals. Only a missing value is None."""
+    rows: list[SpreadsheetRow] = [
+        (
+            line_number,
+            line.description,
+            line.serial or "",
+            line.piece_count,
+            convert_to_kilograms(line.weight_grams),
+            line.value,
+            line.origin_country,
+        )
+        for line_number, line in enumerate(manifest.lines, 1)
+    ]
+    total_weight = convert_to_kilograms(manifest.weight_grams)
+    return [*rows, ("", "Total", "", manifest.piece_count, total_weight, manifest.value, "")]
+
+
+async def build_csv_response(manifest: Manifest) -> Response:
+    async def yield_rows() -> AsyncIterator[list[SpreadsheetRow]]:
+        yield build_rows(manifest)
+
+    return await build_spreadsheet_response(
+        SpreadsheetFormat.CSV,
+        build_headings(manifest),
+        yield_rows(),
+        file_stem=f"Manifest {manifest.title}",
+    )
+
+
+async def build_pdf_response(manifest: Manifest, workspace: Workspace) -> PdfResponse:
+    today = get_today(workspace.time_zone)
+    return await render_pdf_response(
+        lambda: render_manifest(manifest, workspace.name, today),
+        file_stem=f"Manifest {manifest.title}",
+    )
+
+
+def format_cell(value: object) -> str:
+    if value is None:
+        return MISSING_MARK
+    return f"{value:,}" if isinstance(value, Decimal) else str(value)
+
+
+def render_manifest(manifest: Manifest, owner: str, issued_on: date) -> bytes:
+    width = get_content_width()
+    table = build_data_table(
+        build_headings(manifest),
+        [list(map(format_cell, row)) for row in build_rows(manifest)],
+        [ratio * width for ratio in COLUMN_WIDTH_RATIOS],
+        numeric_column_indexes=NUMERIC_COLUMN_INDEXES,
+    )
+    table.setStyle(TOTALS_ROW_STYLE)
+    subject = [
+        build_paragraph("For", CAPTION),
+        build_paragraph(manifest.title, HEADING),
+        build_paragraph(manifest.details),
+    ]
+    issuer = [
+        build_paragraph("Issued by", CAPTION),
+        build_paragraph(owner, HEADING),
+        build_paragraph(format_date(issued_on, locale=LOCALE)),
+    ]
+    story: list[Flowable] = [
+        build_paragraph("Equipment manifest", TITLE),
+        Spacer(0, 14),
+        build_columns([subject, issuer], [0.6 * width, 0.4 * width]),
+        Spacer(0, 14),
+        table,
+        Spacer(0, 10),
+        build_paragraph("Weights and values are for all pieces of a line.", CAPTION),
+    ]
+    if manifest.incomplete_line_count:
+        notice = (
+            f"Lines with missing details: {manifest.incomplete_line_count}. "
+            "The totals leave out what is missing."
+        )
+        story.append(build_paragraph(notice, BODY))
+    return build_document(story, title=f"Manifest: {manifest.title}", author=owner)
