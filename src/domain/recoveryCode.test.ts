@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {formatRecoveryCode, parseRecoveryCode} from './recoveryCode';
 
 const CODE = '7K2M-9QXA-4HTB-0ZRC-55NE-W8PD-3GJF-6YV1';
