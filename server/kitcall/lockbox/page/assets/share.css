@@ -123,8 +123,7 @@ h1 {
   line-height: 1.3;
 }
 p,
-dt,
-footer {
+dt {
   color: var(--muted);
 }
 
