@@ -1,0 +1,22 @@
+import type {Schemas} from '../services/types';
+import type {Collection} from './Collection';
+
+type SyncChanges = Required<Schemas['SyncChanges']>;
+
+export type CollectionName = keyof SyncChanges;
+
+export type RecordOf<Name extends CollectionName> =
+  SyncChanges[Name]['records'][number];
+
+/** Every synced record of a workspace, by collection. */
+export type Collections = {
+  readonly [Name in CollectionName]: Collection<RecordOf<Name>>;
+};
+
+export type Workspace = RecordOf<'workspaces'>;
+export type Member = RecordOf<'members'>;
+export type OutsideCrew = RecordOf<'outsideCrew'>;
+export type Item = RecordOf<'items'>;
+export type Checkout = RecordOf<'checkouts'>;
+export type RepairTicket = RecordOf<'tickets'>;
+export type PersonType = Schemas['PersonType'];

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const pushSlice = createSlice({
+  name: 'push',
+  initialState: {},
+  reducers: {},
+});

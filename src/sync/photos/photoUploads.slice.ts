@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const photoUploadsSlice = createSlice({
+  name: 'photoUploads',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,116 @@
+import type {KeyValueStorage} from '../../device/storage';
+import {Collection, type Identified} from '../../domain/Collection';
+import type {CollectionName, Collections} from '../../domain/records';
+import type {Schemas} from '../../services/types';
+import {buildCollections, COLLECTION_NAMES} from './collections';
+
+type SyncPage = Schemas['SyncPage'];
+
+/** The workspace's records as of `cursor`, without the pending operations. */
+export interface Replica {
+  collections: Collections;
+  cursor: string | null;
+  /** False until the last page of a full pull has arrived. */
+  isComplete: boolean;
+  /** The number of records that the full pull announced. */
+  totalCount: number;
+}
+
+type Metadata = Omit<Replica, 'collections'> & {format: string};
+
+const METADATA_KEY = 'metadata';
+
+// A replica in another format is pulled again. Increase the number when a record's shape changes.
+const FORMAT = `1:${COLLECTION_NAMES.join()}`;
+
+function createEmptyReplica(): Replica {
+  const collections = buildCollections(() => Collection.from());
+  return {collections, cursor: null, isComplete: false, totalCount: 0};
+}
+
+/** One replica, in memory and in its own store, with one key for each record. */
+export class ReplicaSlot {
+  replica = createEmptyReplica();
+  private unsavedChanges: SyncPage['changes'][] = [];
+
+  constructor(private readonly storage: KeyValueStorage) {}
+
+  /** Reads the stored replica. Throws if the store or a record is unreadable. */
+  load(): void {
+    const metadata: Metadata | null = JSON.parse(
+      this.storage.getString(METADATA_KEY) ?? 'null',
+    );
+    if (!metadata) {
+      this.storage.clear();
+      return;
+    }
+
+    const recordsByName = new Map(
+      COLLECTION_NAMES.map(name => [name as string, [] as Identified[]]),
+    );
+    for (const key of this.storage.getAllKeys()) {
+      const records = recordsByName.get(key.slice(0, key.indexOf('/')));
+      records?.push(JSON.parse(this.storage.getString(key) ?? ''));
+    }
+    this.replica = {
+      collections: buildCollections(name =>
+        Collection.from(recordsByName.get(name)),
+      ),
+      // The old records stay readable offline until a full pull replaces them.
+      cursor: metadata.format === FORMAT ? metadata.cursor : null,
+      isComplete: metadata.isComplete,
+      totalCount: metadata.totalCount,
+    };
+  }
+
+  applyPage({changes, cursor, hasMore, totalCount}: SyncPage): void {
+    const previous = this.replica;
+    if (cursor === previous.cursor && previous.isComplete) {
+      return;
+    }
+    const applyChanges = (name: CollectionName): Collection<Identified> => {
+      const collection: Collection<Identified> = previous.collections[name];
+      return collection.applyChanges(
+        changes[name]?.records ?? [],
+        changes[name]?.deletedIds,
+      );
+    };
+    this.replica = {
+      collections: buildCollections(applyChanges),
+      cursor,
+      isComplete: previous.isComplete || !hasMore,
+      totalCount: totalCount ?? previous.totalCount,
+    };
+    this.unsavedChanges.push(changes);
+  }
+
+  /** Writes the applied pages, and the cursor last. If it throws, the next call writes them again. */
+  save(): void {
+    if (this.unsavedChanges.length === 0) {
+      return;
+    }
+    for (const changes of this.unsavedChanges) {
+      for (const name of COLLECTION_NAMES) {
+        changes[name]?.records.forEach(record =>
+          this.storage.setString(
+            `${name}/${record.id}`,
+            JSON.stringify(record),
+          ),
+        );
+        changes[name]?.deletedIds.forEach(id =>
+          this.storage.removeKey(`${name}/${id}`),
+        );
+      }
+    }
+    const {cursor, isComplete, totalCount} = this.replica;
+    const metadata: Metadata = {format: FORMAT, cursor, isComplete, totalCount};
+    this.storage.setString(METADATA_KEY, JSON.stringify(metadata));
+    this.unsavedChanges = [];
+  }
+
+  clear(): void {
+    this.replica = createEmptyReplica();
+    this.unsavedChanges = [];
+    this.storage.clear();
+  }
+}
