@@ -9,3 +9,10 @@ export const sizes = {
   icon: 20,
   pageMargin: 14,
 } as const;
+
+export const shadows = {
+  card: '0 2px 10px rgba(22, 25, 31, 0.05)',
+  segment: '0 1px 4px rgba(22, 25, 31, 0.16)',
+  bar: '0 -4px 18px rgba(22, 25, 31, 0.1)',
+  raised: '0 8px 22px rgba(11, 60, 130, 0.25)',
+} as const;

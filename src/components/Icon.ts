@@ -1,0 +1,8 @@
+import type {ComponentType} from 'react';
+
+/** An icon from `lucide-react-native/icons/<name>`. */
+export type Icon = ComponentType<{
+  color?: string;
+  size?: number;
+  strokeWidth?: number;
+}>;

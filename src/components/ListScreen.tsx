@@ -1,0 +1,130 @@
+import {FlashList} from '@shopify/flash-list';
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+import {useIsReplicaComplete} from '../hooks/useData';
+import {createStyles, radii, sizes, spacing} from '../theme';
+import {Divider} from './Card';
+import {
+  ScreenFrame,
+  type ScreenFrameProps,
+  useContentPadding,
+} from './ScreenFrame';
+import {SectionHeader} from './SectionHeader';
+import {Skeleton} from './Skeleton';
+
+export interface ListScreenProps<Row> extends Omit<
+  ScreenFrameProps,
+  'children' | 'hasEdge' | 'onFooterLayout'
+> {
+  /** A string among the rows is a section title, which starts a new card. */
+  rows: readonly (Row | string)[];
+  renderRow: (row: Row) => ReactElement;
+  /** Shown above the rows, and spaced like the children of a Screen. */
+  listHeader?: ReactNode;
+  listFooter?: ReactNode;
+  /** Shown if there are no rows. During the first sync, a skeleton is shown instead. */
+  emptyState: ReactNode;
+  onEndReached?: () => void;
+}
+
+const NO_SCROLL_ANCHOR = {disabled: true};
+
+/** A screen with a virtualized list of any length, drawn as one card for each section. */
+export function ListScreen<Row extends {id: string}>({
+  rows,
+  renderRow,
+  listHeader,
+  listFooter,
+  emptyState,
+  onEndReached,
+  ...frameProps
+}: ListScreenProps<Row>) {
+  const styles = useStyles();
+  const padding = useContentPadding(!!frameProps.footer);
+  const isReplicaComplete = useIsReplicaComplete();
+
+  const renderEntry = ({
+    item: row,
+    index,
+  }: {
+    item: Row | string;
+    index: number;
+  }) => {
+    if (typeof row === 'string') {
+      return (
+        <View
+          style={[styles.sectionTitle, index > 0 && styles.laterSectionTitle]}>
+          <SectionHeader title={row} />
+        </View>
+      );
+    }
+    const isFirst = typeof rows[index - 1] !== 'object';
+    const isLast = typeof rows[index + 1] !== 'object';
+    return (
+      <View
+        style={[
+          styles.row,
+          isFirst && styles.firstRow,
+          isLast && styles.lastRow,
+        ]}>
+        {!isFirst && <Divider />}
+        {renderRow(row)}
+      </View>
+    );
+  };
+
+  return (
+    <ScreenFrame {...frameProps}>
+      <FlashList
+        data={rows}
+        renderItem={renderEntry}
+        keyExtractor={row => (typeof row === 'string' ? row : row.id)}
+        getItemType={row => typeof row}
+        ListHeaderComponent={
+          listHeader ? (
+            <View style={styles.listHeader}>{listHeader}</View>
+          ) : null
+        }
+        ListFooterComponent={
+          listFooter ? (
+            <View style={styles.listFooter}>{listFooter}</View>
+          ) : null
+        }
+        ListEmptyComponent={
+          isReplicaComplete ? (
+            <View style={!listHeader && styles.emptyState}>{emptyState}</View>
+          ) : (
+            <Skeleton />
+          )
+        }
+        onEndReached={onEndReached}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          ...padding,
+          paddingHorizontal: sizes.pageMargin,
+        }}
+      />
+    </ScreenFrame>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  listHeader: {gap: spacing.md, paddingBottom: spacing.md},
+  listFooter: {gap: spacing.md, paddingTop: spacing.md},
+  emptyState: {paddingTop: '18%'},
+  sectionTitle: {paddingBottom: spacing.md},
+  laterSectionTitle: {paddingTop: spacing.md},
+  row: {paddingHorizontal: spacing.lg, backgroundColor: colors.card},
+  firstRow: {
+    paddingTop: spacing.xs,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastRow: {
+    paddingBottom: spacing.xs,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+}));

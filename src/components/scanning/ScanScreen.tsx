@@ -1,0 +1,208 @@
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
+import KeyboardIcon from 'lucide-react-native/icons/keyboard';
+import Nfc from 'lucide-react-native/icons/nfc';
+import X from 'lucide-react-native/icons/x';
+import {type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useDevice} from '../../hooks/useDevice';
+import {useIsForeground} from '../../hooks/useIsForeground';
+import {useIsNfcSupported} from '../../hooks/useIsNfcSupported';
+import {createStyles, radii, sizes, spacing, useColors} from '../../theme';
+import {Button} from '../Button';
+import {HeaderButton} from '../Header';
+import {Text} from '../Text';
+import {CameraNotice} from './CameraNotice';
+import {CodeEntry} from './CodeEntry';
+import {ScanFrame} from './ScanFrame';
+import {useCameraState} from './useCameraState';
+import {type ScanListener, useScanHandler} from './useScanHandler';
+
+export interface ScanScreenProps {
+  /** A title, or a control such as a SegmentedControl. */
+  title: ReactNode;
+  onScan: ScanListener;
+  /** The scrolling content of the sheet. Keep it to a few dozen rows. */
+  children?: ReactNode;
+  footer?: ReactNode;
+  /** Ignores the camera, as while a sheet or a dialog is open. */
+  isPaused?: boolean;
+  /** For codes that are not on gear: it names the manual field, and hides NFC. */
+  codeLabel?: string;
+  /** The default goes back. */
+  onClose?: () => void;
+}
+
+/** A full screen that keeps scanning, with torch, NFC and manual entry, above a sheet of results. */
+export function ScanScreen({
+  title,
+  onScan,
+  children,
+  footer,
+  isPaused,
+  codeLabel,
+  onClose,
+}: ScanScreenProps) {
+  const {t} = useTranslation();
+  const colors = useColors();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const {CameraView} = useDevice().camera;
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const hasNfc = useIsNfcSupported() && !codeLabel;
+  const {cameraState, markUnavailable} = useCameraState();
+  const {
+    feedback,
+    isReadingNfc,
+    handleCameraCode,
+    handleTypedCode,
+    toggleNfcRead,
+  } = useScanHandler(onScan);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const [isTyping, setIsTyping] = useState(false);
+  const isCameraBlocked =
+    cameraState === 'denied' || cameraState === 'unavailable';
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}>
+      {cameraState === 'granted' && (
+        <View style={StyleSheet.absoluteFill}>
+          <CameraView
+            isActive={isFocused && isForeground}
+            isTorchOn={isTorchOn}
+            onCodeScanned={code => !isPaused && handleCameraCode(code)}
+            onUnavailable={markUnavailable}
+          />
+          <View style={styles.shade} />
+        </View>
+      )}
+      <View style={[styles.topBar, {paddingTop: insets.top + spacing.sm}]}>
+        <HeaderButton
+          icon={X}
+          label={t('common.close')}
+          onPress={onClose ?? navigation.goBack}
+        />
+        <View style={styles.title}>
+          {typeof title === 'string' ? (
+            <Text
+              role="heading"
+              variant="row"
+              color={colors.onHeader}
+              align="center"
+              numberOfLines={2}>
+              {title}
+            </Text>
+          ) : (
+            title
+          )}
+        </View>
+        <View style={styles.torch}>
+          {cameraState === 'granted' && (
+            <HeaderButton
+              icon={isTorchOn ? FlashlightOff : Flashlight}
+              label={t(isTorchOn ? 'scanner.torchOff' : 'scanner.torchOn')}
+              onPress={() => setIsTorchOn(!isTorchOn)}
+            />
+          )}
+        </View>
+      </View>
+
+      <View style={styles.viewfinder}>
+        {isCameraBlocked && <CameraNotice reason={cameraState} />}
+        <ScanFrame feedback={feedback} hasCorners={!isCameraBlocked} />
+        <View style={styles.tools}>
+          {hasNfc && (
+            <Button
+              isCompact
+              variant="onDark"
+              icon={Nfc}
+              label={t(isReadingNfc ? 'scanner.cancelNfc' : 'scanner.tapTag')}
+              onPress={toggleNfcRead}
+            />
+          )}
+          {!isCameraBlocked && (
+            <Button
+              isCompact
+              variant="onDark"
+              icon={KeyboardIcon}
+              label={t(isTyping ? 'scanner.stopTyping' : 'scanner.typeTag')}
+              onPress={() => setIsTyping(!isTyping)}
+            />
+          )}
+        </View>
+        {isReadingNfc && (
+          <Text color={colors.onHeader} align="center">
+            {t('scanner.nfcPrompt')}
+          </Text>
+        )}
+      </View>
+
+      <View
+        style={[
+          styles.sheet,
+          {paddingBottom: Math.max(insets.bottom, spacing.lg)},
+        ]}>
+        {(isTyping || isCameraBlocked) && (
+          <CodeEntry
+            label={codeLabel ?? t('common.assetTag')}
+            autoFocus={isTyping}
+            onSubmit={handleTypedCode}
+          />
+        )}
+        <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+        {footer}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  screen: {flex: 1, backgroundColor: colors.header},
+  // Keeps the white controls readable over a bright picture.
+  shade: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: 'rgba(0, 0, 0, 0.3)',
+    pointerEvents: 'none',
+  },
+  topBar: {
+    paddingHorizontal: 10,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  title: {flex: 1},
+  torch: {width: sizes.touchTarget},
+  viewfinder: {
+    flex: 1,
+    padding: spacing.lg,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    overflow: 'hidden',
+  },
+  tools: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.md,
+  },
+  sheet: {
+    maxHeight: '46%',
+    paddingTop: spacing.md,
+    paddingHorizontal: 18,
+    gap: spacing.sm,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+}));
