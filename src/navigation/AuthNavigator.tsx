@@ -1,0 +1,37 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useMemo, useState} from 'react';
+import type {SignOutReason} from '../core/SessionManager';
+import {AuthContext} from '../screens/Auth/AuthContext';
+import {ForgotPasswordScreen} from '../screens/Auth/ForgotPasswordScreen';
+import {SignInScreen} from '../screens/Auth/SignInScreen';
+import {SignUpScreen} from '../screens/Auth/SignUpScreen';
+import type {AuthRoutes} from './types';
+
+const Stack = createNativeStackNavigator<AuthRoutes>();
+
+interface AuthNavigatorProps {
+  initialServerUrl: string;
+  lastEmail: string;
+  signOutReason: SignOutReason | undefined;
+}
+
+export function AuthNavigator({
+  initialServerUrl,
+  lastEmail,
+  signOutReason,
+}: AuthNavigatorProps) {
+  const [serverUrl, setServerUrl] = useState(initialServerUrl);
+  const value = useMemo(
+    () => ({serverUrl, setServerUrl, lastEmail, signOutReason}),
+    [serverUrl, lastEmail, signOutReason],
+  );
+  return (
+    <AuthContext value={value}>
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="SignUp" component={SignUpScreen} />
+        <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+      </Stack.Navigator>
+    </AuthContext>
+  );
+}

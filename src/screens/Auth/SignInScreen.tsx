@@ -1,0 +1,73 @@
+import {useNavigation} from '@react-navigation/native';
+import {useFormik} from 'formik';
+import {useTranslation} from 'react-i18next';
+import {object, string} from 'yup';
+import {Button, FormField, Notice} from '../../components';
+import {useSessionManager} from '../../hooks';
+import {logIn} from '../../services/auth.api';
+import {buildOptionalEmail} from '../../utils/validation';
+import {useAuthContext} from './AuthContext';
+import {AuthLayout} from './AuthLayout';
+import {EmailField} from './EmailField';
+import {useAuthSubmit} from './useAuthSubmit';
+
+export function SignInScreen() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const sessionManager = useSessionManager();
+  const {lastEmail, signOutReason} = useAuthContext();
+
+  const initialValues = {email: lastEmail, password: ''};
+  const form = useFormik({
+    initialValues,
+    validationSchema: object({
+      email: buildOptionalEmail(t).required(t('validation.required')),
+      password: string().required(t('validation.required')),
+    }),
+    onSubmit: useAuthSubmit<typeof initialValues>(
+      ({email, password}, serverUrl) =>
+        sessionManager.signIn(serverUrl, api =>
+          logIn(api, {email: email.trim(), password}),
+        ),
+    ),
+  });
+
+  return (
+    <AuthLayout
+      title={t('auth.signIn')}
+      link={{
+        prompt: t('auth.newHere'),
+        label: t('auth.createWorkspace'),
+        onPress: () => navigation.navigate('SignUp'),
+      }}>
+      {signOutReason && signOutReason !== 'requested' && (
+        <Notice tone="info" text={t(`auth.signedOut.${signOutReason}`)} />
+      )}
+      <EmailField form={form} />
+      <FormField
+        form={form}
+        name="password"
+        label={t('auth.password')}
+        secureTextEntry
+        autoComplete="current-password"
+        autoCapitalize="none"
+        returnKeyType="go"
+        onSubmitEditing={form.submitForm}
+      />
+      {!!form.status && <Notice tone="danger" text={form.status} />}
+      <Button
+        label={t('auth.signIn')}
+        isLoading={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+      <Button
+        isCompact
+        variant="plain"
+        label={t('auth.forgotPassword')}
+        onPress={() =>
+          navigation.navigate('ForgotPassword', {email: form.values.email})
+        }
+      />
+    </AuthLayout>
+  );
+}

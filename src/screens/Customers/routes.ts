@@ -1,0 +1,7 @@
+import type {ScreenDefinition} from '../../navigation/types';
+
+export type CustomersRoutes = {
+  Customers: undefined;
+};
+
+export const CUSTOMERS_SCREENS: ScreenDefinition[] = [];

@@ -1,0 +1,85 @@
+import Package from 'lucide-react-native/icons/package';
+import Plus from 'lucide-react-native/icons/plus';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  EmptyState,
+  HeaderButton,
+  ItemRow,
+  ListScreen,
+  NoResultsState,
+  SearchField,
+  SyncPill,
+} from '../../components';
+import {searchItems} from '../../domain/inventory';
+import type {Item} from '../../domain/records';
+import {useCollection} from '../../hooks';
+import type {ScreenProps} from '../../navigation/types';
+import {InventoryFilters, NO_FILTER} from './InventoryFilters';
+
+export function InventoryScreen({navigation}: ScreenProps<'Inventory'>) {
+  const {t} = useTranslation();
+  const items = useCollection('items');
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState(NO_FILTER);
+
+  const matches = useMemo(() => {
+    const {status, category} = filter;
+    const isIncluded = (item: Item) =>
+      (!status || item.status === status) &&
+      (!category || item.category === category);
+    return searchItems(
+      items,
+      query,
+      status || category ? isIncluded : undefined,
+    );
+  }, [items, query, filter]);
+
+  const addItem = () => navigation.navigate('ItemEdit');
+  const clearFilters = () => {
+    setQuery('');
+    setFilter(NO_FILTER);
+  };
+
+  return (
+    <ListScreen
+      title={t('inventory.title')}
+      actions={
+        <>
+          <SyncPill isHiddenWhenSynced />
+          <HeaderButton
+            icon={Plus}
+            label={t('inventory.newItem')}
+            onPress={addItem}
+          />
+        </>
+      }
+      accessory={
+        <SearchField
+          value={query}
+          onChange={setQuery}
+          placeholder={t('common.searchItems')}
+        />
+      }
+      listHeader={
+        items.size > 0 && (
+          <InventoryFilters filter={filter} onChange={setFilter} />
+        )
+      }
+      rows={matches}
+      renderRow={item => <ItemRow item={item} />}
+      emptyState={
+        items.size > 0 ? (
+          <NoResultsState onClear={clearFilters} />
+        ) : (
+          <EmptyState
+            icon={Package}
+            title={t('inventory.empty.title')}
+            hint={t('inventory.empty.hint')}
+            action={{label: t('inventory.newItem'), onPress: addItem}}
+          />
+        )
+      }
+    />
+  );
+}

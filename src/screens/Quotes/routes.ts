@@ -1,0 +1,7 @@
+import type {ScreenDefinition} from '../../navigation/types';
+
+export type QuotesRoutes = {
+  Quotes: undefined;
+};
+
+export const QUOTES_SCREENS: ScreenDefinition[] = [];

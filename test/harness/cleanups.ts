@@ -1,0 +1,12 @@
+const cleanups: (() => unknown)[] = [];
+
+/** Runs `cleanup` after the current test, in reverse order of registration. */
+export function addCleanup(cleanup: () => unknown) {
+  cleanups.push(cleanup);
+}
+
+export async function runCleanups() {
+  for (const cleanup of cleanups.splice(0).reverse()) {
+    await cleanup();
+  }
+}

@@ -1,0 +1,11 @@
+export {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native/pure';
+export {openPath, openSection, press, typeInto, waitForServer} from './actions';
+export {addCleanup} from './cleanups';
+export {createWorkspace, generateEmail, PASSWORD, TestMember} from './members';
+export {launchApp, Phone} from './Phone';

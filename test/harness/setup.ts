@@ -1,0 +1,23 @@
+import '@shopify/flash-list/jestSetup';
+import {cleanup, configure} from '@testing-library/react-native/pure';
+import {runCleanups} from './cleanups';
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({asyncUtilTimeout: 15_000});
+
+// The app updates itself from a real server, at moments that no test can wrap in act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+afterEach(async () => {
+  await cleanup();
+  await runCleanups();
+});
