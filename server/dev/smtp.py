@@ -1,6 +1,7 @@
 """Runs the local SMTP server and its inbox page: `python -m dev.smtp`."""
 
 import argparse
+import socket
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -16,10 +17,11 @@ INBOX_TEMPLATE = Environment(loader=PackageLoader("dev"), autoescape=True).get_t
 )
 
 
-def create_inbox_app(smtp_server: LocalSmtpServer) -> FastAPI:
+def create_inbox_app(smtp_server: LocalSmtpServer, inbox_url: str) -> FastAPI:
     @asynccontextmanager
     async def run_smtp_server(app: FastAPI) -> AsyncIterator[None]:
         await smtp_server.start()
+        print(f"Mail to {smtp_server.url} appears at {inbox_url}", flush=True)
         yield
         smtp_server.stop()
 
@@ -43,8 +45,10 @@ def main() -> None:
     parser.add_argument("--smtp-port", type=int, default=1025)
     parser.add_argument("--http-port", type=int, default=8025)
     arguments = parser.parse_args()
-    app = create_inbox_app(LocalSmtpServer(arguments.smtp_port))
-    uvicorn.run(app, host="127.0.0.1", port=arguments.http_port, log_level="warning")
+    listener = socket.create_server(("127.0.0.1", arguments.http_port))
+    inbox_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
+    app = create_inbox_app(LocalSmtpServer(arguments.smtp_port), inbox_url)
+    uvicorn.Server(uvicorn.Config(app, log_level="warning")).run([listener])
 
 
 if __name__ == "__main__":

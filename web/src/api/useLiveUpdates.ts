@@ -14,7 +14,10 @@ export function useLiveUpdates(token: string): boolean {
         queryClient.invalidateQueries({queryKey: [key]}),
       );
     socket.onAny(refresh);
-    socket.on('connect', () => setIsConnected(true));
+    socket.on('connect', () => {
+      setIsConnected(true);
+      refresh();
+    });
     socket.on('disconnect', () => {
       setIsConnected(false);
       refresh();

@@ -55,6 +55,20 @@
   }
 }
 
+/* A narrow window names only the current section, and leaves the other names to screen readers. */
+@media (width < 700px) {
+  .header nav {
+    justify-content: space-between;
+    gap: 0;
+  }
+
+  .header nav a:not([aria-current]) {
+    gap: 0;
+    padding: 0 var(--spacing-md);
+    font-size: 0;
+  }
+}
+
 .content {
   display: grid;
   grid-template-columns: minmax(0, 1fr) auto 1fr;

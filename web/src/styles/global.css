@@ -29,7 +29,6 @@
 }
 
 html {
-  scrollbar-gutter: stable;
   background: var(--background);
 }
 

@@ -25,10 +25,6 @@
   width: 17%;
 }
 
-tr .status {
-  text-align: end;
-}
-
 .location {
   color: var(--muted-text);
   overflow-wrap: anywhere;
@@ -47,7 +43,7 @@ tr .status {
 
 .narrowDetails {
   display: none;
-  padding-inline-start: calc(var(--sizes-thumbnail) + var(--spacing-md));
+  padding-top: var(--spacing-xs);
 }
 
 @media (width < 760px) {

@@ -37,8 +37,8 @@
   display: grid;
   place-items: center;
   align-self: end;
-  width: 164px;
-  height: 164px;
+  width: min(164px, 40vw);
+  aspect-ratio: 1;
   margin-bottom: -52px;
   border: 8px solid var(--card);
   border-radius: var(--radii-round);

@@ -36,7 +36,7 @@ export const BoardTable = memo(function BoardTableView({rows}: {rows: Row[]}) {
           <th className={styles.column} data-wide-only>
             Due back
           </th>
-          <th className={styles.status}>Status</th>
+          <th>Status</th>
         </tr>
       </thead>
       <tbody>
@@ -85,7 +85,7 @@ function BoardTableRow({row, timeZone}: {row: Row; timeZone: string}) {
         data-wide-only>
         {dueTime}
       </td>
-      <td className={styles.status}>
+      <td>
         {isMissing ? (
           <Pill tone="danger">Missing</Pill>
         ) : (
