@@ -1,4 +1,4 @@
-import {act, render, screen, waitFor} from '@testing-library/react-native/pure';
+import {act, render, screen, waitFor} from '@testing-library/react-native';
 import {App} from '../../App';
 import {
   createFakeDevice,

@@ -3,7 +3,7 @@ import {
   fireEvent,
   screen,
   waitFor,
-} from '@testing-library/react-native/pure';
+} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
 type Role = 'button' | 'checkbox' | 'link' | 'menuitem' | 'radio' | 'tab';

@@ -4,7 +4,7 @@ export {
   screen,
   waitFor,
   within,
-} from '@testing-library/react-native/pure';
+} from '@testing-library/react-native';
 export {openPath, openSection, press, typeInto, waitForServer} from './actions';
 export {addCleanup} from './cleanups';
 export {createWorkspace, generateEmail, PASSWORD, TestMember} from './members';

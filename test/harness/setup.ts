@@ -1,5 +1,5 @@
 import '@shopify/flash-list/jestSetup';
-import {cleanup, configure} from '@testing-library/react-native/pure';
+import {cleanup, configure} from '@testing-library/react-native';
 import {runCleanups} from './cleanups';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -21,3 +21,11 @@ afterEach(async () => {
   await cleanup();
   await runCleanups();
 });
+
+// The drawer and the modal libraries read this deprecated API, which warns once in every test file.
+const {warn} = console;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated')) {
+    warn(message, ...details);
+  }
+};
