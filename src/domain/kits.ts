@@ -1,0 +1,52 @@
+import {v5 as deriveUuid} from 'uuid';
+import {getCaseContents} from './cases';
+import type {Collection} from './Collection';
+import {createGroupIndex, createSearchIndex} from './indexes';
+import type {Checkout, Item, RecordOf} from './records';
+
+export type Kit = RecordOf<'kits'>;
+export type KitState = Kit['state'];
+/** A kit's assignment to a shoot, and its state on that shoot. */
+export type ShootKit = RecordOf<'shootKits'>;
+
+export const MAX_KIT_ITEM_COUNT = 2000;
+
+export const kitsByItem = createGroupIndex<Kit>(kit => kit.itemIds);
+export const shootKitsByKit = createGroupIndex<ShootKit>(
+  shootKit => shootKit.kitId,
+);
+export const shootKitsByShoot = createGroupIndex<ShootKit>(
+  shootKit => shootKit.shootId,
+);
+export const checkoutsByKit = createGroupIndex<Checkout>(
+  checkout => checkout.kitId,
+);
+export const checkoutsByShoot = createGroupIndex<Checkout>(
+  checkout => checkout.shootId,
+);
+
+export const searchKits = createSearchIndex<Kit>({
+  getSearchText: kit => kit.name,
+});
+
+/** Returns the id that the server gives the ShootKit, so that a kit can be assigned offline. */
+export function deriveShootKitId(shootId: string, kitId: string): string {
+  // The library refuses a string namespace with an unknown UUID version, which the API accepts.
+  const namespace = Uint8Array.from(shootId.match(/[0-9a-f]{2}/g) ?? [], byte =>
+    parseInt(byte, 16),
+  );
+  return deriveUuid(kitId, namespace);
+}
+
+/** Returns the items of `itemIds` that exist, each once, with each case followed by its contents. */
+export function expandCases(
+  items: Collection<Item>,
+  itemIds: readonly string[],
+): Item[] {
+  const expandedItems = items
+    .getMany(itemIds)
+    .flatMap(item =>
+      item.isCase ? [item, ...getCaseContents(items, item.id)] : item,
+    );
+  return [...new Set(expandedItems)];
+}
