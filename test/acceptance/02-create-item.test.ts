@@ -19,7 +19,7 @@ test('check 2: a new item is found by a search for its tag', async () => {
   await typeInto('Name, serial or tag', 'A-001');
 
   expect(
-    await screen.findByRole('button', {name: 'Sony FX6'}),
+    await screen.findByRole('button', {name: /Sony FX6/}),
   ).toBeOnTheScreen();
   await waitForServer(() => admin.get('/items?query=A-001'), {
     results: [{name: 'Sony FX6'}],

@@ -1,17 +1,44 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
 type Role = 'button' | 'checkbox' | 'link' | 'menuitem' | 'radio' | 'tab';
 
-/** Presses the control with this name, or with a text inside it. Of several, the topmost is last. */
+/** Returns the visible texts, which explain a failure better than the element tree does. */
+export function getVisibleTexts() {
+  return screen
+    .queryAllByText(/./)
+    .map(({children}) =>
+      children.filter(child => typeof child === 'string').join(''),
+    );
+}
+
+function queryControls(name: string | RegExp, role: Role) {
+  const namedControls = screen.queryAllByRole(role, {name, disabled: false});
+  return namedControls.length > 0
+    ? namedControls
+    : screen
+        .queryAllByRole(role, {disabled: false})
+        .filter(control => within(control).queryAllByText(name).length > 0);
+}
+
+/** Presses the enabled control with this name, or else with this text. Of several, the last. */
 export async function press(name: string | RegExp, role: Role = 'button') {
-  const controls = await screen.findAllByRole(role, {name});
-  await fireEvent.press(controls[controls.length - 1]);
+  const control = await waitFor(
+    () => {
+      const lastControl = queryControls(name, role).at(-1);
+      if (!lastControl) {
+        throw new Error(`No enabled ${role} is named ${name}`);
+      }
+      return lastControl;
+    },
+    {
+      onTimeout: error =>
+        new Error(
+          `${error.message}. Visible: ${getVisibleTexts().join(' | ')}`,
+        ),
+    },
+  );
+  await fireEvent.press(control);
 }
 
 export async function typeInto(label: string | RegExp, text: string) {
