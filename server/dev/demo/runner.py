@@ -44,6 +44,13 @@ async def create_company(app: FastAPI) -> Demo:
     return Demo(dict(zip(first_names, members, strict=True)))
 
 
+async def create_demo(app: FastAPI) -> Demo:
+    demo = await create_company(app)
+    for area in AREAS:
+        await area.seed(demo)
+    return demo
+
+
 async def delete_company(context: AppContext) -> None:
     async with context.open_session() as session:
         await session.exec(delete(Workspace).where(col(Workspace.id).in_(SELECT_DEMO_WORKSPACE_ID)))
@@ -56,9 +63,7 @@ async def seed_demo(context: AppContext) -> None:
         if (await session.exec(SELECT_DEMO_WORKSPACE_ID)).first():
             return
     try:
-        demo = await create_company(create_app(context))
-        for area in AREAS:
-            await area.seed(demo)
+        await create_demo(create_app(context))
     except BaseException:
         await delete_company(context)
         raise
