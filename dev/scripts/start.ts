@@ -1,5 +1,6 @@
 /** `npm run dev` and `npm run dev:memory`: starts everything, and stops it on Ctrl-C. */
 import {spawnSync} from 'node:child_process';
+import {PassThrough} from 'node:stream';
 import {setTimeout as sleep} from 'node:timers/promises';
 import demoLogins from '../demoLogins.json';
 import {
@@ -51,6 +52,17 @@ Kitcall is running${isInMemory ? ' in memory' : ''}. Ctrl-C stops it.
 `);
 }
 
+/** Returns a stream to standard output that discards the shutdown messages after Ctrl-C. */
+function createOutputStream(): PassThrough {
+  const stream = new PassThrough();
+  stream.pipe(process.stdout);
+  process.once('SIGINT', () => {
+    stream.unpipe().resume();
+    console.log('\nStopping.');
+  });
+  return stream;
+}
+
 async function startDevelopment(): Promise<void> {
   const problems = await findMissingPrerequisites(PORTS);
   if (problems.length > 0) {
@@ -68,6 +80,7 @@ async function startDevelopment(): Promise<void> {
   const {result} = concurrently(defineProcesses(isInMemory), {
     killOthersOn: ['success', 'failure'],
     killTimeout: KILL_TIMEOUT_MS,
+    outputStream: createOutputStream(),
     padPrefix: true,
   });
   result.then(

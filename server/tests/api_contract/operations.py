@@ -33,7 +33,11 @@ class Operation:
 
     def build_path(self, get_id):
         """`get_id` returns the id for a parameter name. Any other parameter is 0."""
-        return re.sub(r"{(\w+)}", lambda match: get_id(match[1]) if match[1] in self.path_id_names else "0", self.path)
+        return re.sub(
+            r"{(\w+)}",
+            lambda match: get_id(match[1]) if match[1] in self.path_id_names else "0",
+            self.path,
+        )
 
     def build_options(self, get_id, values_by_name):
         """Return httpx options with every required field and every reference to another record."""
@@ -41,7 +45,8 @@ class Operation:
         params = {
             parameter["name"]: builder.build_value(parameter["name"], parameter["schema"])
             for parameter in self.description.get("parameters", [])
-            if parameter["in"] == "query" and (parameter["required"] or is_reference(parameter["name"]))
+            if parameter["in"] == "query"
+            and (parameter["required"] or is_reference(parameter["name"]))
         }
         content = self.description.get("requestBody", {}).get("content", {})
         if not content:
@@ -50,7 +55,9 @@ class Operation:
         body = builder.build_value("body", media["schema"])
         if media_type == "application/json":
             return {"params": params, "json": body}
-        files = {name: ("photo.jpg", value) for name, value in body.items() if isinstance(value, bytes)}
+        files = {
+            name: ("photo.jpg", value) for name, value in body.items() if isinstance(value, bytes)
+        }
         data = {name: value for name, value in body.items() if name not in files}
         return {"params": params, "data": data, "files": files}
 
@@ -60,8 +67,9 @@ def is_reference(field_name):
 
 
 def build_jpeg():
+    """Return a new image on each call: the id of a photo derives from its content."""
     content = io.BytesIO()
-    Image.new("RGB", (16, 16)).save(content, "JPEG")
+    Image.frombytes("L", (4, 4), uuid4().bytes).save(content, "JPEG")
     return content.getvalue()
 
 
@@ -74,7 +82,9 @@ class ValueBuilder:
         if name in self.values_by_name:
             return self.values_by_name[name]
         if "$ref" in schema:
-            return self.build_value(name, OPENAPI["components"]["schemas"][schema["$ref"].split("/")[-1]])
+            return self.build_value(
+                name, OPENAPI["components"]["schemas"][schema["$ref"].split("/")[-1]]
+            )
         if "anyOf" in schema:
             return self.build_value(name, schema["anyOf"][0])
         if "enum" in schema:

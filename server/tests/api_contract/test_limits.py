@@ -11,7 +11,9 @@ STRING_LIMIT_KEYWORDS = {"maxLength", "enum", "const", "contentMediaType"}
 def is_unlimited(schema):
     match schema.get("type"):
         case "string":
-            return schema.get("format") not in FIXED_SIZE_FORMATS and STRING_LIMIT_KEYWORDS.isdisjoint(schema)
+            return schema.get(
+                "format"
+            ) not in FIXED_SIZE_FORMATS and STRING_LIMIT_KEYWORDS.isdisjoint(schema)
         case "array":
             return "maxItems" not in schema
         case "object":
@@ -36,9 +38,9 @@ def find_unlimited_fields(name, schema):
 @pytest.mark.parametrize("operation", OPERATIONS, ids=str)
 def test_every_request_string_and_list_has_a_limit(operation):
     parameters = operation.description.get("parameters", [])
-    bodies = operation.description.get("requestBody", {}).get("content", {}).values()
+    bodies = operation.description.get("requestBody", {}).get("content", {})
     schemas = {parameter["name"]: parameter["schema"] for parameter in parameters}
-    schemas.update({"body": body["schema"] for body in bodies})
+    schemas.update({media_type: body["schema"] for media_type, body in bodies.items()})
 
     assert [field for name in schemas for field in find_unlimited_fields(name, schemas[name])] == []
 
@@ -50,6 +52,8 @@ def test_every_request_string_and_list_has_a_limit(operation):
 async def test_oversized_body_is_refused(anonymous, content_type, max_byte_count):
     content = b" " * (max_byte_count + 1)
 
-    response = await anonymous.post("/items", content=content, headers={"Content-Type": content_type})
+    response = await anonymous.post(
+        "/items", content=content, headers={"Content-Type": content_type}
+    )
 
     assert response.status_code == 413

@@ -49,7 +49,9 @@ MEMBER_OPERATIONS = [
     for operation in PRIVATE_OPERATIONS
     if any(fnmatch(str(operation), pattern) for pattern in MEMBER_ROUTE_PATTERNS)
 ]
-ADMIN_OPERATIONS = [operation for operation in PRIVATE_OPERATIONS if operation not in MEMBER_OPERATIONS]
+ADMIN_OPERATIONS = [
+    operation for operation in PRIVATE_OPERATIONS if operation not in MEMBER_OPERATIONS
+]
 
 
 @pytest.fixture(scope="module")

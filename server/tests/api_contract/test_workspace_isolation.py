@@ -1,76 +1,61 @@
-"""Calls every route as the admin of one workspace, with the ids of another's records."""
+"""Calls every route as the admin of one workspace, with the ids of another's records.
+
+A route for a new kind of record fails here until the workspaces have such a record.
+"""
 
 import re
+from dataclasses import dataclass
 from uuid import uuid4
 
+import httpx
 import pytest
-from pydantic.alias_generators import to_snake
-from sqlalchemy import select, update
-from sqlmodel import SQLModel
+from sqlalchemy import update
 
 from dev.demo.runner import create_demo
 from kitcall.accounts.models import Member
-from tests.api_contract.operations import OPERATIONS
+from tests.api_contract.operations import OPERATIONS, build_jpeg
+from tests.api_contract.references import get_table_name, load_workspace_rows
 
 UUID_PATTERN = re.compile(r"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}")
 
-# The table that a parameter or field names, where that is not its name without "_id".
-TABLE_NAMES = {
-    "assignee_id": "member",
-    "crew_id": "outside_crew",
-    "doc_id": "lockbox_doc",
-    "expected_holder_id": "member",
-    "key_id": "lockbox_key",
-    "link_id": "share_link",
-    "mention_id": "member",
-    "note_id": "gear_note",
-    "parent_case_id": "item",
-    "parent_id": "shoot",
-    "run_id": "checklist_run",
-    "target_id": "shoot",
-    "template_id": "checklist_template",
-    "ticket_id": "repair_ticket",
+# Values for fields whose rules the OpenAPI description does not express.
+VALUES_BY_NAME = {
+    "missingItemIds": [],
+    "removeItemIds": [],
+    "uid": "04A1B2C3",
+    "wrappedKey": "A" * 80,
 }
 
-# Values for fields whose rules the OpenAPI description does not express.
-VALUES_BY_NAME = {"missingItemIds": [], "removeIds": []}
 
-
+@dataclass
 class SeededWorkspace:
-    """A demo company, and its stored rows by table name."""
+    id: str
+    admin_client: httpx.AsyncClient
+    rows: dict
+    photo_id: str
 
-    def __init__(self, context, client, workspace_id):
-        self.context = context
-        self.client = client
-        self.workspace_id = workspace_id
-
-    async def load_rows(self):
-        rows = {}
-        async with self.context.engine.connect() as connection:
-            for name, table in SQLModel.metadata.tables.items():
-                owner_column = table.c.get("workspace_id", table.c.get("id"))
-                statement = select(table).where(owner_column == self.workspace_id)
-                rows[name] = (await connection.execute(statement.order_by(*table.primary_key))).all()
-        return rows
-
-    def get_id(self, name):
-        name = to_snake(name)
-        table_name = TABLE_NAMES.get(name, name.removesuffix("_id"))
-        return str(self.rows[table_name][0].id)
+    def get_id(self, field_name):
+        if field_name == "photo_id":
+            return self.photo_id
+        return str(self.rows[get_table_name(field_name)][0].id)
 
 
 async def seed_workspace(app, context):
-    admin = (await create_demo(app)).admin
-    await admin.post("/invitations", {"email": f"{uuid4().hex}@crew.example"})
+    """Create the demo company, with the kinds of record that it lacks."""
+    demo = await create_demo(app)
+    admin = demo.admin
+    await admin.post("/invitations", {"email": f"{uuid4().hex}@crew.example", "sendMail": False})
+    photo_path = f"/items/{demo.get_item_id('C-0007')}/photo"
+    item = await admin.send("PUT", photo_path, files={"file": ("photo.jpg", build_jpeg())})
     workspace_id = (await admin.get("/me"))["workspaceId"]
+
     # Frees the demo's addresses for the next company.
+    rename_members = update(Member).values(email=uuid4().hex + Member.email)
     async with context.engine.begin() as connection:
-        await connection.execute(
-            update(Member).where(Member.workspace_id == workspace_id).values(email=uuid4().hex + Member.email)
-        )
-    workspace = SeededWorkspace(context, admin.client, workspace_id)
-    workspace.rows = await workspace.load_rows()
-    return workspace
+        await connection.execute(rename_members.where(Member.workspace_id == workspace_id))
+
+    rows = await load_workspace_rows(context.engine, workspace_id)
+    return SeededWorkspace(workspace_id, admin.client, rows, find_ids(item["photoUrl"]).pop())
 
 
 @pytest.fixture
@@ -83,32 +68,35 @@ async def other(app, context):
     return await seed_workspace(app, context)
 
 
-async def find_violations(operation, own, other):
+def find_ids(value):
+    return set(UUID_PATTERN.findall(str(value)))
+
+
+async def find_violations(operation, own, other, other_ids):
     options = operation.build_options(other.get_id, VALUES_BY_NAME)
-    sent_ids = set(UUID_PATTERN.findall(str(options)))
+    has_reference = find_ids(options) & other_ids
     # The other workspace's ids go into the body and query, with and without one in the path.
-    path_owners = [other, own] if operation.path_id_names and sent_ids else [other]
+    path_owners = [other, own] if operation.path_id_names and has_reference else [other]
 
     for path_owner in path_owners:
         path = operation.build_path(path_owner.get_id)
-        response = await own.client.request(operation.method, path, **options)
-        new_ids = set(UUID_PATTERN.findall(response.text)) - sent_ids - set(UUID_PATTERN.findall(path))
-        if new_ids & other.all_ids:
-            yield f"{operation} revealed another workspace's ids"
+        response = await own.admin_client.request(operation.method, path, **options)
+        if (find_ids(response.text) - find_ids([path, options])) & other_ids:
+            yield f"{operation} revealed an id of the other workspace"
         is_foreign_path = operation.path_id_names and path_owner is other
         if response.is_server_error or (is_foreign_path and response.status_code != 404):
-            yield f"{operation} returned {response.status_code} {response.text[:200]}"
+            yield f"{operation} returned {response.status_code} {response.text[:200]!r}"
 
 
-async def test_no_route_reads_or_changes_another_workspace(own, other):
-    other.all_ids = set(UUID_PATTERN.findall(str(other.rows)))
+async def test_no_route_reads_or_changes_another_workspace(context, own, other):
+    other_ids = find_ids(other.rows) - find_ids(own.rows)
 
     violations = [
         violation
         for operation in OPERATIONS
         if "security" in operation.description
-        async for violation in find_violations(operation, own, other)
+        async for violation in find_violations(operation, own, other, other_ids)
     ]
 
-    assert violations == []
-    assert await other.load_rows() == other.rows
+    assert not violations, "\n".join(violations)
+    assert await load_workspace_rows(context.engine, other.id) == other.rows
