@@ -28,6 +28,8 @@ export interface EncryptedDocument {
 }
 
 export class DecryptionError extends Error {
+  readonly code = 'decryption_failed';
+
   constructor() {
     super('The key is wrong or the ciphertext was altered');
   }

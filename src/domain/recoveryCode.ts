@@ -17,3 +17,9 @@ export function parseRecoveryCode(text: string): Uint8Array | null {
     ? base32crockford.decode(characters)
     : null;
 }
+
+/** `code` is the output of formatRecoveryCode, and `text` is as the user typed it. */
+export function isSameRecoveryCode(text: string, code: string): boolean {
+  const secret = parseRecoveryCode(text);
+  return secret !== null && formatRecoveryCode(secret) === code;
+}

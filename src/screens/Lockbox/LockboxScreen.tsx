@@ -1,0 +1,129 @@
+import {useNavigation} from '@react-navigation/native';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Link from 'lucide-react-native/icons/link';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import Plus from 'lucide-react-native/icons/plus';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  EmptyState,
+  HeaderButton,
+  IconTile,
+  ListRow,
+  ListScreen,
+  NoResultsState,
+  Pill,
+  SearchField,
+  SyncPill,
+} from '../../components';
+import {
+  getShareLinkStatus,
+  type LockboxDoc,
+  searchLockboxDocs,
+  shareLinksByDoc,
+} from '../../domain/lockbox';
+import {useCollection, useNow} from '../../hooks';
+import {formatShortDate} from '../../utils/dates';
+import {formatFileSize, getDocumentIcon} from './documentDisplay';
+import {LockboxGate} from './LockboxGate';
+import {OfflineNotice} from './OfflineNotice';
+
+const KINDS = ['policy', 'document'] as const;
+
+export function LockboxScreen() {
+  return <LockboxGate>{() => <DocumentList />}</LockboxGate>;
+}
+
+function DocumentList() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const docs = useCollection('lockboxDocs');
+  const [query, setQuery] = useState('');
+  const openUpload = () => navigation.navigate('LockboxUpload');
+
+  const rows = useMemo(() => {
+    const matches = searchLockboxDocs(docs, query);
+    return KINDS.flatMap(kind => {
+      const section = matches.filter(doc => doc.kind === kind);
+      return section.length > 0
+        ? [t(`lockbox.sections.${kind}`), ...section]
+        : [];
+    });
+  }, [docs, query, t]);
+
+  return (
+    <ListScreen<LockboxDoc>
+      title={t('lockbox.title')}
+      actions={
+        <>
+          <SyncPill isHiddenWhenSynced />
+          <HeaderButton
+            icon={KeyRound}
+            label={t('lockbox.newCode.title')}
+            onPress={() => navigation.navigate('LockboxRecoveryCode')}
+          />
+          <HeaderButton
+            icon={Plus}
+            label={t('lockbox.upload.title')}
+            onPress={openUpload}
+          />
+        </>
+      }
+      accessory={
+        docs.size > 0 && (
+          <SearchField
+            value={query}
+            onChange={setQuery}
+            placeholder={t('lockbox.search')}
+          />
+        )
+      }
+      listHeader={<OfflineNotice />}
+      rows={rows}
+      renderRow={doc => <DocumentRow doc={doc} />}
+      emptyState={
+        docs.size > 0 ? (
+          <NoResultsState onClear={() => setQuery('')} />
+        ) : (
+          <EmptyState
+            icon={LockOpen}
+            title={t('lockbox.empty.title')}
+            hint={t('lockbox.empty.hint')}
+            action={{label: t('lockbox.upload.title'), onPress: openUpload}}
+          />
+        )
+      }
+    />
+  );
+}
+
+function DocumentRow({doc}: {doc: LockboxDoc}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const links = shareLinksByDoc.find(useCollection('shareLinks'), doc.id);
+  const activeCount = links.filter(
+    link => getShareLinkStatus(link, now) === 'active',
+  ).length;
+
+  return (
+    <ListRow
+      leading={<IconTile icon={getDocumentIcon(doc)} />}
+      title={doc.title}
+      subtitle={[
+        formatShortDate(doc.createdAt),
+        formatFileSize(t, doc.byteCount),
+      ]}
+      trailing={
+        activeCount > 0 && (
+          <Pill
+            tone="info"
+            icon={Link}
+            label={t('lockbox.links.count', {count: activeCount})}
+          />
+        )
+      }
+      onPress={() => navigation.navigate('LockboxDoc', {docId: doc.id})}
+    />
+  );
+}

@@ -1,0 +1,14 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import {useTranslation} from 'react-i18next';
+import {Notice} from '../../components';
+import {useAppSelector} from '../../hooks';
+
+export function OfflineNotice() {
+  const {t} = useTranslation();
+  const isOffline = useAppSelector(
+    state => state.syncStatus.connection === 'offline',
+  );
+  return isOffline ? (
+    <Notice tone="neutral" icon={CloudOff} text={t('lockbox.offline')} />
+  ) : null;
+}

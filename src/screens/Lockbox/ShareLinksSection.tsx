@@ -1,0 +1,109 @@
+import Link from 'lucide-react-native/icons/link';
+import Unlink from 'lucide-react-native/icons/unlink';
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  Card,
+  IconTile,
+  ListRow,
+  Pill,
+  RowCard,
+  SectionHeader,
+  Text,
+  useConfirm,
+} from '../../components';
+import {
+  getShareLinkStatus,
+  type ShareLink,
+  shareLinksByDoc,
+} from '../../domain/lockbox';
+import {useCollection, useNow, usePersonName, useSession} from '../../hooks';
+import {revokeShareLink} from '../../services/lockbox.api';
+import {formatDateTime, formatShortDate} from '../../utils/dates';
+import {useLockboxAction} from './useLockboxAction';
+
+const MAX_ENDED_LINK_COUNT = 10;
+
+export function ShareLinksSection({docId}: {docId: string}) {
+  const {t} = useTranslation();
+  const now = useNow();
+  const links = [
+    ...shareLinksByDoc.find(useCollection('shareLinks'), docId),
+  ].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+  const isActive = (link: ShareLink) =>
+    getShareLinkStatus(link, now) === 'active';
+  const endedLinks = links
+    .filter(link => !isActive(link))
+    .slice(0, MAX_ENDED_LINK_COUNT);
+
+  return (
+    <>
+      <SectionHeader title={t('lockbox.links.title')} />
+      {links.length === 0 ? (
+        <Card>
+          <Text isMuted>{t('lockbox.links.empty')}</Text>
+        </Card>
+      ) : (
+        <RowCard>
+          {[...links.filter(isActive), ...endedLinks].map(link => (
+            <ShareLinkRow key={link.id} link={link} />
+          ))}
+        </RowCard>
+      )}
+    </>
+  );
+}
+
+function ShareLinkRow({link}: {link: ShareLink}) {
+  const {t} = useTranslation();
+  const {api} = useSession();
+  const confirm = useConfirm();
+  const status = getShareLinkStatus(link, useNow());
+  const creatorName = usePersonName(link.createdBy);
+  const {runAction, isRunning} = useLockboxAction(() =>
+    revokeShareLink(api, link.id),
+  );
+
+  async function confirmRevoke() {
+    const isConfirmed = await confirm({
+      title: t('lockbox.links.revokeTitle'),
+      message: t('lockbox.links.revokeMessage'),
+      confirmLabel: t('lockbox.links.revokeConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      runAction();
+    }
+  }
+
+  if (status !== 'active') {
+    return (
+      <ListRow
+        leading={<IconTile icon={Unlink} tone="neutral" />}
+        title={t('lockbox.links.sharedOn', {
+          date: formatShortDate(link.createdAt),
+        })}
+        subtitle={creatorName}
+        trailing={<Pill tone="neutral" label={t(`lockbox.links.${status}`)} />}
+      />
+    );
+  }
+  return (
+    <ListRow
+      leading={<IconTile icon={Link} />}
+      title={t('lockbox.links.expiresOn', {
+        date: formatShortDate(link.expiresAt),
+      })}
+      subtitle={[creatorName, formatDateTime(link.createdAt)]}
+      action={
+        <Button
+          variant="secondary"
+          isCompact
+          label={t('lockbox.links.revoke')}
+          isLoading={isRunning}
+          onPress={confirmRevoke}
+        />
+      }
+    />
+  );
+}

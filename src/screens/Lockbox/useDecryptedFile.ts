@@ -1,0 +1,41 @@
+import {useEffect, useEffectEvent, useState} from 'react';
+import {useDevice, useSession} from '../../hooks';
+import {downloadDocument} from './documentTransfers';
+import type {UnlockedDocument} from './LockboxGate';
+import {useTemporaryFile} from './useTemporaryFile';
+
+/** Downloads and decrypts a document. It avoids react-query, so that no cache outlives the screen. */
+export function useDecryptedFile({doc, workspaceKey}: UnlockedDocument) {
+  const device = useDevice();
+  const {api} = useSession();
+  const [file, holdFile] = useTemporaryFile();
+  const [progress, setProgress] = useState(0);
+  const [error, setError] = useState<unknown>(null);
+  const [attemptCount, setAttemptCount] = useState(1);
+
+  const startDownload = useEffectEvent((signal: AbortSignal) => {
+    setError(null);
+    setProgress(0);
+    downloadDocument(
+      {api, device, workspaceKey, signal, onProgress: setProgress},
+      doc,
+    ).then(holdFile, failure => {
+      if (!signal.aborted) {
+        setError(failure);
+      }
+    });
+  });
+
+  useEffect(() => {
+    const controller = new AbortController();
+    startDownload(controller.signal);
+    return () => controller.abort();
+  }, [doc.id, attemptCount]);
+
+  return {
+    file,
+    progress,
+    error,
+    retry: () => setAttemptCount(attemptCount + 1),
+  };
+}
