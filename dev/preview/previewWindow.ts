@@ -4,12 +4,14 @@ import type {FakeDevice} from '../device/createFakeDevice';
 export interface Phone {
   device: FakeDevice;
   setAirplaneMode(isOn: boolean): void;
+  /** Changes the language of the running app, until its next start. */
+  setLanguage(languageTag: string): void;
 }
 
 declare global {
   interface Window {
     phone: Phone;
     /** Called with the device before the app starts. */
-    deviceInitializers?: ((device: FakeDevice) => void)[];
+    prepareDevice?: (device: FakeDevice) => void;
   }
 }

@@ -1,5 +1,6 @@
 import {createRoot} from 'react-dom/client';
 import {App} from '../../App';
+import {applyLanguage} from '../../src/core/i18n';
 import {createFakeDevice} from '../device/createFakeDevice';
 import {installAirplaneMode, setAirplaneMode} from './airplaneMode';
 import type {Phone} from './previewWindow';
@@ -7,10 +8,11 @@ import type {Phone} from './previewWindow';
 export function startPhone(rootElement: HTMLElement, serverUrl: string): void {
   installAirplaneMode();
   const device = createFakeDevice({isBrowser: true});
-  window.deviceInitializers?.forEach(initialize => initialize(device));
+  window.prepareDevice?.(device);
 
   const phone: Phone = {
     device,
+    setLanguage: applyLanguage,
     setAirplaneMode(isOn) {
       setAirplaneMode(isOn);
       device.network.emitChange();

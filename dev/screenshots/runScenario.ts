@@ -2,7 +2,7 @@ import type {Browser} from 'playwright-core';
 import '../preview/previewWindow';
 import {setFaults} from '../serverControls';
 import type {Accounts} from './accounts';
-import type {ColorScheme, Options} from './options';
+import {type ColorScheme, DEFAULT_LANGUAGE, type Options} from './options';
 import {PhonePage} from './phonePage';
 import type {Scenario, ScenarioContext} from './scenario';
 
@@ -37,13 +37,22 @@ export async function runScenario(
   );
   const {page} = phone;
 
+  // Steps name English texts, so the app is in another language only while it is captured.
+  async function setLanguage(languageTag: string) {
+    if (options.language !== DEFAULT_LANGUAGE) {
+      await page.evaluate(tag => window.phone?.setLanguage(tag), languageTag);
+    }
+  }
+
   async function capture(name: string) {
     await page.mouse.move(0, 0);
+    await setLanguage(options.language);
     for (const colorScheme of options.schemes) {
       await page.emulateMedia({colorScheme});
       await phone.waitUntilSettled();
       onScreenshot(name, colorScheme, await page.screenshot());
     }
+    await setLanguage('en-GB');
   }
 
   const context: ScenarioContext = {
@@ -75,11 +84,7 @@ export async function runScenario(
     },
   };
 
-  const initializers = [
-    `device => { device.localization.languageTags = ${JSON.stringify([options.language === 'en' ? 'en-GB' : options.language])}; }`,
-    scenario.prepareDevice ?? '',
-  ];
-  await page.addInitScript(`window.deviceInitializers = [${initializers}]`);
+  await page.addInitScript(`window.prepareDevice = ${scenario.prepareDevice}`);
   await page.emulateMedia({colorScheme: options.schemes[0]});
 
   try {

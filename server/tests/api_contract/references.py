@@ -6,20 +6,19 @@ from sqlmodel import SQLModel
 
 # The table that a parameter or field names, where that is not its name without "_id".
 TABLE_NAMES = {
-    "add_item_id": "item",
     "assignee_id": "member",
     "crew_id": "outside_crew",
     "doc_id": "lockbox_doc",
+    "case_id": "item",
     "expected_holder_id": "member",
     "holder_id": "member",
+    "import_id": "inventory_import",
     "key_id": "lockbox_key",
     "link_id": "share_link",
     "mention_id": "member",
-    "missing_item_id": "item",
     "note_id": "gear_note",
     "parent_case_id": "item",
     "parent_id": "shoot",
-    "remove_item_id": "item",
     "run_id": "checklist_run",
     "target_id": "shoot",
     "template_id": "checklist_template",
@@ -29,6 +28,8 @@ TABLE_NAMES = {
 
 def get_table_name(field_name):
     singular_name = to_snake(field_name).removesuffix("s")
+    if singular_name.endswith("_item_id"):
+        return "item"
     return TABLE_NAMES.get(singular_name, singular_name.removesuffix("_id"))
 
 

@@ -32,15 +32,19 @@ MEMBER_ROUTE_PATTERNS = [
     "* /notifications*",
     "* /outside-crew*",
     "* /shoots*",
+    "* /stocktakes",
     "* /tasks*",
     "* /tickets*",
     "GET /board*",
     "GET /crew",
     "GET /members",
     "GET /photos/*",
+    "GET /stocktakes/*",
     "GET /sync",
     "POST /auth/refresh",
     "POST /handovers",
+    "POST /labels",
+    "POST /stocktakes/*/move",
 ]
 
 PRIVATE_OPERATIONS = [operation for operation in OPERATIONS if str(operation) not in PUBLIC_ROUTES]
