@@ -1,118 +1,131 @@
-"""The rows of the exports, in batches, so that memory does not grow with the workspace."""
+"""The rows of the exports, in batches, so that memory does not grow with the workspace.
+
+Names are looked up here and not joined: right after an import, PostgreSQL still takes the
+workspace for empty, and plans a join whose time is quadratic in the item count.
+"""
 
 from collections.abc import AsyncIterator, Iterable
 from datetime import datetime
-from enum import StrEnum
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Select, and_, func, inspect, select
+from sqlalchemy import ColumnElement, Row, inspect, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kitcall.accounts.models import Member, Workspace
 from kitcall.checkouts.models import Checkout, CheckoutLine
 from kitcall.crew.models import OutsideCrew
-from kitcall.exports.spreadsheets import CellValue, SpreadsheetRow
+from kitcall.exports.spreadsheets import SpreadsheetRow
 from kitcall.items.models import Item
 from kitcall.shoots.models import Shoot
 
 BATCH_SIZE = 1000
+ITEM, CHECKOUT, LINE, MEMBER, CREW, SHOOT = (
+    inspect(model, raiseerr=True).columns
+    for model in (Item, Checkout, CheckoutLine, Member, OutsideCrew, Shoot)
+)
+HISTORY_HEADERS = [
+    *("Checked out at", "Item", "Asset tag", "Holder", "Holder type", "Shoot", "Due back"),
+    *("Outcome", "Closed at", "Checked out by", "Checkout ID"),
+]
+
+Batches = AsyncIterator[Iterable[SpreadsheetRow]]
 
 
-def alias_table(model: type[Any]) -> Any:
-    return inspect(model).local_table.alias()
+def build_inventory_headers(currency: str) -> list[str]:
+    """An import recognizes each of these headers."""
+    return [
+        *("Name", "Asset tag", "Serial", "Category", "Location", "Is case", "In case"),
+        *("Status", "Holder", "Holder email", "Due back"),
+        *(f"Day rate ({currency})", f"Replacement value ({currency})"),
+        *("Weight (g)", "Country of origin", "Codes", "NFC UID", "Kitcall ID"),
+    ]
 
 
-def match_record(table: Any, workspace: Workspace, id_column: Any) -> Any:
-    return and_(table.c.workspace_id == workspace.id, table.c.id == id_column)
+async def load_values_by_id(
+    session: AsyncSession, workspace: Workspace, column: Any, *conditions: ColumnElement[bool]
+) -> dict[UUID, Any]:
+    columns = column.table.c
+    statement = select(columns.id, column).where(columns.workspace_id == workspace.id, *conditions)
+    return dict((await (await session.connection()).execute(statement)).tuples().all())
 
 
-def select_inventory(workspace: Workspace) -> Select[Any]:
-    """Each label is a header that an import recognizes."""
-    item, case, checkout, member, crew = map(
-        alias_table, (Item, Item, Checkout, Member, OutsideCrew)
-    )
-    return (
-        select(
-            item.c.name.label("Name"),
-            item.c.asset_tag.label("Asset tag"),
-            item.c.serial.label("Serial"),
-            item.c.category.label("Category"),
-            item.c.location.label("Location"),
-            item.c.is_case.label("Is case"),
-            case.c.asset_tag.label("In case"),
-            item.c.status.label("Status"),
-            func.coalesce(member.c.name, crew.c.name).label("Holder"),
-            member.c.email.label("Holder email"),
-            checkout.c.due_at.label("Due back"),
-            item.c.day_rate.label(f"Day rate ({workspace.currency})"),
-            item.c.replacement_value.label(f"Replacement value ({workspace.currency})"),
-            item.c.weight_grams.label("Weight (g)"),
-            item.c.origin_country.label("Country of origin"),
-            item.c.codes.label("Codes"),
-            item.c.nfc_uid.label("NFC UID"),
-            item.c.id.label("Kitcall ID"),
+async def load_person_names(session: AsyncSession, workspace: Workspace) -> dict[UUID, str]:
+    member_names = await load_values_by_id(session, workspace, MEMBER.name)
+    return member_names | await load_values_by_id(session, workspace, CREW.name)
+
+
+def convert_time(value: datetime | None, workspace: Workspace) -> datetime | None:
+    return value and value.astimezone(ZoneInfo(workspace.time_zone))
+
+
+async def stream_inventory(session: AsyncSession, workspace: Workspace) -> Batches:
+    names = await load_person_names(session, workspace)
+    emails = await load_values_by_id(session, workspace, MEMBER.email)
+    case_tags = await load_values_by_id(session, workspace, ITEM.asset_tag, ITEM.is_case.is_(True))
+    is_open = CHECKOUT.closed_at.is_(None)
+    due_times = await load_values_by_id(session, workspace, CHECKOUT.due_at, is_open)
+
+    def build_row(item: Row[Any]) -> SpreadsheetRow:
+        return (
+            item.name,
+            item.asset_tag,
+            item.serial,
+            item.category,
+            item.location,
+            "yes" if item.is_case else "no",
+            case_tags.get(item.parent_case_id),
+            item.status.replace("_", " "),
+            names.get(item.holder_id),
+            emails.get(item.holder_id),
+            convert_time(due_times.get(item.checkout_id), workspace),
+            item.day_rate,
+            item.replacement_value,
+            item.weight_grams,
+            item.origin_country,
+            "\n".join(item.codes),
+            item.nfc_uid,
+            str(item.id),
         )
-        .select_from(item)
-        .outerjoin(case, match_record(case, workspace, item.c.parent_case_id))
-        .outerjoin(checkout, match_record(checkout, workspace, item.c.checkout_id))
-        .outerjoin(member, match_record(member, workspace, item.c.holder_id))
-        .outerjoin(crew, match_record(crew, workspace, item.c.holder_id))
-        .where(item.c.workspace_id == workspace.id)
-        .order_by(item.c.sort_name, item.c.id)
+
+    statement = (
+        select(Item).where(ITEM.workspace_id == workspace.id).order_by(ITEM.sort_name, ITEM.id)
     )
-
-
-def select_checkout_history(workspace: Workspace) -> Select[Any]:
-    line, checkout, shoot, member, crew, creator = map(
-        alias_table, (CheckoutLine, Checkout, Shoot, Member, OutsideCrew, Member)
-    )
-    return (
-        select(
-            checkout.c.created_at.label("Checked out at"),
-            line.c.item_name.label("Item"),
-            line.c.asset_tag.label("Asset tag"),
-            func.coalesce(member.c.name, crew.c.name).label("Holder"),
-            checkout.c.assignee_type.label("Holder type"),
-            shoot.c.name.label("Shoot"),
-            checkout.c.due_at.label("Due back"),
-            line.c.status.label("Outcome"),
-            line.c.closed_at.label("Closed at"),
-            creator.c.name.label("Checked out by"),
-            checkout.c.id.label("Checkout ID"),
-        )
-        .select_from(line)
-        .join(checkout, match_record(checkout, workspace, line.c.checkout_id))
-        .outerjoin(shoot, match_record(shoot, workspace, checkout.c.shoot_id))
-        .outerjoin(member, match_record(member, workspace, checkout.c.assignee_id))
-        .outerjoin(crew, match_record(crew, workspace, checkout.c.assignee_id))
-        .outerjoin(creator, match_record(creator, workspace, checkout.c.created_by))
-        .where(line.c.workspace_id == workspace.id)
-        .order_by(checkout.c.created_at.desc(), checkout.c.id, line.c.item_name, line.c.asset_tag)
-    )
-
-
-async def stream_rows(
-    session: AsyncSession, workspace: Workspace, statement: Select[Any]
-) -> AsyncIterator[Iterable[SpreadsheetRow]]:
-    time_zone = ZoneInfo(workspace.time_zone)
     result = await (await session.connection()).stream(statement)
-    async for rows in result.partitions(BATCH_SIZE):
-        yield ([convert_value(value, time_zone) for value in row] for row in rows)
+    async for items in result.partitions(BATCH_SIZE):
+        yield map(build_row, items)
 
 
-def convert_value(value: Any, time_zone: ZoneInfo) -> CellValue:
-    match value:
-        case bool():
-            return "yes" if value else "no"
-        case datetime():
-            return value.astimezone(time_zone)
-        case list():
-            return "\n".join(value)
-        case StrEnum():
-            return value.replace("_", " ")
-        case UUID():
-            return str(value)
-    cell_value: CellValue = value
-    return cell_value
+async def stream_checkout_history(session: AsyncSession, workspace: Workspace) -> Batches:
+    names = await load_person_names(session, workspace)
+    shoot_names = await load_values_by_id(session, workspace, SHOOT.name)
+
+    def build_row(line: Row[Any]) -> SpreadsheetRow:
+        return (
+            convert_time(line.created_at, workspace),
+            line.item_name,
+            line.asset_tag,
+            names.get(line.assignee_id),
+            line.assignee_type.value,
+            shoot_names.get(line.shoot_id),
+            convert_time(line.due_at, workspace),
+            line.status.replace("_", " "),
+            convert_time(line.closed_at, workspace),
+            names.get(line.created_by),
+            str(line.id),
+        )
+
+    statement = (
+        select(
+            *(CHECKOUT.id, CHECKOUT.created_at, CHECKOUT.created_by, CHECKOUT.shoot_id),
+            *(CHECKOUT.assignee_id, CHECKOUT.assignee_type, CHECKOUT.due_at),
+            *(LINE.item_name, LINE.asset_tag, LINE.status, LINE.closed_at),
+        )
+        .where(CHECKOUT.workspace_id == workspace.id, LINE.workspace_id == workspace.id)
+        .where(LINE.checkout_id == CHECKOUT.id)
+        .order_by(CHECKOUT.created_at.desc(), CHECKOUT.id, LINE.item_name, LINE.asset_tag)
+    )
+    result = await (await session.connection()).stream(statement)
+    async for lines in result.partitions(BATCH_SIZE):
+        yield map(build_row, lines)

@@ -1,7 +1,6 @@
 """Reads the cells of one row as typed values. A value that cannot be read becomes a Problem."""
 
 import re
-from dataclasses import dataclass, field
 from datetime import datetime
 from decimal import ROUND_HALF_UP, Decimal
 
@@ -32,55 +31,54 @@ ROUNDED_NUMBER = re.compile(r"\d[.,]\d+E\+\d+", re.IGNORECASE)
 TEXT_FORMULA = re.compile(r'="([^"]*)"')
 
 
-@dataclass
+def unwrap_cell(cell: Cell) -> Cell:
+    """Remove what protects a text from a spreadsheet program."""
+    if isinstance(cell, float) or not cell.startswith(("'", "=")):
+        return cell
+    formula = TEXT_FORMULA.fullmatch(cell)
+    return formula[1].strip() if formula else unescape_formula(cell)
+
+
 class CellReader:
     """Reads whichever row `move_to_row` selected last."""
 
-    columns: ColumnIndexes
-    formats: Formats
-    currency: str
-    problems: list[Problem] = field(default_factory=list)
-    row_number: int = 0
-    row: Row = ()
-    _foreign_currency_fields: set[ImportField] = field(default_factory=set)
+    def __init__(self, columns: ColumnIndexes, formats: Formats, currency: str) -> None:
+        self.columns = columns
+        self.formats = formats
+        self.currency = currency
+        self.problems: list[Problem] = []
+        # Kitcall's export holds exact text, no placeholders, and one code on each line.
+        self.is_own_export = ImportField.ITEM_ID in columns
+        self._placeholders = set() if self.is_own_export else PLACEHOLDERS
+        self._foreign_currency_fields: set[ImportField] = set()
+        self.move_to_row(0, ())
 
     def move_to_row(self, row_number: int, row: Row) -> None:
         self.row_number, self.row = row_number, row
+        # The cells of each field, without blanks and placeholders such as n/a.
+        self._cells: dict[ImportField, list[Cell]] = {}
+        for field, indexes in self.columns.items():
+            for index in indexes:
+                cell = unwrap_cell(row[index]) if index < len(row) else ""
+                if cell != "" and str(cell).lower() not in self._placeholders:
+                    self._cells.setdefault(field, []).append(cell)
 
     def report_problem(
         self, field: ImportField | None, code: ProblemCode, value: Cell = ""
     ) -> None:
         self.problems.append(Problem(self.row_number, field, code, str(value)))
 
-    @property
-    def is_own_export(self) -> bool:
-        """Kitcall's export holds exact text, no placeholders, and one code on each line."""
-        return ImportField.ITEM_ID in self.columns
-
-    def get_cell(self, column_index: int) -> Cell:
-        cell = self.row[column_index] if column_index < len(self.row) else ""
-        if isinstance(cell, float) or not cell.startswith(("'", "=")):
-            return cell
-        formula = TEXT_FORMULA.fullmatch(cell)
-        return formula[1].strip() if formula else unescape_formula(cell)
-
     def get_value(self, field: ImportField) -> Cell:
-        """Return the field's cell, or an empty string for a placeholder such as n/a."""
-        if field not in self.columns:
-            return ""
-        cell = self.get_cell(self.columns[field][0])
-        return "" if self.is_placeholder(str(cell)) else cell
-
-    def is_placeholder(self, text: str) -> bool:
-        return text.lower() in PLACEHOLDERS and not self.is_own_export
+        return self._cells[field][0] if field in self._cells else ""
 
     def get_text(self, field: ImportField) -> str:
-        text = str(self.get_value(field))
+        if field not in self._cells:
+            return ""
+        text = str(self._cells[field][0])
         return LINE_BREAKS.sub(" ", text) if self.is_own_export else " ".join(text.split())
 
     def get_texts(self, field: ImportField) -> list[str]:
-        texts = (str(self.get_cell(index)) for index in self.columns.get(field, []))
-        return [text for text in texts if text and not self.is_placeholder(text)]
+        return list(map(str, self._cells.get(field, [])))
 
     def read_line(self, field: ImportField) -> str:
         text = self.get_text(field)

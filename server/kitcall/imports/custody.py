@@ -31,6 +31,8 @@ NO_WORDS = {"no", "n", "false", "0", "nein", "falsch", "falso"}
 EMAIL_ADDRESS = re.compile(r"[^\s<>(),;@]+@[^\s<>(),;@]+\.[^\s<>(),;@]+")
 # Snipe-IT names an asset as `Name (TAG) - Model`.
 TAG_IN_PARENTHESES = re.compile(r"\(([^()]+)\)(?: [-\u2013] .*)?$")
+NAME_FIELDS = (ImportField.HOLDER_FIRST_NAME, ImportField.HOLDER_LAST_NAME)
+PERSON_FIELDS = (*NAME_FIELDS, ImportField.HOLDER_EMAIL)
 END_OF_DAY = time(23, 59)
 
 
@@ -60,7 +62,7 @@ def read_custody(reader: CellReader, time_zone: ZoneInfo) -> Custody:
 
     holder_text = reader.read_line(ImportField.HOLDER_NAME)
     # A column headed "Checked out" can hold yes or no instead of a name.
-    if fold_text(holder_text) in YES_WORDS | NO_WORDS:
+    if holder_text and fold_text(holder_text) in YES_WORDS | NO_WORDS:
         if fold_text(holder_text) in YES_WORDS:
             custody.status = custody.status or ItemStatus.CHECKED_OUT
         holder_text = ""
@@ -74,7 +76,8 @@ def read_custody(reader: CellReader, time_zone: ZoneInfo) -> Custody:
         tag_match = TAG_IN_PARENTHESES.search(holder_text)
         custody.case_reference = tag_match[1] if tag_match else holder_text
     elif custody.status is not ItemStatus.RETIRED:
-        custody.holder = read_holder(reader, holder_text)
+        if holder_text or any(map(reader.get_value, PERSON_FIELDS)):
+            custody.holder = read_holder(reader, holder_text)
         if custody.holder is None and custody.status is ItemStatus.CHECKED_OUT:
             reader.report_problem(ImportField.STATUS, ProblemCode.MISSING_HOLDER)
 
@@ -101,8 +104,7 @@ def read_holder(reader: CellReader, holder_text: str) -> Holder | None:
         f"{reader.read_line(ImportField.HOLDER_EMAIL)} {holder_text}"
     )
     email = email_match[0].lower() if email_match else None
-    name_fields = (ImportField.HOLDER_FIRST_NAME, ImportField.HOLDER_LAST_NAME)
-    full_name = " ".join(filter(None, map(reader.read_line, name_fields)))
+    full_name = " ".join(filter(None, map(reader.read_line, NAME_FIELDS)))
     name = re.sub(rf"[<(]?{EMAIL_ADDRESS.pattern}[>)]?", "", holder_text).strip()
     name = name or full_name[:200] or email or ""
     return Holder(name, email) if name else None

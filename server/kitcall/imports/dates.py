@@ -1,6 +1,7 @@
 """Dates as people type them, with the day or the month first."""
 
 import re
+from contextlib import suppress
 from datetime import datetime
 from functools import lru_cache
 
@@ -10,6 +11,7 @@ from kitcall.core.fields import MAX_YEAR, MIN_YEAR
 from kitcall.imports.schemas import DateOrder
 
 MAX_DATE_LENGTH = 40
+ISO_DATE = re.compile(r"\d{4}-\d\d-\d\d")
 NUMERIC_DATE = re.compile(r"(\d{1,2})[./-] ?(\d{1,2})[./-] ?(\d{4}|\d{2})(?!\d)")
 YEAR_FIRST_OR_NAMED_MONTH = re.compile(r"\d{4}[./-]\d|\d{8}$|.*[A-Za-z]{3}")
 # dateutil takes a missing part from its default, so a complete date is equal under both.
@@ -21,6 +23,11 @@ def parse_date(text: str) -> dict[DateOrder, datetime]:
     """Return the date under each order that fits `text`. Empty if it is not a complete date."""
     if len(text) > MAX_DATE_LENGTH:
         return {}
+    if ISO_DATE.fullmatch(text):
+        # The commonest form, which dateutil reads many times more slowly.
+        with suppress(ValueError):
+            iso_date = datetime.fromisoformat(text)
+            return dict.fromkeys(DateOrder, iso_date) if is_in_range(iso_date) else {}
     if match := NUMERIC_DATE.match(text):
         days = {DateOrder.DAY_FIRST: int(match[1]), DateOrder.MONTH_FIRST: int(match[2])}
         readings = {
@@ -46,4 +53,8 @@ def parse_complete_date(text: str, *, is_day_first: bool) -> datetime | None:
         first.utcoffset()
     except (ValueError, OverflowError):
         return None
-    return first if first == second and MIN_YEAR < first.year < MAX_YEAR else None
+    return first if first == second and is_in_range(first) else None
+
+
+def is_in_range(value: datetime) -> bool:
+    return MIN_YEAR < value.year < MAX_YEAR

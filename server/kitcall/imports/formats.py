@@ -1,5 +1,6 @@
 """Settles how each column writes numbers and dates, or asks."""
 
+import re
 from collections.abc import Callable, Mapping
 from dataclasses import dataclass, field
 from typing import TypeVar
@@ -27,6 +28,7 @@ NUMBER_FIELDS = (
     ImportField.WEIGHT,
     ImportField.QUANTITY,
 )
+THREE_DIGIT_GROUP = re.compile(r"[.,]\d{3}\D*$")
 DATE_FIELDS = (ImportField.PURCHASE_DATE, ImportField.DUE_DATE)
 
 
@@ -72,12 +74,19 @@ def resolve_formats(sheet: Sheet, columns: ColumnIndexes, options: ImportOptions
         formats.questions += questions[:1]
         return resolved
 
-    formats.decimal_separators = resolve_columns(
-        NUMBER_FIELDS,
-        lambda cell: parse_number(cell).readings,
-        QuestionKind.DECIMAL_SEPARATOR,
-        options.decimal_separator,
-    )
+    # Most sheets have no number with two readings, and need no survey.
+    if any(
+        THREE_DIGIT_GROUP.search(str(cell))
+        for number_field in NUMBER_FIELDS
+        for index in columns.get(number_field, [])
+        for _, cell in sheet.iterate_column(index)
+    ):
+        formats.decimal_separators = resolve_columns(
+            NUMBER_FIELDS,
+            lambda cell: parse_number(cell).readings,
+            QuestionKind.DECIMAL_SEPARATOR,
+            options.decimal_separator,
+        )
     formats.date_orders = resolve_columns(
         DATE_FIELDS, lambda cell: parse_date(str(cell)), QuestionKind.DATE_ORDER, options.date_order
     )

@@ -1,11 +1,11 @@
 """Loads the part of a workspace's inventory that a sheet's rows can refer to."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import AsyncIterator, Sequence
 from dataclasses import dataclass, field
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, func, inspect, select
+from sqlalchemy import ColumnElement, Row, Select, inspect, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kitcall.accounts.models import Member
@@ -17,6 +17,7 @@ from kitcall.items.models import Item, ItemCode
 from kitcall.notes.models import GearNote
 
 GENERATED_TAG_PREFIX = "KC-"
+SCAN_SIZE = 5000
 # The Item columns that an import writes, with their values for a new item.
 DEFAULT_VALUES: dict[str, Any] = {
     "name": "",
@@ -49,7 +50,7 @@ class Inventory:
     # Every case, and every item that a row may describe.
     items: dict[UUID, StoredItem] = field(default_factory=dict)
     item_ids_by_key: dict[str, UUID] = field(default_factory=dict)
-    generated_tag_keys: Sequence[str] = ()
+    generated_tag_keys: list[str] = field(default_factory=list)
     # Of the items that a row with a note may describe, as (item id, text).
     notes: set[tuple[UUID, str]] = field(default_factory=set)
     member_ids_by_email: dict[str, UUID] = field(default_factory=dict)
@@ -82,43 +83,50 @@ def collect_references(rows: Sequence[ImportRow]) -> References:
 async def load_inventory(
     session: AsyncSession, workspace_id: UUID, references: References
 ) -> Inventory:
+    """Scan the identifiers and filter them here, which is faster than sending long IN lists."""
     connection = await session.connection()
-
-    async def select_rows(
-        columns: Sequence[ColumnElement[Any]], key: ColumnElement[Any], values: Collection[Any]
-    ) -> list[Row[Any]]:
-        """Select `columns`, which are of one table, where `key` is among `values`."""
-        rows: list[Row[Any]] = []
-        in_workspace = columns[0].table.c.workspace_id == workspace_id
-        for batch in split_into_batches(list(values)):
-            rows += await connection.execute(select(*columns).where(in_workspace, key.in_(batch)))
-        return rows
-
     inventory = Inventory()
-    code_rows = await select_rows([CODE.key, CODE.item_id], CODE.key, references.code_keys)
-    inventory.item_ids_by_key = {row.key: row.item_id for row in code_rows}
 
-    item_ids = references.item_ids.union(inventory.item_ids_by_key.values())
-    for key, values in (
-        (ITEM.is_case, [True]),
-        (ITEM.nfc_uid, references.nfc_uids),
-        (func.upper(ITEM.serial), references.serials),
-    ):
-        item_ids.update(row.id for row in await select_rows([ITEM.id], key, values))
-    inventory.items = {row.id: row for row in await select_rows(LOADED_COLUMNS, ITEM.id, item_ids)}
+    def select_in_workspace(*columns: ColumnElement[Any]) -> Select[Any]:
+        return select(*columns).where(columns[0].table.c.workspace_id == workspace_id)
 
-    if references.has_notes:
-        notes = await select_rows([NOTE.item_id, NOTE.text], NOTE.item_id, inventory.items)
-        inventory.notes = {(note.item_id, note.text) for note in notes}
+    async def scan_table(*columns: ColumnElement[Any]) -> AsyncIterator[Sequence[Row[Any]]]:
+        async for rows in (await connection.stream(select_in_workspace(*columns))).partitions(
+            SCAN_SIZE
+        ):
+            yield rows
 
-    generated_tags = select(CODE.key).where(
-        CODE.workspace_id == workspace_id, CODE.key.startswith(GENERATED_TAG_PREFIX)
-    )
-    inventory.generated_tag_keys = (await connection.scalars(generated_tags)).all()
+    async for rows in scan_table(CODE.key, CODE.item_id):
+        for key, item_id in rows:
+            if key in references.code_keys:
+                inventory.item_ids_by_key[key] = item_id
+            if key.startswith(GENERATED_TAG_PREFIX):
+                inventory.generated_tag_keys.append(key)
 
-    members = await select_rows([MEMBER.id, MEMBER.name, MEMBER.email], MEMBER.is_active, [True])
-    inventory.member_ids_by_email = {member.email: member.id for member in members}
-    inventory.names_by_member_id = {member.id: member.name for member in members}
-    crew = await select_rows([CREW.id, CREW.name], CREW.workspace_id, [workspace_id])
+    item_ids = set(inventory.item_ids_by_key.values())
+    async for rows in scan_table(ITEM.id, ITEM.is_case, ITEM.nfc_uid, ITEM.serial):
+        item_ids.update(
+            item_id
+            for item_id, is_case, nfc_uid, serial in rows
+            if is_case
+            or item_id in references.item_ids
+            or nfc_uid in references.nfc_uids
+            or (serial and serial.upper() in references.serials)
+        )
+
+    for batch in split_into_batches(list(item_ids)):
+        items = select_in_workspace(*LOADED_COLUMNS).where(ITEM.id.in_(batch))
+        inventory.items.update((item.id, item) for item in await connection.execute(items))
+        if references.has_notes:
+            notes = select_in_workspace(NOTE.item_id, NOTE.text).where(NOTE.item_id.in_(batch))
+            inventory.notes.update(
+                (note.item_id, note.text) for note in await connection.execute(notes)
+            )
+
+    members = select_in_workspace(MEMBER.id, MEMBER.name, MEMBER.email).where(MEMBER.is_active)
+    for member in await connection.execute(members):
+        inventory.member_ids_by_email[member.email] = member.id
+        inventory.names_by_member_id[member.id] = member.name
+    crew = await connection.execute(select_in_workspace(CREW.id, CREW.name))
     inventory.names_by_crew_id = {person.id: person.name for person in crew}
     return inventory

@@ -37,7 +37,7 @@ UNSUPPORTED_SIGNATURES = (b"\xd0\xcf\x11\xe0", b"%PDF", b"\x89PNG", b"\xff\xd8\x
 # Single-byte code pages cannot be told apart reliably, so the others have to be chosen.
 DETECTED_ENCODINGS = ["utf_8", "utf_16", "utf_32", "cp1252"]
 DELIMITERS = [",", ";", "\t", "|"]
-DIALECT_SAMPLE_LENGTH = 16_000
+DIALECT_SAMPLE_LENGTH = 4000
 ZERO_PADDED_FORMAT = re.compile(r"0{2,30}")
 
 
@@ -60,7 +60,7 @@ def collect_rows(rows: Iterable[Iterable[Cell]]) -> list[Row]:
     shared_cells: dict[Cell, Cell] = {}
     filled_row_count = 0
     for raw_row in islice(rows, MAX_SHEET_ROW_COUNT):
-        row = tuple(shared_cells.setdefault(cell, cell) for cell in map(trim_cell, raw_row))
+        row = tuple([shared_cells.setdefault(cell, cell) for cell in map(trim_cell, raw_row)])
         is_filled = count_filled_cells(row) > 0
         filled_row_count += is_filled
         if filled_row_count > MAX_ROW_COUNT + MAX_HEADER_ROW_NUMBER:

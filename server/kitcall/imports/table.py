@@ -49,7 +49,7 @@ def count_known_headers(row: Row) -> int:
 
 
 def count_filled_cells(row: Row) -> int:
-    return sum(cell != "" for cell in row)
+    return len(row) - row.count("")
 
 
 def find_header_row_number(rows: Sequence[Row]) -> int:

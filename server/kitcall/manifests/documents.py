@@ -6,6 +6,7 @@ from decimal import Decimal
 
 from babel.dates import format_date
 from fastapi import Response
+from reportlab.lib.pagesizes import A4, landscape
 from reportlab.platypus import Flowable, Spacer, TableStyle
 
 from kitcall.accounts.models import Workspace
@@ -23,7 +24,8 @@ from kitcall.pdf.responses import PdfResponse, render_pdf_response
 from kitcall.pdf.tables import build_columns, build_data_table
 from kitcall.pdf.text import BODY, CAPTION, HEADING, TITLE, build_paragraph
 
-COLUMN_WIDTH_RATIOS = (0.075, 0.27, 0.17, 0.09, 0.125, 0.155, 0.115)
+PAGE_SIZE = landscape(A4)
+COLUMN_WIDTH_RATIOS = (0.06, 0.31, 0.2, 0.07, 0.1, 0.12, 0.14)
 NUMERIC_COLUMN_INDEXES = (3, 4, 5)
 MISSING_MARK = "missing"
 TOTALS_ROW_STYLE = TableStyle([("BACKGROUND", (0, -1), (-1, -1), colors.ACCENT_TINT)])
@@ -83,7 +85,7 @@ def format_cell(value: object) -> str:
 
 
 def render_manifest(manifest: Manifest, owner: str, issued_on: date) -> bytes:
-    width = get_content_width()
+    width = get_content_width(PAGE_SIZE)
     table = build_data_table(
         build_headings(manifest),
         [list(map(format_cell, row)) for row in build_rows(manifest)],
@@ -116,4 +118,6 @@ def render_manifest(manifest: Manifest, owner: str, issued_on: date) -> bytes:
             "The totals leave out what is missing."
         )
         story.append(build_paragraph(notice, BODY))
-    return build_document(story, title=f"Manifest: {manifest.title}", author=owner)
+    return build_document(
+        story, title=f"Manifest: {manifest.title}", author=owner, page_size=PAGE_SIZE
+    )
