@@ -62,7 +62,6 @@ body,
   position: fixed;
   z-index: 100000;
   pointer-events: none;
-  mix-blend-mode: difference;
 }
 .phone::before {
   content: '9:41';
@@ -78,7 +77,7 @@ body,
   width: 120px;
   height: 4px;
   border-radius: 2px;
-  background: #ccc;
+  background: #8b94a3;
 }
 
 /* The frame and its controls */

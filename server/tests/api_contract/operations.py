@@ -2,9 +2,13 @@
 
 import io
 import re
+from collections.abc import Callable
 from dataclasses import dataclass
+from functools import cache
 from uuid import uuid4
 
+import hypothesis
+from hypothesis import strategies
 from PIL import Image
 
 from kitcall.app import create_api
@@ -66,6 +70,11 @@ def is_reference(field_name):
     return field_name.endswith(("Id", "Ids"))
 
 
+@cache
+def find_shortest_match(pattern):
+    return hypothesis.find(strategies.from_regex(pattern, fullmatch=True), bool)
+
+
 def build_jpeg():
     """Return a new image on each call: the id of a photo derives from its content."""
     content = io.BytesIO()
@@ -75,7 +84,7 @@ def build_jpeg():
 
 @dataclass(frozen=True)
 class ValueBuilder:
-    get_id: object
+    get_id: Callable
     values_by_name: dict
 
     def build_value(self, name, schema):
@@ -110,7 +119,9 @@ class ValueBuilder:
             return build_jpeg()
         if schema.get("format") == "uuid":
             return str(uuid4()) if name == "id" else self.get_id(name)
-        return VALUES_BY_FORMAT.get(schema.get("format"), "1" * max(schema.get("minLength", 1), 1))
+        value = VALUES_BY_FORMAT.get(schema.get("format"), "1" * max(schema.get("minLength", 1), 1))
+        pattern = schema.get("pattern", "")
+        return value if re.search(pattern, value) else find_shortest_match(pattern)
 
 
 OPERATIONS = [
