@@ -1,6 +1,7 @@
 import type {Collection} from './Collection';
 import {itemsByParentCase} from './inventory';
 import type {Item} from './records';
+import {foldText} from './text';
 
 /** Returns everything inside the case `caseId`, at any depth, with parents before children. */
 export function getCaseContents(
@@ -33,4 +34,21 @@ export function wouldFormCycle(
     itemId === caseId ||
     getCaseContents(items, itemId).some(item => item.id === caseId)
   );
+}
+
+/** Like getCaseContents, sorted by name, with each inner case followed by its own contents. */
+export function getSortedCaseContents(
+  items: Collection<Item>,
+  caseId: string,
+): Item[] {
+  const sortKeys = new Map<string | null, string>();
+  const entries = getCaseContents(items, caseId).map(item => {
+    const parentKey = sortKeys.get(item.parentCaseId) ?? '';
+    const sortKey = `${parentKey}${foldText(item.name)}\n${item.assetTag}\n`;
+    sortKeys.set(item.id, sortKey);
+    return {item, sortKey};
+  });
+  return entries
+    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
+    .map(({item}) => item);
 }

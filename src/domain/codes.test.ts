@@ -4,6 +4,7 @@ import {
   getCodeKeys,
   normalizeCode,
   resolveScannedCode,
+  suggestAssetTag,
 } from './codes';
 
 const CAMERA_ID = '0b6f7c1e-52a4-4d7e-9a31-6c2f0e8d4b15';
@@ -96,4 +97,14 @@ test.each([
   ['an empty code', ''],
 ])('resolveScannedCode does not resolve %s', (_description, code) => {
   expect(resolveAssetTag(code)).toBeUndefined();
+});
+
+test.each([
+  ['A-001', 'A-001'],
+  ['https://old.example/ht/LX-0042', 'LX-0042'],
+  ['https://old.example/hardware/12', ''],
+  [buildLabelUrl('https://gear.example', CAMERA_ID), ''],
+  ['X'.repeat(101), ''],
+])('suggestAssetTag turns %s into "%s"', (code, expectedTag) => {
+  expect(suggestAssetTag(code)).toBe(expectedTag);
 });

@@ -6,6 +6,11 @@ export interface CodeLookup<Item> {
   getItemByCodeKey(key: string): Item | undefined;
 }
 
+// These limits are the server's.
+export const MAX_ASSET_TAG_LENGTH = 100;
+export const MAX_CODE_COUNT = 50;
+const MAX_CODE_LENGTH = 500;
+
 const URL_SCHEME = /^HTTPS?:\/\//;
 const ZERO_PADDED_UPC = /^0\d{12}$/;
 const LABEL_URL =
@@ -76,6 +81,20 @@ function decodePathSegment(segment: string): string {
     // A label printer may leave a literal percent sign unescaped.
     return segment;
   }
+}
+
+/** A QR code can hold a whole contact card or document, which the server does not store. */
+export function isStorableCode(code: string): boolean {
+  return code.length <= MAX_CODE_LENGTH && !/[\0\r\n]/.test(code);
+}
+
+/** Returns the asset tag to propose for a new item that carries `code`, or else ''. */
+export function suggestAssetTag(code: string): string {
+  const isUrl = URL_SCHEME.test(code.toUpperCase());
+  const tag = isUrl ? parseForeignLabelUrl(code) : code;
+  return tag && !parseLabelUrl(code) && tag.length <= MAX_ASSET_TAG_LENGTH
+    ? tag
+    : '';
 }
 
 /** Returns the item that a scanned or typed `code` identifies. */

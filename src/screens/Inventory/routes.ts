@@ -1,13 +1,23 @@
 import type {ScreenDefinition} from '../../navigation/types';
-import {getItemEditParams} from './itemForm';
+import {CaseContentsScreen} from './CaseContentsScreen';
 import {InventoryScreen} from './InventoryScreen';
 import {ItemEditScreen} from './ItemEditScreen';
+import {getItemEditParams} from './itemForm';
+import {PackCaseScreen} from './PackCaseScreen';
 
 export type InventoryRoutes = {
   Inventory: undefined;
   ItemDetail: {itemId: string};
+  CaseContents: {caseId: string};
+  PackCase: {caseId: string};
   ItemEdit:
-    {itemId?: string; scannedCode?: string; operationId?: string} | undefined;
+    | {
+        itemId?: string;
+        scannedCode?: string;
+        nfcUid?: string;
+        operationId?: string;
+      }
+    | undefined;
 };
 
 export const INVENTORY_SCREENS: ScreenDefinition[] = [
@@ -18,4 +28,6 @@ export const INVENTORY_SCREENS: ScreenDefinition[] = [
     path: 'edit-item/:itemId?',
     getParamsToReopen: getItemEditParams,
   },
+  {name: 'CaseContents', component: CaseContentsScreen, path: 'cases/:caseId'},
+  {name: 'PackCase', component: PackCaseScreen, path: 'cases/:caseId/pack'},
 ];

@@ -1,5 +1,5 @@
 import {createGroupIndex} from '../../domain/indexes';
-import type {RepairTicket} from '../../domain/records';
+import type {Item, RepairTicket} from '../../domain/records';
 import type {OperationContext} from '../operations/defineOperation';
 import type {Draft} from '../view/Draft';
 
@@ -31,7 +31,25 @@ export function openTicket(
     createdBy: memberId,
     createdAt: occurredAt,
   });
-  if (item.status === 'available') {
-    draft.updateRecord('items', item.id, {status: 'in_repair'});
+  refreshRepairStatus(draft, item.id);
+}
+
+/** Returns the status that an item's tickets give it while it is neither held nor retired. */
+export function getUnheldStatus(draft: Draft, itemId: string): Item['status'] {
+  return needsRepair(draft, itemId) ? 'in_repair' : 'available';
+}
+
+/** Moves the item into or out of repair. A checked-out or retired item keeps its status. */
+export function refreshRepairStatus(draft: Draft, itemId: string): void {
+  const item = draft.getRecord('items', itemId);
+  const status = getUnheldStatus(draft, itemId);
+  const isInStock =
+    item?.status === 'available' || item?.status === 'in_repair';
+  if (isInStock && item.status !== status) {
+    draft.updateRecord('items', itemId, {status});
   }
+}
+
+export function removeTicket(draft: Draft, ticketId: string): void {
+  draft.deleteRecord('tickets', ticketId);
 }

@@ -1,0 +1,33 @@
+import type {ComponentProps} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ItemRow} from '../../components';
+import {usePersonName, useRecord} from '../../hooks';
+
+interface CaseContentRowProps extends ComponentProps<typeof ItemRow> {
+  caseId: string;
+}
+
+/** An item inside the case `caseId`. One that is in an inner case names that case. */
+export function CaseContentRow({
+  caseId,
+  item,
+  ...rowProps
+}: CaseContentRowProps) {
+  const {t} = useTranslation();
+  const holderName = usePersonName(item.holderId);
+  const innerCase = useRecord(
+    'items',
+    item.parentCaseId === caseId ? null : item.parentCaseId,
+  );
+  return (
+    <ItemRow
+      item={item}
+      subtitle={[
+        item.assetTag,
+        innerCase && t('inventory.case.inside', {name: innerCase.name}),
+        holderName,
+      ]}
+      {...rowProps}
+    />
+  );
+}
