@@ -48,7 +48,7 @@ async def load_values_by_id(
 ) -> dict[UUID, Any]:
     columns = column.table.c
     statement = select(columns.id, column).where(columns.workspace_id == workspace.id, *conditions)
-    return dict((await (await session.connection()).execute(statement)).tuples().all())
+    return dict((await (await session.connection()).execute(statement)).all())
 
 
 async def load_person_names(session: AsyncSession, workspace: Workspace) -> dict[UUID, str]:
@@ -67,7 +67,7 @@ async def stream_inventory(session: AsyncSession, workspace: Workspace) -> Batch
     is_open = CHECKOUT.closed_at.is_(None)
     due_times = await load_values_by_id(session, workspace, CHECKOUT.due_at, is_open)
 
-    def build_row(item: Row[Any]) -> SpreadsheetRow:
+    def build_row(item: Row[*tuple[Any, ...]]) -> SpreadsheetRow:
         return (
             item.name,
             item.asset_tag,
@@ -101,7 +101,7 @@ async def stream_checkout_history(session: AsyncSession, workspace: Workspace) -
     names = await load_person_names(session, workspace)
     shoot_names = await load_values_by_id(session, workspace, SHOOT.name)
 
-    def build_row(line: Row[Any]) -> SpreadsheetRow:
+    def build_row(line: Row[*tuple[Any, ...]]) -> SpreadsheetRow:
         return (
             convert_time(line.created_at, workspace),
             line.item_name,

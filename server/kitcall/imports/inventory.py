@@ -42,7 +42,7 @@ MEMBER = inspect(Member, raiseerr=True).columns
 LOADED_COLUMNS = [ITEM[name] for name in ("id", "status", "holder_id", *DEFAULT_VALUES)]
 
 # A row with LOADED_COLUMNS.
-StoredItem = Row[Any]
+StoredItem = Row[*tuple[Any, ...]]
 
 
 @dataclass
@@ -87,10 +87,12 @@ async def load_inventory(
     connection = await session.connection()
     inventory = Inventory()
 
-    def select_in_workspace(*columns: ColumnElement[Any]) -> Select[Any]:
+    def select_in_workspace(*columns: ColumnElement[Any]) -> Select[*tuple[Any, ...]]:
         return select(*columns).where(columns[0].table.c.workspace_id == workspace_id)
 
-    async def scan_table(*columns: ColumnElement[Any]) -> AsyncIterator[Sequence[Row[Any]]]:
+    async def scan_table(
+        *columns: ColumnElement[Any],
+    ) -> AsyncIterator[Sequence[Row[*tuple[Any, ...]]]]:
         async for rows in (await connection.stream(select_in_workspace(*columns))).partitions(
             SCAN_SIZE
         ):
