@@ -20,7 +20,7 @@ export function Chip({label, isSelected = false, hasMenu, onPress}: ChipProps) {
   return (
     <Touchable
       aria-selected={isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.target}>
       <View style={[styles.chip, isSelected && styles.selected]}>
         <Text

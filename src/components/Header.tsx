@@ -86,7 +86,7 @@ export function HeaderTextButton({
 }) {
   const colors = useColors();
   return (
-    <Touchable onPress={() => onPress()} style={useStyles().textButton}>
+    <Touchable onPress={onPress} style={useStyles().textButton}>
       <Text color={colors.onHeader} maxFontSizeMultiplier={1.4}>
         {label}
       </Text>

@@ -26,7 +26,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.button}>
       <IconComponent color={color ?? colors.text} size={size} />
     </Touchable>

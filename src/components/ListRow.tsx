@@ -54,7 +54,7 @@ export function ListRow({
       {onPress ? (
         <Touchable
           aria-selected={isSelected}
-          onPress={() => onPress()}
+          onPress={onPress}
           style={styles.content}>
           {content}
         </Touchable>

@@ -91,7 +91,7 @@ export function ListScreen<Row extends {id: string}>({
           ) : null
         }
         ListEmptyComponent={
-          isReplicaComplete ? (
+          isReplicaComplete || !emptyState ? (
             <View style={!listHeader && styles.emptyState}>{emptyState}</View>
           ) : (
             <Skeleton />

@@ -18,7 +18,7 @@ export function SectionHeader({title, action}: SectionHeaderProps) {
       {action && (
         <Touchable
           aria-label={`${title}: ${action.label}`}
-          onPress={() => action.onPress()}
+          onPress={action.onPress}
           style={styles.action}>
           <Text variant="label" color={colors.accent}>
             {action.label}

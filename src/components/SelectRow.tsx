@@ -28,7 +28,7 @@ export function SelectRow({
   const colors = useColors();
   return (
     <View>
-      <Touchable onPress={() => onPress()} style={styles.row}>
+      <Touchable onPress={onPress} style={styles.row}>
         <IconComponent color={colors.text} size={sizes.icon} />
         <Text style={styles.label}>{label}</Text>
         <Text

@@ -1,19 +1,25 @@
 import {shallowEqual} from 'react-redux';
-import {hasExhaustedAttempts, isUnsynced} from '../sync/queue/PendingOp';
+import {
+  selectFailedPhotoCount,
+  selectPendingPhotoCount,
+} from '../sync/photos/photoUploads.slice';
+import {isUnsynced, needsAttention} from '../sync/queue/PendingOp';
 import {useAppSelector} from './useSession';
 
 export interface SyncCounts {
+  /** Operations and photos that have not reached the server. */
   pendingCount: number;
   attentionCount: number;
 }
 
 export function useSyncCounts(): SyncCounts {
   return useAppSelector(
-    ({queue}) => ({
-      pendingCount: queue.filter(isUnsynced).length,
-      attentionCount: queue.filter(
-        operation => operation.rejection || hasExhaustedAttempts(operation),
-      ).length,
+    state => ({
+      pendingCount:
+        state.queue.filter(isUnsynced).length + selectPendingPhotoCount(state),
+      attentionCount:
+        state.queue.filter(needsAttention).length +
+        selectFailedPhotoCount(state),
     }),
     shallowEqual,
   );

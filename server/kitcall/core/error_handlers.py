@@ -1,5 +1,4 @@
 import logging
-from http import HTTPStatus
 from typing import Any
 
 from fastapi import FastAPI, Request
@@ -13,6 +12,8 @@ from kitcall.core.errors import ApiError
 from kitcall.core.schemas import ApiModel
 
 logger = logging.getLogger(__name__)
+
+HTTP_ERROR_CODES = {404: "not_found", 405: "method_not_allowed", 413: "body_too_large"}
 
 
 class ErrorResponse(ApiModel):
@@ -52,7 +53,7 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
-        code = HTTPStatus(error.status_code).name.lower()
+        code = HTTP_ERROR_CODES.get(error.status_code, "invalid_input")
         response = build_error_response(error.status_code, code, error.detail)
         response.headers.update(error.headers or {})
         return response

@@ -9,6 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from kitcall.accounts.models import Member, Workspace
 from kitcall.core.clock import get_now
 from kitcall.core.context import AppContext
+from kitcall.core.errors import UnauthorizedError
 from kitcall.sync.change_log import build_events, store_changes
 from kitcall.writes.transaction import Transaction
 
@@ -35,11 +36,15 @@ async def begin_write(
     Closing `session` without commit_write rolls the write back.
     """
     result = await session.exec(INCREMENT_VERSION, params={"workspace_id": workspace.id})
+    version = result.scalar_one_or_none()
+    if version is None:
+        raise UnauthorizedError("invalid_token", f"workspace {workspace.id} was deleted")
+
     now = get_now()
     return Transaction(
         session=session,
         workspace=workspace,
-        version=result.scalar_one(),
+        version=version,
         # A phone's clock can run ahead.
         occurred_at=min(occurred_at or now, now),
         actor=actor,

@@ -19,7 +19,7 @@ interface ItemRowProps extends Pick<
 }
 
 /** An item with its photo, tag, holder or location, and status. Props replace those defaults. */
-export const ItemRow = memo(function ItemRow({
+export const ItemRow = memo(function ItemRowView({
   item,
   onPress,
   subtitle,

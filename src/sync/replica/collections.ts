@@ -23,7 +23,7 @@ export const COLLECTION_NAMES: CollectionName[] = [
   'shareLinks',
   'shootKits',
   'shoots',
-  'stocktakes' as CollectionName,
+  'stocktakes',
   'tasks',
   'tickets',
   'workspaces',
