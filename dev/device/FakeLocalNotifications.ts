@@ -17,6 +17,10 @@ export class FakeLocalNotifications implements LocalNotifications {
     return this.isPermissionGranted;
   }
 
+  async isPermissionDenied(): Promise<boolean> {
+    return !this.isPermissionGranted;
+  }
+
   async showNotification(notification: LocalNotification): Promise<void> {
     if (this.isPermissionGranted) {
       this.shown.push(notification);

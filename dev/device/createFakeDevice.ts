@@ -18,6 +18,7 @@ import {FakeNetworkMonitor} from './FakeNetworkMonitor';
 import {FakeNfc} from './FakeNfc';
 import {FakePdfView} from './FakePdfView';
 import {FakePhotoPicker} from './FakePhotoPicker';
+import {FakePushGateway} from './FakePushGateway';
 import {FakeShareSheet} from './FakeShareSheet';
 import {FakeSplashScreen} from './FakeSplashScreen';
 import {FakeStorage} from './FakeStorage';
@@ -69,6 +70,7 @@ export function createFakeDevice({
       files,
       isBrowser ? chooseBrowserPhoto : undefined,
     ),
+    push: new FakePushGateway(),
     shareSheet: new FakeShareSheet(
       files,
       isBrowser ? BROWSER_SHARE_TARGET : undefined,

@@ -5,6 +5,7 @@ import type {FileStore} from './files';
 import type {LocalNotifications} from './localNotifications';
 import type {Nfc} from './nfc';
 import type {DatePicker, DocumentPicker, PhotoPicker} from './pickers';
+import type {PushProvider} from './push';
 import type {Keystore, StorageProvider} from './storage';
 import type {
   Haptics,
@@ -31,6 +32,7 @@ export interface DeviceServices {
   nfc: Nfc;
   PdfView: PdfView;
   photoPicker: PhotoPicker;
+  push: PushProvider;
   shareSheet: ShareSheet;
   splashScreen: SplashScreen;
   storage: StorageProvider;

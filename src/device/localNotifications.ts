@@ -9,6 +9,8 @@ export interface LocalNotification {
 
 export interface LocalNotifications {
   requestPermission(): Promise<boolean>;
+  /** Never prompts. Android also reports a permission that was not asked for yet as denied. */
+  isPermissionDenied(): Promise<boolean>;
   showNotification(notification: LocalNotification): Promise<void>;
   scheduleNotification(
     notification: LocalNotification,

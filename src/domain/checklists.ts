@@ -1,6 +1,11 @@
-import type {Schemas} from '../services/types';
+import {createGroupIndex} from './indexes';
+import type {RecordOf} from './records';
 
-type ChecklistRun = Schemas['ChecklistRunPublic'];
+export type ChecklistTemplate = RecordOf<'checklistTemplates'>;
+export type ChecklistRun = RecordOf<'checklistRuns'>;
+export type ChecklistTarget = Pick<ChecklistRun, 'targetType' | 'targetId'>;
+
+export const runsByTarget = createGroupIndex<ChecklistRun>(run => run.targetId);
 
 export const MAX_STEP_COUNT = 100;
 

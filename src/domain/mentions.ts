@@ -1,4 +1,5 @@
 import {foldText} from './text';
+import {findTextChange} from './textChange';
 
 export interface MentionCandidate {
   id: string;
@@ -126,50 +127,14 @@ export function insertMention(
   return {draft: {text, mentions}, caretIndex: end + 1};
 }
 
-/**
- * Applies a change of the input's text. A mention that the change touches becomes plain text.
- *
- * `selectionEnd` is where the selection ended before the change. It decides which of two equal
- * ranges was changed, such as one of two members with the same name.
- */
+/** Applies a change of the input's text. A mention that the change touches becomes plain text. */
 export function editDraft(
   draft: CommentDraft,
   text: string,
   selectionEnd: number,
 ): CommentDraft {
-  const previousText = draft.text;
-  const maxCommonLength = Math.min(previousText.length, text.length);
-  const maxSuffixLength = Math.min(
-    maxCommonLength,
-    previousText.length - selectionEnd,
-  );
-  const isSuffixCommon = (length: number) =>
-    previousText[previousText.length - length] === text[text.length - length];
-
-  let suffixLength = 0;
-  while (suffixLength < maxSuffixLength && isSuffixCommon(suffixLength + 1)) {
-    suffixLength += 1;
-  }
-  let prefixLength = 0;
-  while (
-    prefixLength + suffixLength < maxCommonLength &&
-    previousText[prefixLength] === text[prefixLength]
-  ) {
-    prefixLength += 1;
-  }
-  // Autocorrection changes text before the selection, so the common suffix can be longer.
-  while (
-    prefixLength + suffixLength < maxCommonLength &&
-    isSuffixCommon(suffixLength + 1)
-  ) {
-    suffixLength += 1;
-  }
-  return replaceRange(
-    draft,
-    text,
-    prefixLength,
-    previousText.length - suffixLength,
-  );
+  const {start, previousEnd} = findTextChange(draft.text, text, selectionEnd);
+  return replaceRange(draft, text, start, previousEnd);
 }
 
 /** Returns each mentioned member's id once, in the order of the text. */
@@ -216,7 +181,7 @@ export function parseMentions(
     const match =
       matches.find(
         ({label, memberId}) =>
-          label === matches[0].label &&
+          label === matches[0]?.label &&
           !mentions.some(mention => mention.memberId === memberId),
       ) ?? matches[0];
     const end = start + (match?.label.length ?? 1);

@@ -1,11 +1,15 @@
-import type {Schemas} from '../services/types';
+import {createGroupIndex} from './indexes';
+import type {RecordOf} from './records';
 
-type Task = Schemas['TaskPublic'];
+export type Task = RecordOf<'tasks'>;
+
+export const tasksByShoot = createGroupIndex<Task>(task => task.shootId);
 
 export const TASK_FILTERS = ['mine', 'all', 'done'] as const;
 export type TaskFilter = (typeof TASK_FILTERS)[number];
 
-export type DueGroup = 'overdue' | 'today' | 'upcoming' | 'undated';
+export const DUE_GROUPS = ['overdue', 'today', 'upcoming', 'undated'] as const;
+export type DueGroup = (typeof DUE_GROUPS)[number];
 
 /** `mine` and `all` hold open tasks; `done` holds everyone's completed tasks. */
 export function matchesTaskFilter(
@@ -31,7 +35,7 @@ function getSortTime(task: Task): number {
 }
 
 /** Sorts open tasks by due time with undated ones last, then completed tasks, latest first. */
-export function sortTasks<Row extends Task>(tasks: readonly Row[]): Row[] {
+export function sortTasks(tasks: readonly Task[]): Task[] {
   return tasks
     .map(task => ({
       task,

@@ -84,6 +84,11 @@ export const localNotifications: LocalNotifications = {
     return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
   },
 
+  async isPermissionDenied() {
+    const {authorizationStatus} = await notifee.getNotificationSettings();
+    return authorizationStatus === AuthorizationStatus.DENIED;
+  },
+
   async showNotification(notification) {
     await notifee.displayNotification(await buildNotification(notification));
   },

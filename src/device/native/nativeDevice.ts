@@ -1,3 +1,4 @@
+import {socketPush} from '../../core/SocketPushGateway';
 import type {DeviceServices} from '../DeviceServices';
 import {camera} from './camera';
 import {crashReporter} from './crashReporter';
@@ -32,6 +33,7 @@ export const nativeDevice: DeviceServices = {
   nfc,
   PdfView: NativePdfView,
   photoPicker,
+  push: socketPush,
   shareSheet,
   splashScreen,
   storage,

@@ -1,5 +1,8 @@
 import type {ScreenDefinition} from '../../navigation/types';
+import {TaskDetailScreen} from './TaskDetailScreen';
+import {TaskEditScreen} from './TaskEditScreen';
 import {TasksScreen} from './TasksScreen';
+import {getTaskEditParams} from './useTaskForm';
 
 export type TasksRoutes = {
   Tasks: undefined;
@@ -10,4 +13,11 @@ export type TasksRoutes = {
 
 export const TASKS_SCREENS: ScreenDefinition[] = [
   {name: 'Tasks', component: TasksScreen, path: 'tasks'},
+  {name: 'TaskDetail', component: TaskDetailScreen, path: 'tasks/:taskId'},
+  {
+    name: 'TaskEdit',
+    component: TaskEditScreen,
+    path: 'edit-task/:taskId?',
+    getParamsToReopen: getTaskEditParams,
+  },
 ];

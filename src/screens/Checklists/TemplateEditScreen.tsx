@@ -1,0 +1,84 @@
+import Trash from 'lucide-react-native/icons/trash';
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  Card,
+  FormField,
+  getFieldError,
+  HeaderButton,
+  MissingRecordScreen,
+  Screen,
+  useConfirm,
+} from '../../components';
+import {useEnqueue, useRecord} from '../../hooks';
+import type {ScreenProps} from '../../navigation/types';
+import {deleteChecklistTemplate} from '../../sync/operations/checklists.operations';
+import {StepsEditor} from './StepsEditor';
+import {type TemplateFormOptions, useTemplateForm} from './useTemplateForm';
+
+export function TemplateEditScreen({
+  route,
+}: ScreenProps<'ChecklistTemplateEdit'>) {
+  const {t} = useTranslation();
+  const {templateId, operationId} = route.params ?? {};
+  const template = useRecord('checklistTemplates', templateId);
+  if (templateId && !template) {
+    return <MissingRecordScreen title={t('checklists.editTemplate')} />;
+  }
+  return <TemplateEditor template={template} operationId={operationId} />;
+}
+
+function TemplateEditor({template, operationId}: TemplateFormOptions) {
+  const {t} = useTranslation();
+  const confirm = useConfirm();
+  const enqueue = useEnqueue();
+  const {form, leave} = useTemplateForm({template, operationId});
+
+  const confirmDeletion = async (templateId: string) => {
+    const isConfirmed = await confirm({
+      title: t('checklists.deleteTemplate.title'),
+      message: t('checklists.deleteTemplate.message'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed && (await enqueue(deleteChecklistTemplate({templateId})))) {
+      leave();
+    }
+  };
+
+  return (
+    <Screen
+      title={t(template ? 'checklists.editTemplate' : 'checklists.newTemplate')}
+      actions={
+        template && (
+          <HeaderButton
+            icon={Trash}
+            label={t('checklists.deleteTemplate.action')}
+            onPress={() => confirmDeletion(template.id)}
+          />
+        )
+      }
+      footer={
+        <Button
+          label={t('common.save')}
+          isDisabled={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      }>
+      <Card>
+        <FormField
+          form={form}
+          name="name"
+          label={t('checklists.name')}
+          hint={template && t('checklists.editHint')}
+          autoFocus={!template}
+        />
+      </Card>
+      <StepsEditor
+        steps={form.values.steps}
+        error={getFieldError(form, 'steps')}
+        onChange={steps => form.setFieldValue('steps', steps)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import {useNavigation} from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import {useTranslation} from 'react-i18next';
+import {ActionSheet, useConfirm} from '../../components';
+import {useEnqueue} from '../../hooks';
+import {deleteComment} from '../../sync/operations/comments.operations';
+
+interface CommentActionSheetProps {
+  commentId: string;
+  canEdit: boolean;
+  onClose: () => void;
+}
+
+export function CommentActionSheet({
+  commentId,
+  canEdit,
+  onClose,
+}: CommentActionSheetProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const enqueue = useEnqueue();
+
+  const confirmDeletion = async () => {
+    const isConfirmed = await confirm({
+      title: t('comments.delete.title'),
+      message: t('comments.delete.message'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await enqueue(deleteComment({commentId}));
+    }
+  };
+
+  return (
+    <ActionSheet
+      title={t('comments.field')}
+      onClose={onClose}
+      actions={[
+        canEdit && {
+          icon: Pencil,
+          label: t('comments.edit'),
+          onPress: () => navigation.navigate('CommentEdit', {commentId}),
+        },
+        {
+          icon: Trash,
+          label: t('comments.delete.action'),
+          isDestructive: true,
+          onPress: confirmDeletion,
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,118 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  Checkbox,
+  joinDetails,
+  PendingPill,
+  Pill,
+  Text,
+  Touchable,
+} from '../../components';
+import {isTaskOverdue, type Task} from '../../domain/tasks';
+import {
+  useEnqueue,
+  useIsPending,
+  useNow,
+  usePersonName,
+  useRecord,
+} from '../../hooks';
+import {setTaskDone} from '../../sync/operations/tasks.operations';
+import {spacing} from '../../theme';
+import {formatRelativeDate} from '../../utils/dates';
+
+interface TaskRowProps {
+  taskId: string;
+  hasAssignee?: boolean;
+  hasShoot?: boolean;
+  /** Called with the task as it is before it is completed or reopened. */
+  onToggle: (task: Task) => void;
+}
+
+export const TaskRow = memo(function TaskRowContent({
+  taskId,
+  hasAssignee,
+  hasShoot,
+  onToggle,
+}: TaskRowProps) {
+  const navigation = useNavigation();
+  const enqueue = useEnqueue();
+  const task = useRecord('tasks', taskId);
+  const shoot = useRecord('shoots', task?.shootId);
+  const assigneeName = usePersonName(task?.assigneeId);
+  if (!task) {
+    return null;
+  }
+
+  const details = joinDetails([
+    hasAssignee && assigneeName,
+    hasShoot && shoot?.name,
+  ]);
+  return (
+    <View style={styles.row}>
+      <Checkbox
+        isChecked={task.done}
+        label={task.title}
+        onChange={done => {
+          onToggle(task);
+          enqueue(setTaskDone({taskId, done}));
+        }}
+      />
+      <Touchable
+        onPress={() => navigation.navigate('TaskDetail', {taskId})}
+        style={styles.content}>
+        <View style={styles.text}>
+          <Text
+            variant="label"
+            isMuted={task.done}
+            numberOfLines={2}
+            style={[styles.title, task.done && styles.doneTitle]}>
+            {task.title}
+          </Text>
+          {!!details && (
+            <Text variant="caption" isMuted numberOfLines={1}>
+              {details}
+            </Text>
+          )}
+        </View>
+        <TaskStatus task={task} />
+      </Touchable>
+    </View>
+  );
+});
+
+function TaskStatus({task}: {task: Task}) {
+  const {t} = useTranslation();
+  const now = useNow();
+  const isPending = useIsPending(task.id);
+  const date = task.done ? task.completedAt : task.dueAt;
+  if (isPending) {
+    return <PendingPill />;
+  }
+  if (isTaskOverdue(task, now)) {
+    return <Pill tone="danger" label={t('tasks.groups.overdue')} />;
+  }
+  return (
+    date && (
+      <Text variant="caption" isMuted maxFontSizeMultiplier={1.4}>
+        {formatRelativeDate(date)}
+      </Text>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  content: {
+    flex: 1,
+    minHeight: 50,
+    paddingVertical: 10,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  text: {flex: 1},
+  title: {fontSize: 15, lineHeight: 21},
+  doneTitle: {textDecorationLine: 'line-through'},
+});
