@@ -1,5 +1,5 @@
 import {getIds, ProductionBuilder} from '../../test/factories/productions';
-import {findBookings} from './bookings';
+import {buildShootQuery, findBookings} from './bookings';
 
 function buildBookedCamera() {
   const builder = new ProductionBuilder();
@@ -92,3 +92,22 @@ test('a kit that was returned no longer books its items for that shoot', () => {
     findBookings(builder.build(), {itemIds: [camera.id], start: shoot.start}),
   ).toEqual([]);
 });
+
+test.each([
+  ['2027-03-01', 1],
+  ['2027-03-13', 0],
+])(
+  'seen on %s, a shoot that shares a kit from 12 March has %i clashes',
+  (today, expectedCount) => {
+    const {builder, kit} = buildBookedCamera();
+    const shoot = builder.addShoot([kit], {
+      start: '2027-03-12',
+      end: '2027-03-14',
+    });
+    const data = builder.build();
+
+    expect(
+      findBookings(data, buildShootQuery(data, shoot, today)!),
+    ).toHaveLength(expectedCount);
+  },
+);

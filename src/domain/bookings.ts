@@ -1,8 +1,13 @@
 import type {Collection} from './Collection';
 import {createGroupIndex, type GroupIndex} from './indexes';
-import {kitsByItem, shootKitsByKit} from './kits';
+import {
+  expandCases,
+  kitsByItem,
+  shootKitsByKit,
+  shootKitsByShoot,
+} from './kits';
 import type {Collections, Item, RecordOf} from './records';
-import {compareByStart, type DayRange, hasOverlap} from './shoots';
+import {compareByStart, type DayRange, hasOverlap, type Shoot} from './shoots';
 
 export type BookingData = Pick<
   Collections,
@@ -113,4 +118,31 @@ export function findBookings(
     addBooking(rental, rentalItems);
   }
   return [...bookings.values()].sort(compareByStart);
+}
+
+/** Returns the query for what else books the kits of `shoot` on its remaining days, if it has any. */
+export function buildShootQuery(
+  data: BookingData,
+  shoot: Pick<Shoot, 'id' | 'start' | 'end' | 'kitIds'>,
+  today: string,
+): BookingQuery | undefined {
+  if (shoot.end < today) {
+    return undefined;
+  }
+  const returnedKitIds = shootKitsByShoot
+    .find(data.shootKits, shoot.id)
+    .filter(({state}) => state === 'returned')
+    .map(({kitId}) => kitId);
+  const kits = data.kits.getMany(
+    shoot.kitIds.filter(kitId => !returnedKitIds.includes(kitId)),
+  );
+  return {
+    itemIds: expandCases(
+      data.items,
+      kits.flatMap(kit => kit.itemIds),
+    ).map(item => item.id),
+    start: shoot.start > today ? shoot.start : today,
+    end: shoot.end,
+    excludedId: shoot.id,
+  };
 }

@@ -1,5 +1,5 @@
 import {Collection} from './Collection';
-import {searchPeople} from './crew';
+import {buildMailUrl, buildPhoneUrl, searchPeople} from './crew';
 import type {Member, OutsideCrew} from './records';
 
 const ROLE_LABELS = {
@@ -48,4 +48,18 @@ test.each([
   expect(
     searchPeople(PEOPLE, query, ROLE_LABELS).map(({name}) => name),
   ).toEqual(expectedNames);
+});
+
+test.each([
+  ['+49 (0)30 23125-101', 'tel:+493023125101'],
+  ['(020) 7946 0000', 'tel:02079460000'],
+  ['*21*555#', 'tel:21555'],
+])('the phone number %s is dialled as %s', (phone, expectedUrl) => {
+  expect(buildPhoneUrl(phone)).toBe(expectedUrl);
+});
+
+test('an e-mail address cannot add headers to its link', () => {
+  expect(buildMailUrl('a?bcc=b@crew.example')).toBe(
+    'mailto:a%3Fbcc%3Db@crew.example',
+  );
 });

@@ -40,3 +40,12 @@ export function searchPeople(
     .sort((first, second) => (first.searchText < second.searchText ? -1 : 1))
     .map(({person}) => person);
 }
+
+/** Keeps only what can be dialled, so that typed text cannot add URL parameters or service codes. */
+export function buildPhoneUrl(phone: string): string {
+  return `tel:${phone.replace('(0)', '').replace(/[^\d+]/g, '')}`;
+}
+
+export function buildMailUrl(email: string): string {
+  return `mailto:${encodeURIComponent(email).replace('%40', '@')}`;
+}

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {applyIdListChange, getIdListChange, toggleId} from './idLists';
 
 const idList = fc.uniqueArray(fc.constantFrom('a', 'b', 'c', 'd', 'e'));

@@ -2,7 +2,8 @@ import {v5 as deriveUuid} from 'uuid';
 import {getCaseContents} from './cases';
 import type {Collection} from './Collection';
 import {createGroupIndex, createSearchIndex} from './indexes';
-import type {Checkout, Item, RecordOf} from './records';
+import type {Checkout, Collections, Item, RecordOf} from './records';
+import {compareByStart, type Shoot} from './shoots';
 
 export type Kit = RecordOf<'kits'>;
 export type KitState = Kit['state'];
@@ -49,4 +50,19 @@ export function expandCases(
       item.isCase ? [item, ...getCaseContents(items, item.id)] : item,
     );
   return [...new Set(expandedItems)];
+}
+
+/** Returns the shoots that the kit is assigned to and that have not ended, the earliest first. */
+export function listKitShoots(
+  data: Pick<Collections, 'shoots' | 'shootKits'>,
+  kitId: string,
+  today: string,
+): Shoot[] {
+  const shootIds = shootKitsByKit
+    .find(data.shootKits, kitId)
+    .map(({shootId}) => shootId);
+  return data.shoots
+    .getMany(shootIds)
+    .filter(shoot => shoot.end >= today)
+    .sort(compareByStart);
 }

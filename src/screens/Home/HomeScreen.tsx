@@ -1,11 +1,25 @@
-import {useTranslation} from 'react-i18next';
 import {Screen, Skeleton, SyncPill} from '../../components';
+import {useIsReplicaComplete, useWorkspace} from '../../hooks';
+import {TasksSection} from '../Tasks/TasksSection';
+import {GearSummary} from './GearSummary';
+import {HeldItemsSection} from './HeldItemsSection';
+import {TodaySection} from './TodaySection';
 
 export function HomeScreen() {
-  const {t} = useTranslation();
+  const workspace = useWorkspace();
+  const isReplicaComplete = useIsReplicaComplete();
   return (
-    <Screen title={t('navigation.sections.Home')} actions={<SyncPill />}>
-      <Skeleton />
+    <Screen hasGradient title={workspace.name} actions={<SyncPill />}>
+      {isReplicaComplete ? (
+        <>
+          <GearSummary />
+          <TodaySection />
+          <HeldItemsSection />
+          <TasksSection />
+        </>
+      ) : (
+        <Skeleton />
+      )}
     </Screen>
   );
 }

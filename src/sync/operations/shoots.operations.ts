@@ -4,6 +4,7 @@ import type {Collections} from '../../domain/records';
 import type {Shoot} from '../../domain/shoots';
 import type {Schemas} from '../../services/types';
 import {closeLines} from '../effects/checkoutEffects';
+import {detachShootRecords} from '../effects/collaborationEffects';
 import {assignKit, unassignKit} from '../effects/kitEffects';
 import {defineOperation} from './defineOperation';
 
@@ -102,6 +103,7 @@ export const deleteShoot = defineOperation<{shootId: string}>({
     draft
       .getRecord('shoots', shootId)
       ?.kitIds.forEach(kitId => unassignKit(draft, shootId, kitId));
+    detachShootRecords(draft, shootId);
     draft.deleteRecord('shoots', shootId);
   },
   getTitle: (t, _, name) => t('shoots.operations.delete', {name}),

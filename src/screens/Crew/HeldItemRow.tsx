@@ -1,0 +1,20 @@
+import {useTranslation} from 'react-i18next';
+import {ItemRow} from '../../components';
+import type {Item} from '../../domain/records';
+import {useRecord} from '../../hooks';
+import {formatRelativeDate} from '../../utils/dates';
+
+/** An item that is out, with its due date in place of its holder. */
+export function HeldItemRow({item}: {item: Item}) {
+  const {t} = useTranslation();
+  const dueAt = useRecord('checkouts', item.checkoutId)?.dueAt;
+  return (
+    <ItemRow
+      item={item}
+      subtitle={[
+        item.assetTag,
+        dueAt && t('crew.due', {date: formatRelativeDate(dueAt)}),
+      ]}
+    />
+  );
+}

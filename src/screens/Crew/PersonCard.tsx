@@ -1,0 +1,102 @@
+import Mail from 'lucide-react-native/icons/mail';
+import Phone from 'lucide-react-native/icons/phone';
+import {useTranslation} from 'react-i18next';
+import {Linking, StyleSheet, View} from 'react-native';
+import {
+  Avatar,
+  Button,
+  ButtonRow,
+  Card,
+  joinDetails,
+  LabelledValue,
+  PendingPill,
+  Pill,
+  showToast,
+  Text,
+} from '../../components';
+import {
+  buildMailUrl,
+  buildPhoneUrl,
+  isMember,
+  type Person,
+} from '../../domain/crew';
+import {useIsPending} from '../../hooks';
+import {spacing} from '../../theme';
+import {getRoleLabel} from './PersonRow';
+
+export function PersonCard({person}: {person: Person}) {
+  const {t} = useTranslation();
+  const isPending = useIsPending(person.id);
+  const {phone, company} = isMember(person)
+    ? {phone: null, company: null}
+    : person;
+  const email = isMember(person) && !person.isActive ? null : person.email;
+  const occupation = joinDetails([person.jobTitle, company]);
+  const openUrl = (url: string) =>
+    Linking.openURL(url).catch(() =>
+      showToast(t('crew.noAppForLink'), 'error'),
+    );
+
+  return (
+    <Card>
+      <View style={styles.identity}>
+        <Avatar name={person.name} size={84} />
+        <Text
+          role="heading"
+          variant="headline"
+          align="center"
+          style={styles.name}>
+          {person.name}
+        </Text>
+        {occupation !== '' && (
+          <Text isMuted align="center">
+            {occupation}
+          </Text>
+        )}
+        <View style={styles.pills}>
+          <Pill label={getRoleLabel(t, person)} />
+          {isPending && <PendingPill />}
+        </View>
+      </View>
+      {!!(phone || email) && (
+        <>
+          <View style={styles.contact}>
+            {!!phone && (
+              <LabelledValue label={t('crew.fields.phone')} value={phone} />
+            )}
+            {!!email && (
+              <LabelledValue label={t('crew.fields.email')} value={email} />
+            )}
+          </View>
+          <ButtonRow>
+            {!!phone && (
+              <Button
+                isCompact
+                variant="secondary"
+                icon={Phone}
+                label={t('crew.call')}
+                onPress={() => openUrl(buildPhoneUrl(phone))}
+              />
+            )}
+            {!!email && (
+              <Button
+                isCompact
+                variant="secondary"
+                icon={Mail}
+                label={t('crew.sendEmail')}
+                onPress={() => openUrl(buildMailUrl(email))}
+              />
+            )}
+          </ButtonRow>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: {alignItems: 'center', paddingTop: spacing.sm, gap: 2},
+  name: {marginTop: spacing.sm},
+  pills: {marginTop: spacing.xs, flexDirection: 'row', gap: spacing.xs},
+  contact: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
+});

@@ -1,0 +1,90 @@
+import PackageCheck from 'lucide-react-native/icons/package-check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  HeaderButton,
+  IconTile,
+  ListRow,
+  ListScreen,
+  MissingRecordScreen,
+  RowCard,
+} from '../../components';
+import {isMember} from '../../domain/crew';
+import type {Item} from '../../domain/records';
+import {compareByStart, type Shoot, shootsByPerson} from '../../domain/shoots';
+import {useCollection, useToday} from '../../hooks';
+import type {ScreenProps} from '../../navigation/types';
+import {buildSection} from '../../utils/sections';
+import {ShootRow} from '../Shoots/ShootRow';
+import {HeldItemRow} from './HeldItemRow';
+import {PersonCard} from './PersonCard';
+import {useHeldItems} from './useHeldItems';
+import {usePeople} from './usePeople';
+
+export function PersonDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'PersonDetail'>) {
+  const {t} = useTranslation();
+  const {personId} = route.params;
+  const [person] = usePeople([personId]);
+  const heldItems = useHeldItems(personId);
+  const shoots = useCollection('shoots');
+  const today = useToday();
+
+  const rows = useMemo<(Item | Shoot | string)[]>(() => {
+    const theirShoots = [...shootsByPerson.find(shoots, personId)].sort(
+      compareByStart,
+    );
+    return [
+      ...buildSection(t('crew.holds'), heldItems),
+      ...buildSection(
+        t('crew.upcomingShoots'),
+        theirShoots.filter(shoot => shoot.end >= today),
+      ),
+      ...buildSection(
+        t('crew.pastShoots'),
+        theirShoots.filter(shoot => shoot.end < today).reverse(),
+      ),
+    ];
+  }, [heldItems, personId, shoots, t, today]);
+
+  if (!person) {
+    return <MissingRecordScreen title={t('crew.title')} />;
+  }
+  return (
+    <ListScreen
+      title={t('crew.title')}
+      actions={
+        !isMember(person) && (
+          <HeaderButton
+            icon={Pencil}
+            label={t('crew.editPerson')}
+            onPress={() =>
+              navigation.navigate('OutsideCrewEdit', {crewId: personId})
+            }
+          />
+        )
+      }
+      listHeader={<PersonCard person={person} />}
+      rows={rows}
+      renderRow={row =>
+        'assetTag' in row ? (
+          <HeldItemRow item={row} />
+        ) : (
+          <ShootRow shoot={row} />
+        )
+      }
+      emptyState={
+        <RowCard>
+          <ListRow
+            title={t('crew.idle.title')}
+            subtitle={t('crew.idle.hint')}
+            leading={<IconTile icon={PackageCheck} />}
+          />
+        </RowCard>
+      }
+    />
+  );
+}

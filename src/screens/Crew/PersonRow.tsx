@@ -1,0 +1,50 @@
+import type {TFunction} from 'i18next';
+import {useTranslation} from 'react-i18next';
+import {Avatar, ListRow, PendingPill, Pill} from '../../components';
+import {isMember, type Person} from '../../domain/crew';
+import {itemsByHolder} from '../../domain/inventory';
+import {useDataSelector, useIsPending} from '../../hooks';
+
+export function getRoleLabel(t: TFunction, person: Person): string {
+  if (!isMember(person)) {
+    return t('common.outsideCrew');
+  }
+  return person.isActive
+    ? t(`common.role.${person.role}`)
+    : t('crew.formerMember');
+}
+
+export function PersonRow({
+  person,
+  onPress,
+}: {
+  person: Person;
+  onPress: () => void;
+}) {
+  const {t} = useTranslation();
+  const isPending = useIsPending(person.id);
+  const heldCount = useDataSelector(
+    data => itemsByHolder.find(data.items, person.id).length,
+  );
+  const company = isMember(person) ? null : person.company;
+  return (
+    <ListRow
+      title={person.name}
+      subtitle={[person.jobTitle, company || getRoleLabel(t, person)]}
+      leading={<Avatar name={person.name} size={48} />}
+      trailing={
+        isPending ? (
+          <PendingPill />
+        ) : (
+          heldCount > 0 && (
+            <Pill
+              tone="info"
+              label={t('common.itemCount', {count: heldCount})}
+            />
+          )
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import {useNavigation} from '@react-navigation/native';
+import {useFormik} from 'formik';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useConfirm} from '../../components';
+import type {OutsideCrew} from '../../domain/records';
+import {useDiscardGuard, useEnqueue, usePendingOp} from '../../hooks';
+import {openScreen} from '../../navigation/tabs';
+import {
+  createOutsideCrew,
+  deleteOutsideCrew,
+  updateOutsideCrew,
+} from '../../sync/operations/crew.operations';
+import {hasChanges, pickChanges} from '../../utils/forms';
+import {generateId} from '../../utils/ids';
+import {
+  buildOutsideCrewSchema,
+  getRejectedInput,
+  type OutsideCrewFormValues,
+  toFormValues,
+  toOutsideCrewFields,
+} from './outsideCrewForm';
+
+export interface OutsideCrewFormOptions {
+  person: OutsideCrew | undefined;
+  operationId?: string;
+}
+
+export function useOutsideCrewForm({
+  person,
+  operationId,
+}: OutsideCrewFormOptions) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const enqueue = useEnqueue(operationId);
+  const rejectedInput = getRejectedInput(usePendingOp(operationId));
+  const [original] = useState(person);
+  const [crewId] = useState(
+    () => person?.id ?? rejectedInput.id ?? generateId(),
+  );
+
+  const buildRequests = (values: OutsideCrewFormValues) => {
+    const fields = toOutsideCrewFields(values);
+    if (!original) {
+      return [createOutsideCrew({id: crewId, ...fields})];
+    }
+    const changes = pickChanges(
+      toOutsideCrewFields(toFormValues(original)),
+      fields,
+    );
+    return hasChanges(changes) ? [updateOutsideCrew({crewId, changes})] : [];
+  };
+
+  const form = useFormik({
+    initialValues: toFormValues({...original, ...rejectedInput}),
+    validationSchema: buildOutsideCrewSchema(t),
+    async onSubmit(values) {
+      if (await enqueue(...buildRequests(values))) {
+        leave();
+      }
+    },
+  });
+  const leave = useDiscardGuard(form.dirty);
+
+  const deletePerson = async () => {
+    const isConfirmed = await confirm({
+      title: t('crew.delete.title', {name: original?.name}),
+      message: t('crew.delete.message'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed && (await enqueue(deleteOutsideCrew({crewId})))) {
+      leave(() => openScreen(navigation, 'Crew'));
+    }
+  };
+
+  return {form, deletePerson};
+}

@@ -1,0 +1,32 @@
+import {useNavigation} from '@react-navigation/native';
+import Layers from 'lucide-react-native/icons/layers';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IconTile, ListRow, PendingPill} from '../../components';
+import {expandCases, type Kit, listKitShoots} from '../../domain/kits';
+import {useDataSelector, useIsPending, useToday} from '../../hooks';
+import {KitStatePill} from './KitStatePill';
+
+export const KitRow = memo(function KitRow({kit}: {kit: Kit}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const isPending = useIsPending(kit.id);
+  const itemCount = useDataSelector(
+    data => expandCases(data.items, kit.itemIds).length,
+  );
+  const nextShoot = useDataSelector(
+    data => listKitShoots(data, kit.id, today)[0],
+  );
+  return (
+    <ListRow
+      title={kit.name}
+      subtitle={[t('common.itemCount', {count: itemCount}), nextShoot?.name]}
+      leading={<IconTile icon={Layers} />}
+      trailing={
+        isPending ? <PendingPill /> : <KitStatePill state={kit.state} />
+      }
+      onPress={() => navigation.navigate('KitEdit', {kitId: kit.id})}
+    />
+  );
+});

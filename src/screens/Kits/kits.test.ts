@@ -1,0 +1,154 @@
+import {createKit, createShoot} from '../../../test/factories/shootRequests';
+import {
+  createWorkspace,
+  launchApp,
+  openPath,
+  openSection,
+  press,
+  screen,
+  typeInto,
+  waitForServer,
+} from '../../../test/harness';
+
+async function createProduction() {
+  const admin = await createWorkspace();
+  const boom = await admin.createItem({name: 'Boom', assetTag: 'S-1'});
+  const recorder = await admin.createItem({name: 'Recorder', assetTag: 'S-2'});
+  const kit = await createKit(admin, [boom, recorder]);
+  const shoot = await createShoot(admin, {kitIds: [kit.id]});
+  return {
+    admin,
+    boom,
+    recorder,
+    kit,
+    shoot,
+    kitPath: `shoots/${shoot.id}/kits/${kit.id}`,
+  };
+}
+
+test('a kit is picked up from Home as one checkout for the shoot', async () => {
+  const {admin, kit, shoot} = await createProduction();
+  await launchApp(admin);
+
+  await press('Pick up Sound kit');
+  await press('Pick up all 2');
+
+  expect(await screen.findByText('1 of 1 kit picked up')).toBeOnTheScreen();
+  await waitForServer(() => admin.get('/checkouts'), {
+    results: [{kitId: kit.id, shootId: shoot.id, assigneeId: admin.id}],
+  });
+});
+
+test('an item that someone else holds stays behind, with their name', async () => {
+  const {admin, boom, kitPath} = await createProduction();
+  await (await admin.inviteMember('Jon Keller')).checkOut([boom]);
+  await launchApp(admin);
+
+  await openPath(kitPath);
+
+  expect(await screen.findByText('S-1 · Held by Jon Keller')).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', {name: 'Pick up 1 item'}),
+  ).toBeOnTheScreen();
+});
+
+test('a pickup by scanning takes only what was scanned', async () => {
+  const {admin, recorder, kitPath} = await createProduction();
+  const phone = await launchApp(admin);
+  await openPath(kitPath);
+
+  await press('Scan');
+  await phone.scanCode('S-2');
+  await screen.findByText('1 still missing');
+  await press('Pick up 1 of 2');
+
+  await waitForServer(() => admin.get('/checkouts'), {
+    results: [{itemIds: [recorder.id]}],
+  });
+});
+
+test('scanning an item that is not in the kit says so', async () => {
+  const {admin, kitPath} = await createProduction();
+  await admin.createItem({name: 'Lamp', assetTag: 'G-1'});
+  const phone = await launchApp(admin);
+  await openPath(kitPath);
+
+  await press('Scan');
+  await phone.scanCode('G-1');
+
+  expect(await screen.findByText("Lamp isn't in this kit")).toBeOnTheScreen();
+});
+
+test('returning a whole kit leaves an item that was reported missing', async () => {
+  const {admin, boom, recorder, kit, shoot, kitPath} = await createProduction();
+  const pickup = await admin.checkOut([boom, recorder], {
+    shootId: shoot.id,
+    kitId: kit.id,
+  });
+  await admin.post(`/checkouts/${pickup.id}/return`, {
+    missingItemIds: [boom.id],
+  });
+  await launchApp(admin);
+  await openPath(kitPath);
+
+  await press('Return 1 of 2');
+
+  await waitForServer(() => admin.get(`/checkouts/${pickup.id}`), {
+    returnedItemIds: [recorder.id],
+    missingItemIds: [boom.id],
+  });
+});
+
+test('a kit that is picked up and returned offline shows as returned, and then syncs', async () => {
+  const {admin, kit, shoot} = await createProduction();
+  const phone = await launchApp(admin);
+  phone.goOffline();
+  await openPath(`shoots/${shoot.id}`);
+
+  await press('Pick up kit');
+  await press('Pick up all 2');
+  await screen.findByText('2 of 2 out with Mara Okafor');
+  await press('Return kit');
+  await press('Return all 2');
+
+  expect(await screen.findByText('Returned')).toBeOnTheScreen();
+  await phone.goOnline();
+  await waitForServer(() => admin.get(`/kits/${kit.id}`), {state: 'returned'});
+});
+
+test('a new kit is filled by scanning and by searching', async () => {
+  const admin = await createWorkspace();
+  const camera = await admin.createItem({name: 'Camera', assetTag: 'C-1'});
+  const lens = await admin.createItem({name: 'Lens'});
+  const phone = await launchApp(admin);
+  await openSection('Kits');
+  await press('New kit');
+
+  await typeInto('Name', 'Camera kit A');
+  await press('Scan gear');
+  await phone.scanCode('C-1');
+  await press('Done · 1 item');
+  await press('Find gear');
+  await press('Lens');
+  await press('Done');
+  await press('Save');
+
+  await waitForServer(() => admin.get('/kits'), {
+    results: [{name: 'Camera kit A', itemIds: [camera.id, lens.id]}],
+  });
+});
+
+test('an edit keeps an item that a teammate added to the kit meanwhile', async () => {
+  const {admin, recorder, kit} = await createProduction();
+  const lamp = await admin.createItem({name: 'Lamp'});
+  await launchApp(admin);
+  await openPath(`edit-kit/${kit.id}`);
+  await press('Remove Boom');
+  await admin.post(`/kits/${kit.id}/items`, {add: [lamp.id]});
+
+  await press('Save');
+
+  await waitForServer(() => admin.get(`/kits/${kit.id}`), {
+    itemIds: [recorder.id, lamp.id],
+  });
+});

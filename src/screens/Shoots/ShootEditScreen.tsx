@@ -1,0 +1,136 @@
+import type {FormikProps} from 'formik';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  Button,
+  Card,
+  DateRow,
+  FormField,
+  MissingRecordScreen,
+  RowCard,
+  Screen,
+} from '../../components';
+import {addDays, countDays, getTravelTotal} from '../../domain/shoots';
+import {useRecord} from '../../hooks';
+import type {ScreenProps} from '../../navigation/types';
+import {formatMoney} from '../../utils/numbers';
+import {ShootAssignmentFields} from './ShootAssignmentFields';
+import {CURRENCY_CODE, type ShootFormValues, toShoot} from './shootForm';
+import {type ShootFormOptions, useShootForm} from './useShootForm';
+
+export function ShootEditScreen({route}: ScreenProps<'ShootEdit'>) {
+  const {t} = useTranslation();
+  const {shootId, ...options} = route.params ?? {};
+  const shoot = useRecord('shoots', shootId);
+  if (shootId && !shoot) {
+    return <MissingRecordScreen title={t('shoots.editShoot')} />;
+  }
+  return <ShootEditor shoot={shoot} {...options} />;
+}
+
+function ShootEditor(options: ShootFormOptions) {
+  const {t} = useTranslation();
+  const {form, confirmDeletion} = useShootForm(options);
+  const {values} = form;
+  // Moving the first day keeps the shoot's length.
+  const moveStart = (start: string) =>
+    form.setValues({
+      ...values,
+      start,
+      end: addDays(start, Math.max(countDays(values) - 1, 0)),
+    });
+
+  return (
+    <Screen
+      title={t(options.shoot ? 'shoots.editShoot' : 'shoots.newShoot')}
+      footer={
+        <Button
+          label={t('common.save')}
+          isDisabled={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      }>
+      <Card>
+        <FormField form={form} name="name" label={t('shoots.fields.name')} />
+        <FormField
+          form={form}
+          name="location"
+          label={t('shoots.fields.location')}
+        />
+      </Card>
+      <RowCard>
+        <DateRow
+          mode="date"
+          label={t('shoots.fields.start')}
+          value={values.start}
+          onChange={moveStart}
+        />
+        <DateRow
+          mode="date"
+          label={t('shoots.fields.end')}
+          value={values.end}
+          error={form.errors.end}
+          onChange={end => form.setFieldValue('end', end)}
+        />
+      </RowCard>
+      <ShootAssignmentFields form={form} />
+      <TravelFields form={form} />
+      {options.shoot && (
+        <Button
+          variant="danger"
+          icon={Trash2}
+          label={t('shoots.delete.action')}
+          onPress={confirmDeletion}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function TravelFields({form}: {form: FormikProps<ShootFormValues>}) {
+  const {t} = useTranslation();
+  const shoot = toShoot(form.values);
+  const total = getTravelTotal(shoot);
+  const hasTotal =
+    Number(shoot.travelRatePerDay) > 0 &&
+    shoot.end >= shoot.start &&
+    CURRENCY_CODE.test(shoot.currency);
+  return (
+    <Card style={styles.travel}>
+      <View style={styles.rate}>
+        <FormField
+          form={form}
+          name="travelRatePerDay"
+          label={t('shoots.fields.travelRate')}
+          keyboardType="decimal-pad"
+          placeholder="0"
+          hint={
+            hasTotal
+              ? t('shoots.travelTotal', {
+                  amount: formatMoney(total, shoot.currency),
+                  count: countDays(shoot),
+                })
+              : undefined
+          }
+        />
+      </View>
+      <View style={styles.currency}>
+        <FormField
+          form={form}
+          name="currency"
+          label={t('shoots.fields.currency')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          maxLength={3}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  travel: {flexDirection: 'row'},
+  rate: {flex: 2},
+  currency: {flex: 1},
+});
