@@ -1,0 +1,99 @@
+import type {Schemas} from '../../../../src/services/types';
+import {useProfile} from '../../api/profile';
+import {Pill} from '../../components/Pill';
+import {Table} from '../../components/Table';
+import styles from './Import.module.css';
+import {FIELD_LABELS, formatColumnName} from './importTexts';
+
+interface ProblemTableProps {
+  problems: Schemas['ImportProblem'][];
+  columns: Schemas['ImportColumn'][];
+}
+
+export function ProblemTable({problems, columns}: ProblemTableProps) {
+  return (
+    <Table label="Problems">
+      <thead>
+        <tr>
+          <th className={styles.rowNumber}>Row</th>
+          <th>Column</th>
+          <th>Problem</th>
+          <th className={styles.lastColumn}>Result</th>
+        </tr>
+      </thead>
+      <tbody>
+        {problems.map((problem, index) => (
+          <tr key={index}>
+            <td className={styles.rowNumber}>{problem.rowNumber}</td>
+            <td>
+              {problem.columnIndex !== null &&
+                formatColumnName(columns, problem.columnIndex)}
+            </td>
+            <td>{problem.message}</td>
+            <td className={styles.lastColumn}>
+              {problem.isRowSkipped ? (
+                <Pill tone="danger">Row skipped</Pill>
+              ) : (
+                <Pill tone="warning">Row imports</Pill>
+              )}
+            </td>
+          </tr>
+        ))}
+      </tbody>
+    </Table>
+  );
+}
+
+export function ItemTable({items}: {items: Schemas['ImportedItem'][]}) {
+  const {currency} = useProfile().workspace;
+  const moneyFormat = new Intl.NumberFormat('en-GB', {
+    style: 'currency',
+    currency,
+  });
+  return (
+    <Table label="Items">
+      <thead>
+        <tr>
+          <th className={styles.rowNumber}>Row</th>
+          <th>Item</th>
+          <th>Asset tag</th>
+          <th data-wide-only>Where</th>
+          <th className={styles.lastColumn} data-wide-only>
+            Value
+          </th>
+        </tr>
+      </thead>
+      <tbody>
+        {items.map(item => (
+          <tr key={item.assetTag}>
+            <td className={styles.rowNumber}>{item.rowNumber}</td>
+            <td className={styles.item}>
+              <strong>{item.name}</strong>
+              {item.serial && <small>Serial {item.serial}</small>}
+              {item.changes.map(({field, oldValue, newValue}) => (
+                <small key={field}>
+                  {FIELD_LABELS[field]}: {oldValue && <del>{oldValue}</del>}{' '}
+                  <ins>{newValue}</ins>
+                </small>
+              ))}
+            </td>
+            <td>
+              {item.assetTag}{' '}
+              {item.isTagGenerated && <Pill tone="neutral">Generated</Pill>}
+            </td>
+            <td data-wide-only>
+              {[item.location, item.caseName].filter(Boolean).join(' · ')}{' '}
+              {item.holderName && (
+                <Pill tone="info">Out with {item.holderName}</Pill>
+              )}
+            </td>
+            <td className={styles.lastColumn} data-wide-only>
+              {item.replacementValue &&
+                moneyFormat.format(Number(item.replacementValue))}
+            </td>
+          </tr>
+        ))}
+      </tbody>
+    </Table>
+  );
+}
