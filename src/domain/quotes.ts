@@ -1,8 +1,9 @@
-import moment from 'moment';
+import moment from 'moment-timezone';
 import type {Schemas} from '../services/types';
 import type {PricedLine} from './totals';
 
-type Quote = Schemas['QuotePublic'];
+export type Quote = Schemas['QuotePublic'];
+export type Sale = Schemas['SalePublic'];
 type RentalWindow = Pick<Quote, 'start' | 'end'>;
 
 export const MAX_LINE_COUNT = 500;
@@ -38,8 +39,29 @@ export function applyRentalWindow(
   );
 }
 
+/** Returns the last minute of the day `end` in `timeZone`, as a timestamp. */
+export function getRentalDueAt(end: string, timeZone: string): string {
+  return moment.tz(`${end}T23:59`, timeZone).toISOString();
+}
+
+export function isAcceptedRental({
+  kind,
+  status,
+}: Pick<Quote, 'kind' | 'status'>): boolean {
+  return kind === 'rental' && status === 'accepted';
+}
+
 export function getLineItemIds(lines: readonly PricedLine[]): string[] {
   return [...new Set(lines.flatMap(line => line.itemId ?? []))];
+}
+
+/** Returns the items of `lines` that are on none of `previousLines`. */
+export function getAddedItemIds(
+  lines: readonly PricedLine[],
+  previousLines: readonly PricedLine[],
+): string[] {
+  const previousIds = new Set(getLineItemIds(previousLines));
+  return getLineItemIds(lines).filter(id => !previousIds.has(id));
 }
 
 /** Rented gear comes back, so its lines lose the item that a sale would retire. */

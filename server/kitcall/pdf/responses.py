@@ -2,6 +2,7 @@ import asyncio
 import re
 from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
+from typing import Any
 from urllib.parse import quote
 
 from fastapi import Response
@@ -14,9 +15,12 @@ MAX_FILE_STEM_LENGTH = 100
 RENDER_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="pdf")
 
 
-class PdfResponse(Response):
-    """Pass as a route's `response_class`, so that the OpenAPI file names the media type."""
+# Pass as a route's `responses`, with `response_class=Response`. With PdfResponse as the class,
+# the OpenAPI file would describe the route's errors as PDFs too.
+PDF_RESPONSES: dict[int | str, dict[str, Any]] = {200: {"content": {"application/pdf": {}}}}
 
+
+class PdfResponse(Response):
     media_type = "application/pdf"
 
 

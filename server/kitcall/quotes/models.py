@@ -20,7 +20,7 @@ class PricedRecord(WorkspaceRecord):
     shipping: Decimal = Field(max_digits=11, decimal_places=2)
     # The digits hold the largest total that the limits on lines allow.
     total: Decimal = Field(default=Decimal(0), max_digits=22, decimal_places=2)
-    # The workspace's currency when the record was created.
+    # Fixed when the record is created.
     currency: str
 
 

@@ -8,7 +8,7 @@ from kitcall.core.dependencies import SessionDep
 from kitcall.core.pagination import Page, PageRequestDep
 from kitcall.core.records import get_record_or_raise
 from kitcall.customers.models import Customer
-from kitcall.pdf.responses import PdfResponse, render_pdf_response
+from kitcall.pdf.responses import PDF_RESPONSES, render_pdf_response
 from kitcall.quotes import service
 from kitcall.quotes.models import Quote
 from kitcall.quotes.pdf import QuoteDocument, render_quote_pdf
@@ -52,7 +52,7 @@ async def delete_quote(quote_id: UUID, writer: WriterDep) -> Response:
     return await writer.run(lambda transaction: service.delete_quote(transaction, quote_id))
 
 
-@router.get("/quotes/{quote_id}/pdf", response_class=PdfResponse)
+@router.get("/quotes/{quote_id}/pdf", response_class=Response, responses=PDF_RESPONSES)
 async def get_quote_pdf(
     quote_id: UUID, caller: CallerDep, session: SessionDep, language: PdfLanguage = PdfLanguage.EN
 ) -> Response:

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, WithJsonSchema
 
-from kitcall.core.fields import CalendarDate, Money, Name, Text, pad_to_cents
+from kitcall.core.fields import CalendarDate, Currency, Money, Name, Text, pad_to_cents
 from kitcall.core.schemas import OMITTED, ApiModel, CreateModel, UpdateModel
 from kitcall.quotes.models import QuoteKind, QuoteStatus
 
@@ -39,6 +39,12 @@ class PricingInput(ApiModel):
     shipping: Money = ZERO
 
 
+class PricedRecordCreate(CreateModel):
+    customer_id: UUID
+    # The phone sends the currency that the user saw, which may change while the request is queued.
+    currency: Currency | None = Field(default=None, description="Defaults to the workspace's.")
+
+
 class QuoteDetails(PricingInput):
     kind: QuoteKind = QuoteKind.QUOTE
     status: QuoteStatus = QuoteStatus.DRAFT
@@ -47,8 +53,8 @@ class QuoteDetails(PricingInput):
     terms: Text | None = None
 
 
-class QuoteCreate(CreateModel, QuoteDetails):
-    customer_id: UUID
+class QuoteCreate(PricedRecordCreate, QuoteDetails):
+    pass
 
 
 class QuoteUpdate(UpdateModel, QuoteDetails):

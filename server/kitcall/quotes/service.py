@@ -27,10 +27,10 @@ async def create_quote(transaction: Transaction, request: QuoteCreate) -> QuoteP
     quote = Quote(
         workspace_id=transaction.workspace.id,
         number=await allocate_quote_number(transaction),
-        currency=transaction.workspace.currency,
         created_at=transaction.occurred_at,
         **request.get_values(),
     )
+    quote.currency = request.currency or transaction.workspace.currency
     check_window(quote)
     await price_record(transaction, quote)
     await transaction.insert_record(quote)

@@ -4,12 +4,11 @@ from uuid import UUID
 from pydantic import Field
 
 from kitcall.core.fields import Timestamp
-from kitcall.core.schemas import OMITTED, CreateModel, UpdateModel
-from kitcall.quotes.schemas import PricedLines, PricedRecordPublic, PricingInput
+from kitcall.core.schemas import OMITTED, UpdateModel
+from kitcall.quotes.schemas import PricedLines, PricedRecordCreate, PricedRecordPublic, PricingInput
 
 
-class SaleCreate(CreateModel, PricingInput):
-    customer_id: UUID
+class SaleCreate(PricedRecordCreate, PricingInput):
     lines: PricedLines = Field(min_length=1)
     quote_id: UUID | None = None
     sold_at: Timestamp | None = Field(default=None, description="Defaults to when the user acted.")

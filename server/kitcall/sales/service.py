@@ -27,11 +27,8 @@ async def list_sales(
 async def create_sale(transaction: Transaction, request: SaleCreate) -> SalePublic:
     # A quote that was deleted while the request was queued is dropped.
     quote = await transaction.get_record(Quote, request.quote_id)
-    sale = Sale(
-        workspace_id=transaction.workspace.id,
-        currency=quote.currency if quote else transaction.workspace.currency,
-        **request.get_values(),
-    )
+    sale = Sale(workspace_id=transaction.workspace.id, **request.get_values())
+    sale.currency = request.currency or transaction.workspace.currency
     sale.quote_id = quote.id if quote else None
     sale.sold_at = request.sold_at or transaction.occurred_at
     await price_record(transaction, sale)

@@ -109,3 +109,11 @@ async def test_list_filters_by_customer_with_the_newest_first(admin):
     page = await admin.get_json("/quotes", customerId=customer["id"])
 
     assert [quote["number"] for quote in page["results"]] == [3, 1]
+
+
+@pytest.mark.parametrize("path", ["/quotes", "/sales"])
+@pytest.mark.parametrize(("currency", "expected"), [(None, "USD"), ("GBP", "GBP")])
+async def test_currency_defaults_to_that_of_the_workspace(admin, path, currency, expected):
+    record = await admin.post_json(path, await build_priced_body(admin, currency=currency))
+
+    assert record["currency"] == expected

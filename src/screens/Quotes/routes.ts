@@ -1,7 +1,28 @@
+import type {Quote} from '../../domain/quotes';
 import type {ScreenDefinition} from '../../navigation/types';
+import {QuoteEditScreen} from './QuoteEditScreen';
+import {getQuoteEditParams} from './quoteForm';
+import {QuotesScreen} from './QuotesScreen';
 
 export type QuotesRoutes = {
   Quotes: undefined;
+  QuoteEdit:
+    | {
+        quoteId?: string;
+        kind?: Quote['kind'];
+        customerId?: string;
+        operationId?: string;
+      }
+    | undefined;
 };
 
-export const QUOTES_SCREENS: ScreenDefinition[] = [];
+export const QUOTES_SCREENS: ScreenDefinition[] = [
+  {name: 'Quotes', component: QuotesScreen, path: 'quotes', isAdminOnly: true},
+  {
+    name: 'QuoteEdit',
+    component: QuoteEditScreen,
+    path: 'edit-quote/:quoteId?',
+    isAdminOnly: true,
+    getParamsToReopen: getQuoteEditParams,
+  },
+];

@@ -1,0 +1,126 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  ButtonRow,
+  HeaderButton,
+  ListScreen,
+  MissingRecordScreen,
+  Text,
+  useConfirm,
+} from '../../components';
+import {searchQuotes, searchSales} from '../../domain/office';
+import type {Quote, Sale} from '../../domain/quotes';
+import {useCollection, useEnqueue, useRecord} from '../../hooks';
+import type {ScreenProps} from '../../navigation/types';
+import {deleteCustomer} from '../../sync/operations/customers.operations';
+import {NewQuoteSheet} from '../Quotes/NewQuoteSheet';
+import {QuoteRow} from '../Quotes/QuoteRow';
+import {SaleRow} from '../Sales/SaleRow';
+import {CustomerCard} from './CustomerCard';
+
+/** Returns the customer's quotes and sales, newest first, each kind under its title. */
+function useCustomerRows(customerId: string): (Quote | Sale | string)[] {
+  const {t} = useTranslation();
+  const quotes = useCollection('quotes');
+  const sales = useCollection('sales');
+  return useMemo(() => {
+    const isIncluded = (record: Quote | Sale) =>
+      record.customerId === customerId;
+    const buildSection = (title: string, records: (Quote | Sale)[]) =>
+      records.length > 0 ? [title, ...records.reverse()] : [];
+    return [
+      ...buildSection(t('quotes.title'), searchQuotes(quotes, '', isIncluded)),
+      ...buildSection(t('sales.title'), searchSales(sales, '', isIncluded)),
+    ];
+  }, [customerId, quotes, sales, t]);
+}
+
+export function CustomerDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'CustomerDetail'>) {
+  const {t} = useTranslation();
+  const {customerId} = route.params;
+  const customer = useRecord('customers', customerId);
+  const rows = useCustomerRows(customerId);
+  const confirm = useConfirm();
+  const enqueue = useEnqueue();
+  const [isChoosingKind, setIsChoosingKind] = useState(false);
+  if (!customer) {
+    return <MissingRecordScreen title={t('office.customer')} />;
+  }
+
+  const confirmDeletion = async () => {
+    const isConfirmed = await confirm({
+      title: t('customers.delete.title', {name: customer.name}),
+      message: t('customers.delete.message'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed && (await enqueue(deleteCustomer({customerId})))) {
+      navigation.goBack();
+    }
+  };
+
+  return (
+    <>
+      <ListScreen<Quote | Sale>
+        title={t('office.customer')}
+        actions={
+          <HeaderButton
+            icon={Pencil}
+            label={t('customers.edit')}
+            onPress={() => navigation.navigate('CustomerEdit', {customerId})}
+          />
+        }
+        listHeader={<CustomerCard customer={customer} />}
+        rows={rows}
+        renderRow={row =>
+          'soldAt' in row ? (
+            <SaleRow sale={row} hidesCustomer />
+          ) : (
+            <QuoteRow quote={row} hidesCustomer />
+          )
+        }
+        emptyState={
+          <Text isMuted align="center">
+            {t('customers.noRecords')}
+          </Text>
+        }
+        listFooter={
+          rows.length === 0 && (
+            <Button
+              variant="danger"
+              label={t('customers.delete.action')}
+              onPress={confirmDeletion}
+            />
+          )
+        }
+        footer={
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              icon={Plus}
+              label={t('sales.new')}
+              onPress={() => navigation.navigate('SaleEdit', {customerId})}
+            />
+            <Button
+              icon={Plus}
+              label={t('quotes.new.quote')}
+              onPress={() => setIsChoosingKind(true)}
+            />
+          </ButtonRow>
+        }
+      />
+      {isChoosingKind && (
+        <NewQuoteSheet
+          customerId={customerId}
+          onClose={() => setIsChoosingKind(false)}
+        />
+      )}
+    </>
+  );
+}

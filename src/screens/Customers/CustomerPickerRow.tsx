@@ -1,0 +1,122 @@
+import {FlashList} from '@shopify/flash-list';
+import Contact from 'lucide-react-native/icons/contact';
+import Plus from 'lucide-react-native/icons/plus';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  Divider,
+  SearchField,
+  SelectRow,
+  Sheet,
+  Text,
+} from '../../components';
+import {searchCustomers} from '../../domain/office';
+import {foldText} from '../../domain/text';
+import {useCollection, useEnqueue, useRecord} from '../../hooks';
+import {createCustomer} from '../../sync/operations/customers.operations';
+import {generateId} from '../../utils/ids';
+import {buildRequiredText} from '../../utils/validation';
+import {CustomerRow} from './CustomerRow';
+
+interface CustomerPickerRowProps {
+  customerId: string;
+  error: string | undefined;
+  onChange: (customerId: string) => void;
+}
+
+/** Chooses a customer, or creates one from the typed name. */
+export function CustomerPickerRow({
+  customerId,
+  error,
+  onChange,
+}: CustomerPickerRowProps) {
+  const {t} = useTranslation();
+  const customer = useRecord('customers', customerId);
+  const [isOpen, setIsOpen] = useState(false);
+  const selectCustomer = (id: string) => {
+    setIsOpen(false);
+    onChange(id);
+  };
+  return (
+    <>
+      <SelectRow
+        icon={Contact}
+        label={t('office.customer')}
+        value={customer?.name}
+        placeholder={t('office.choose')}
+        error={error}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <CustomerSheet
+          onSelect={selectCustomer}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function CustomerSheet({
+  onSelect,
+  onClose,
+}: {
+  onSelect: (customerId: string) => void;
+  onClose: () => void;
+}) {
+  const {t} = useTranslation();
+  const customers = useCollection('customers');
+  const enqueue = useEnqueue();
+  const [query, setQuery] = useState('');
+  const matches = useMemo(
+    () => searchCustomers(customers, query),
+    [customers, query],
+  );
+  const name = query.trim();
+  const canCreate =
+    buildRequiredText(t).isValidSync(name) &&
+    !matches.some(match => foldText(match.name) === foldText(name));
+
+  const addCustomer = async () => {
+    const id = generateId();
+    if (await enqueue(createCustomer({id, name}))) {
+      onSelect(id);
+    }
+  };
+
+  return (
+    <Sheet title={t('office.customer')} onClose={onClose} isTall>
+      <SearchField
+        isOnCard
+        value={query}
+        onChange={setQuery}
+        placeholder={t('customers.picker.search')}
+      />
+      {canCreate && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon={Plus}
+          label={t('customers.picker.add', {name})}
+          onPress={addCustomer}
+        />
+      )}
+      {customers.size === 0 && !name && (
+        <Text isMuted align="center">
+          {t('customers.picker.empty')}
+        </Text>
+      )}
+      <FlashList
+        data={matches}
+        keyExtractor={customer => customer.id}
+        renderItem={({item}) => (
+          <CustomerRow customer={item} onPress={onSelect} />
+        )}
+        ItemSeparatorComponent={Divider}
+        maintainVisibleContentPosition={{disabled: true}}
+        keyboardShouldPersistTaps="handled"
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,20 @@
+import {useEffect} from 'react';
+import {BackHandler} from 'react-native';
+import {ScanScreen} from '../../components';
+import type {ScanScreenProps} from '../../components/scanning/ScanScreen';
+
+/** A scanner that an editor shows in its own place, so that its form keeps its values. */
+export function InlineScanner(props: ScanScreenProps & {onClose: () => void}) {
+  const {onClose} = props;
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        onClose();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [onClose]);
+  return <ScanScreen {...props} />;
+}

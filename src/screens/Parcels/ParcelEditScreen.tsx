@@ -1,0 +1,174 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  FormField,
+  getFieldError,
+  IconButton,
+  MissingRecordScreen,
+  Notice,
+  RowCard,
+  Screen,
+  SegmentedControl,
+} from '../../components';
+import {DateRangeRow} from '../../components/DateRangeRow';
+import {getTrackingUrl} from '../../domain/carriers';
+import {isParcelLate} from '../../domain/parcels';
+import {useRecord, useToday} from '../../hooks';
+import type {ScreenProps} from '../../navigation/types';
+import {deleteParcel} from '../../sync/operations/parcels.operations';
+import {useColors} from '../../theme';
+import {formatDate} from '../../utils/dates';
+import {openLink} from '../Office/openLink';
+import {ParcelStatusRow} from './ParcelStatusRow';
+import {TrackingScanner} from './TrackingScanner';
+import {type ParcelFormOptions, useParcelForm} from './useParcelForm';
+
+export function ParcelEditScreen({route}: ScreenProps<'ParcelEdit'>) {
+  const {t} = useTranslation();
+  const {parcelId, operationId} = route.params ?? {};
+  const parcel = useRecord('parcels', parcelId);
+  if (parcelId && !parcel) {
+    return <MissingRecordScreen title={t('parcels.parcel')} />;
+  }
+  return (
+    <ParcelEditor key={parcelId} parcel={parcel} operationId={operationId} />
+  );
+}
+
+function ParcelEditor(options: ParcelFormOptions) {
+  const {t} = useTranslation();
+  const colors = useColors();
+  const today = useToday();
+  const {form, parcelId, changeTrackingNumber, saveAndLeave, deleteAndLeave} =
+    useParcelForm(options);
+  const [isScanning, setIsScanning] = useState(false);
+  const {values} = form;
+  const trackingUrl =
+    values.trackingNo.trim() &&
+    getTrackingUrl(values.trackingNo, values.carrier);
+
+  const takeScannedNumber = (trackingNo: string) => {
+    setIsScanning(false);
+    changeTrackingNumber(trackingNo);
+  };
+
+  if (isScanning) {
+    return (
+      <TrackingScanner
+        onSelect={takeScannedNumber}
+        onClose={() => setIsScanning(false)}
+      />
+    );
+  }
+
+  const confirmDeletion = () =>
+    deleteAndLeave(deleteParcel({parcelId}), {
+      title: t('parcels.delete.title'),
+      message: t('parcels.delete.message'),
+    });
+
+  return (
+    <Screen
+      title={t(options.parcel ? 'parcels.parcel' : 'parcels.new')}
+      footer={
+        <ButtonRow>
+          {!!trackingUrl && (
+            <Button
+              variant="secondary"
+              icon={ExternalLink}
+              label={t('parcels.track')}
+              onPress={() => openLink(trackingUrl)}
+            />
+          )}
+          <Button
+            label={t('common.save')}
+            isDisabled={form.isSubmitting}
+            onPress={saveAndLeave}
+          />
+        </ButtonRow>
+      }>
+      {!!values.transitTo && isParcelLate(values, today) && (
+        <Notice
+          tone="danger"
+          title={t('parcels.state.late')}
+          text={t('parcels.lateNotice', {date: formatDate(values.transitTo)})}
+        />
+      )}
+      <Card>
+        <SegmentedControl
+          options={(['out', 'in'] as const).map(value => ({
+            value,
+            label: t(`parcels.direction.${value}`),
+          }))}
+          value={values.direction}
+          onChange={direction => form.setFieldValue('direction', direction)}
+        />
+        <FormField
+          form={form}
+          name="trackingNo"
+          label={t('parcels.fields.trackingNo')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          onChangeText={changeTrackingNumber}
+          suffix={
+            <IconButton
+              icon={ScanBarcode}
+              label={t('parcels.scan.title')}
+              color={colors.accent}
+              onPress={() => setIsScanning(true)}
+            />
+          }
+        />
+        <FormField
+          form={form}
+          name="carrier"
+          label={t('parcels.fields.carrier')}
+          autoCorrect={false}
+        />
+        <FormField
+          form={form}
+          name="contents"
+          label={t('parcels.fields.contents')}
+        />
+      </Card>
+      <RowCard>
+        <DateRangeRow
+          label={t('parcels.fields.window')}
+          start={values.transitFrom}
+          end={values.transitTo}
+          error={getFieldError(form, 'transitTo')}
+          onChange={({start, end}) =>
+            form.setValues({...values, transitFrom: start, transitTo: end})
+          }
+        />
+        <ParcelStatusRow
+          status={values.status}
+          onChange={status => form.setFieldValue('status', status)}
+        />
+      </RowCard>
+      <Card>
+        <FormField
+          form={form}
+          name="notifyEmail"
+          label={t('parcels.fields.notifyEmail')}
+          hint={t('parcels.notifyHint')}
+          keyboardType="email-address"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      </Card>
+      {options.parcel && (
+        <Button
+          variant="danger"
+          label={t('parcels.delete.action')}
+          onPress={confirmDeletion}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import {useNavigation} from '@react-navigation/native';
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IconTile, ListRow, PendingPill, Pill} from '../../components';
+import {
+  getParcelState,
+  type Parcel,
+  type ParcelState,
+} from '../../domain/parcels';
+import {useIsPending} from '../../hooks';
+import type {Tone} from '../../theme';
+import {formatDateRange} from '../../utils/dates';
+
+const STATE_TONES: Record<ParcelState, Tone> = {
+  created: 'neutral',
+  in_transit: 'info',
+  delivered: 'success',
+  exception: 'warning',
+  late: 'danger',
+};
+
+export const ParcelRow = memo(function ParcelRow({
+  parcel,
+  today,
+}: {
+  parcel: Parcel;
+  today: string;
+}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isPending = useIsPending(parcel.id);
+  const state = getParcelState(parcel, today);
+  return (
+    <ListRow
+      title={parcel.contents || parcel.trackingNo}
+      subtitle={[
+        t(`parcels.direction.${parcel.direction}`),
+        parcel.carrier,
+        formatDateRange(parcel.transitFrom, parcel.transitTo),
+      ]}
+      leading={
+        <IconTile
+          icon={parcel.direction === 'in' ? ArrowDownLeft : ArrowUpRight}
+        />
+      }
+      trailing={
+        isPending ? (
+          <PendingPill />
+        ) : (
+          <Pill label={t(`parcels.state.${state}`)} tone={STATE_TONES[state]} />
+        )
+      }
+      onPress={() => navigation.navigate('ParcelEdit', {parcelId: parcel.id})}
+    />
+  );
+});

@@ -1,0 +1,89 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Truck from 'lucide-react-native/icons/truck';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  EmptyState,
+  HeaderButton,
+  ListScreen,
+  NoResultsState,
+  SearchField,
+  SyncPill,
+} from '../../components';
+import {searchParcels} from '../../domain/office';
+import {
+  getParcelState,
+  type Parcel,
+  type ParcelState,
+} from '../../domain/parcels';
+import {useCollection, useToday} from '../../hooks';
+import type {ScreenProps} from '../../navigation/types';
+import {ParcelRow} from './ParcelRow';
+
+/** Returns the matching parcels under section titles: the next due first, the last delivered first. */
+function useParcelRows(query: string, today: string): (Parcel | string)[] {
+  const {t} = useTranslation();
+  const parcels = useCollection('parcels');
+  return useMemo(() => {
+    const matches = searchParcels(parcels, query);
+    const selectParcels = (...states: ParcelState[]) =>
+      matches.filter(parcel => states.includes(getParcelState(parcel, today)));
+    const sections: [string, Parcel[]][] = [
+      [t('parcels.sections.attention'), selectParcels('late', 'exception')],
+      [t('parcels.sections.open'), selectParcels('created', 'in_transit')],
+      [t('parcels.sections.done'), selectParcels('delivered').reverse()],
+    ];
+    return sections.flatMap(([title, rows]) =>
+      rows.length > 0 ? [title, ...rows] : [],
+    );
+  }, [parcels, query, t, today]);
+}
+
+export function ParcelsScreen({navigation}: ScreenProps<'Parcels'>) {
+  const {t} = useTranslation();
+  const today = useToday();
+  const hasParcels = useCollection('parcels').size > 0;
+  const [query, setQuery] = useState('');
+  const rows = useParcelRows(query, today);
+
+  const addParcel = () => navigation.navigate('ParcelEdit');
+
+  return (
+    <ListScreen<Parcel>
+      title={t('parcels.title')}
+      actions={
+        <>
+          <SyncPill isHiddenWhenSynced />
+          <HeaderButton
+            icon={Plus}
+            label={t('parcels.new')}
+            onPress={addParcel}
+          />
+        </>
+      }
+      accessory={
+        hasParcels && (
+          <SearchField
+            value={query}
+            onChange={setQuery}
+            placeholder={t('parcels.search')}
+          />
+        )
+      }
+      rows={rows}
+      renderRow={parcel => <ParcelRow parcel={parcel} today={today} />}
+      emptyState={
+        hasParcels ? (
+          <NoResultsState onClear={() => setQuery('')} />
+        ) : (
+          <EmptyState
+            icon={Truck}
+            title={t('parcels.empty.title')}
+            hint={t('parcels.empty.hint')}
+            action={{label: t('parcels.new'), onPress: addParcel}}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,166 @@
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  FormField,
+  getFieldError,
+  MissingRecordScreen,
+  RowCard,
+  Screen,
+} from '../../components';
+import {DateRangeRow} from '../../components/DateRangeRow';
+import {expandCases} from '../../domain/kits';
+import {getLineItemIds} from '../../domain/quotes';
+import {useCollection, useRecord} from '../../hooks';
+import type {ScreenProps} from '../../navigation/types';
+import {deleteQuote} from '../../sync/operations/quotes.operations';
+import {BookingWarning} from '../Bookings/BookingWarning';
+import {CustomerPickerRow} from '../Customers/CustomerPickerRow';
+import {AdjustmentsCard} from '../Office/AdjustmentsCard';
+import {LinesCard} from '../Office/LinesCard';
+import {LineScanner} from '../Office/LineScanner';
+import {TotalsSummary} from '../Office/TotalsSummary';
+import {AcceptedQuoteCard} from './AcceptedQuoteCard';
+import {formatQuoteTitle} from './quoteDisplay';
+import {QuoteStatusButton} from './QuoteStatusButton';
+import {type QuoteFormOptions, useQuoteForm} from './useQuoteForm';
+import {useShareQuotePdf} from './useShareQuotePdf';
+
+export function QuoteEditScreen({route}: ScreenProps<'QuoteEdit'>) {
+  const {t} = useTranslation();
+  const {quoteId, ...options} = route.params ?? {};
+  const quote = useRecord('quotes', quoteId);
+  if (quoteId && !quote) {
+    return <MissingRecordScreen title={t('quotes.kind.quote')} />;
+  }
+  return <QuoteEditor key={quoteId} quote={quote} {...options} />;
+}
+
+function QuoteEditor(options: QuoteFormOptions) {
+  const {t} = useTranslation();
+  const {
+    form,
+    quoteId,
+    currency,
+    lineEditor,
+    changeWindow,
+    saveForm,
+    saveAndLeave,
+    deleteAndLeave,
+  } = useQuoteForm(options);
+  // Sharing saves a new quote without leaving, after which it has a record and a number.
+  const storedQuote = useRecord('quotes', quoteId);
+  const {sharePdf, isSharing} = useShareQuotePdf(quoteId);
+  const [isScanning, setIsScanning] = useState(false);
+  const {kind, status, start, end, lines, customerId} = form.values;
+  const items = useCollection('items');
+  const itemIds = useMemo(
+    () => expandCases(items, getLineItemIds(lines)).map(item => item.id),
+    [items, lines],
+  );
+  const title = storedQuote
+    ? formatQuoteTitle(t, storedQuote)
+    : t(`quotes.new.${kind}`);
+
+  if (isScanning) {
+    return <LineScanner {...lineEditor} onClose={() => setIsScanning(false)} />;
+  }
+
+  const saveAndShare = async () => {
+    if (await saveForm()) {
+      await sharePdf();
+    }
+  };
+
+  const confirmDeletion = () =>
+    deleteAndLeave(deleteQuote({quoteId}), {
+      title: t('quotes.delete.title', {name: title}),
+      message: t(`quotes.delete.message.${kind}`),
+    });
+
+  return (
+    <Screen
+      title={title}
+      actions={
+        <QuoteStatusButton
+          status={status}
+          onChange={value => form.setFieldValue('status', value)}
+        />
+      }
+      footer={
+        <>
+          <TotalsSummary values={form.values} currency={currency} />
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              label={t('quotes.pdf.share')}
+              isLoading={isSharing}
+              isDisabled={form.isSubmitting}
+              onPress={saveAndShare}
+            />
+            <Button
+              label={t('common.save')}
+              isDisabled={form.isSubmitting}
+              onPress={saveAndLeave}
+            />
+          </ButtonRow>
+        </>
+      }>
+      {status === 'accepted' && (
+        <AcceptedQuoteCard
+          quoteId={quoteId}
+          values={form.values}
+          saveForm={saveForm}
+        />
+      )}
+      <RowCard>
+        <CustomerPickerRow
+          customerId={customerId}
+          error={getFieldError(form, 'customerId')}
+          onChange={id => form.setFieldValue('customerId', id)}
+        />
+        {(kind === 'rental' || !!start) && (
+          <DateRangeRow
+            label={t('quotes.window')}
+            start={start}
+            end={end}
+            error={getFieldError(form, 'end')}
+            onChange={changeWindow}
+          />
+        )}
+      </RowCard>
+      {!!start && !!end && status !== 'declined' && (
+        <BookingWarning
+          itemIds={itemIds}
+          start={start}
+          end={end}
+          excludedId={quoteId}
+        />
+      )}
+      <LinesCard
+        {...lineEditor}
+        error={getFieldError(form, 'lines')}
+        onScan={() => setIsScanning(true)}
+      />
+      <AdjustmentsCard form={form} currency={currency} />
+      <Card>
+        <FormField
+          form={form}
+          name="terms"
+          label={t('quotes.terms')}
+          hint={t('quotes.termsHint')}
+          multiline
+        />
+      </Card>
+      {storedQuote && (
+        <Button
+          variant="danger"
+          label={t(`quotes.delete.action.${kind}`)}
+          onPress={confirmDeletion}
+        />
+      )}
+    </Screen>
+  );
+}

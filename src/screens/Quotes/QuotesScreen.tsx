@@ -1,0 +1,109 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Plus from 'lucide-react-native/icons/plus';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Chip,
+  ChipRow,
+  EmptyState,
+  HeaderButton,
+  ListScreen,
+  NoResultsState,
+  SearchField,
+  SyncPill,
+} from '../../components';
+import {searchQuotes, searchWithCustomers} from '../../domain/office';
+import type {Quote} from '../../domain/quotes';
+import {useCollection} from '../../hooks';
+import {NewQuoteSheet} from './NewQuoteSheet';
+import {QUOTE_STATUSES} from './quoteDisplay';
+import {QuoteRow} from './QuoteRow';
+
+export function QuotesScreen() {
+  const {t} = useTranslation();
+  const quotes = useCollection('quotes');
+  const customers = useCollection('customers');
+  const [query, setQuery] = useState('');
+  const [statusFilter, setStatusFilter] = useState<Quote['status'] | null>(
+    null,
+  );
+  const [isChoosingKind, setIsChoosingKind] = useState(false);
+  const hasQuotes = quotes.size > 0;
+
+  const matches = useMemo(
+    () =>
+      searchWithCustomers(searchQuotes, quotes, customers, query).filter(
+        quote => !statusFilter || quote.status === statusFilter,
+      ),
+    [customers, query, quotes, statusFilter],
+  );
+
+  const addQuote = () => setIsChoosingKind(true);
+  const clearFilters = () => {
+    setQuery('');
+    setStatusFilter(null);
+  };
+
+  return (
+    <>
+      <ListScreen
+        title={t('quotes.title')}
+        actions={
+          <>
+            <SyncPill isHiddenWhenSynced />
+            <HeaderButton
+              icon={Plus}
+              label={t('quotes.new.quote')}
+              onPress={addQuote}
+            />
+          </>
+        }
+        accessory={
+          hasQuotes && (
+            <SearchField
+              value={query}
+              onChange={setQuery}
+              placeholder={t('quotes.search')}
+            />
+          )
+        }
+        listHeader={
+          hasQuotes && (
+            <ChipRow>
+              <Chip
+                label={t('common.all')}
+                isSelected={!statusFilter}
+                onPress={() => setStatusFilter(null)}
+              />
+              {QUOTE_STATUSES.map(status => (
+                <Chip
+                  key={status}
+                  label={t(`quotes.status.${status}`)}
+                  isSelected={status === statusFilter}
+                  onPress={() => setStatusFilter(status)}
+                />
+              ))}
+            </ChipRow>
+          )
+        }
+        rows={matches}
+        renderRow={quote => <QuoteRow quote={quote} />}
+        emptyState={
+          hasQuotes ? (
+            <NoResultsState onClear={clearFilters} />
+          ) : (
+            <EmptyState
+              icon={FileText}
+              title={t('quotes.empty.title')}
+              hint={t('quotes.empty.hint')}
+              action={{label: t('quotes.new.quote'), onPress: addQuote}}
+            />
+          )
+        }
+      />
+      {isChoosingKind && (
+        <NewQuoteSheet onClose={() => setIsChoosingKind(false)} />
+      )}
+    </>
+  );
+}

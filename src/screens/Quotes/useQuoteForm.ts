@@ -1,0 +1,77 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  applyRentalWindow,
+  countRentalDays,
+  type Quote,
+} from '../../domain/quotes';
+import {usePendingOp, useWorkspace} from '../../hooks';
+import {
+  createQuote,
+  updateQuote,
+} from '../../sync/operations/quotes.operations';
+import {generateId} from '../../utils/ids';
+import type {LineEditor} from '../Office/LinesCard';
+import {buildGearLine} from '../Office/pricingForm';
+import {useRecordForm} from '../Office/useRecordForm';
+import {
+  buildQuoteSchema,
+  getRejectedQuote,
+  toQuoteFields,
+  toQuoteValues,
+} from './quoteForm';
+
+export interface QuoteFormOptions {
+  quote: Quote | undefined;
+  /** The starting values of a new quote. */
+  kind?: Quote['kind'];
+  customerId?: string;
+  operationId?: string;
+}
+
+export function useQuoteForm({
+  quote,
+  kind,
+  customerId,
+  operationId,
+}: QuoteFormOptions) {
+  const {t} = useTranslation();
+  const workspace = useWorkspace();
+  const input = {
+    kind,
+    customerId,
+    ...quote,
+    ...getRejectedQuote(usePendingOp(operationId)),
+  };
+  const [quoteId] = useState(() => input.id ?? generateId());
+  const currency = input.currency ?? workspace.currency;
+
+  const recordForm = useRecordForm({
+    storedValues: quote && toQuoteValues(quote),
+    initialValues: toQuoteValues(input),
+    validationSchema: buildQuoteSchema(t),
+    operationId,
+    toFields: toQuoteFields,
+    buildCreation: fields => createQuote({id: quoteId, currency, ...fields}),
+    buildUpdate: changes => updateQuote({quoteId, changes}),
+  });
+  const {values, setValues, setFieldValue} = recordForm.form;
+
+  const changeWindow = (window: Pick<Quote, 'start' | 'end'>) =>
+    setValues({
+      ...values,
+      ...window,
+      lines: applyRentalWindow(values.lines, values, window),
+    });
+
+  const lineEditor: LineEditor = {
+    lines: values.lines,
+    currency,
+    isBilledByDay: values.kind === 'rental',
+    buildItemLine: item =>
+      buildGearLine(item, item.dayRate, countRentalDays(values)),
+    onChange: lines => setFieldValue('lines', lines),
+  };
+
+  return {...recordForm, quoteId, currency, lineEditor, changeWindow};
+}

@@ -1,0 +1,64 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Receipt from 'lucide-react-native/icons/receipt';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  EmptyState,
+  HeaderButton,
+  ListScreen,
+  NoResultsState,
+  SearchField,
+  SyncPill,
+} from '../../components';
+import {searchSales, searchWithCustomers} from '../../domain/office';
+import {useCollection} from '../../hooks';
+import type {ScreenProps} from '../../navigation/types';
+import {SaleRow} from './SaleRow';
+
+export function SalesScreen({navigation}: ScreenProps<'Sales'>) {
+  const {t} = useTranslation();
+  const sales = useCollection('sales');
+  const customers = useCollection('customers');
+  const [query, setQuery] = useState('');
+  const matches = useMemo(
+    () => searchWithCustomers(searchSales, sales, customers, query),
+    [customers, query, sales],
+  );
+
+  const addSale = () => navigation.navigate('SaleEdit');
+
+  return (
+    <ListScreen
+      title={t('sales.title')}
+      actions={
+        <>
+          <SyncPill isHiddenWhenSynced />
+          <HeaderButton icon={Plus} label={t('sales.new')} onPress={addSale} />
+        </>
+      }
+      accessory={
+        sales.size > 0 && (
+          <SearchField
+            value={query}
+            onChange={setQuery}
+            placeholder={t('sales.search')}
+          />
+        )
+      }
+      rows={matches}
+      renderRow={sale => <SaleRow sale={sale} />}
+      emptyState={
+        sales.size > 0 ? (
+          <NoResultsState onClear={() => setQuery('')} />
+        ) : (
+          <EmptyState
+            icon={Receipt}
+            title={t('sales.empty.title')}
+            hint={t('sales.empty.hint')}
+            action={{label: t('sales.new'), onPress: addSale}}
+          />
+        )
+      }
+    />
+  );
+}
