@@ -1,3 +1,4 @@
+import {getDateInTimeZone} from '../utils/dates';
 import {isParcelLate} from './parcels';
 
 test.each([
@@ -14,3 +15,14 @@ test.each([
     );
   },
 );
+
+test('a parcel due 1 March is not late at 17:00 that day in a Los Angeles workspace', () => {
+  const today = getDateInTimeZone(
+    '2027-03-01T17:00:00-08:00',
+    'America/Los_Angeles',
+  );
+
+  expect(
+    isParcelLate({status: 'in_transit', transitTo: '2027-03-01'}, today),
+  ).toBe(false);
+});

@@ -1,0 +1,239 @@
+import {
+  createWorkspace,
+  launchApp,
+  openPath,
+  press,
+  screen,
+  type TestMember,
+  typeInto,
+  waitFor,
+  waitForServer,
+} from '../../../test/harness';
+
+const CUSTOM_LINE = {label: 'Prep', qty: 1, unitPrice: '100'};
+const WINDOW = {start: '2031-01-18', end: '2031-01-20'};
+
+async function createQuote(admin: TestMember, fields = {}) {
+  const customer = await admin.post('/customers', {name: 'Bright Studio'});
+  return admin.post('/quotes', {
+    customerId: customer.id,
+    lines: [CUSTOM_LINE],
+    ...fields,
+  });
+}
+
+function createRental(
+  admin: TestMember,
+  item: {id: string; name: string},
+  fields = {},
+) {
+  const line = {
+    itemId: item.id,
+    label: item.name,
+    qty: 1,
+    unitPrice: '50',
+    days: 3,
+  };
+  return createQuote(admin, {
+    kind: 'rental',
+    lines: [line],
+    ...WINDOW,
+    ...fields,
+  });
+}
+
+async function openQuote(admin: TestMember, quote: {id: string}) {
+  const phone = await launchApp(admin);
+  await openPath(`edit-quote/${quote.id}`);
+  return phone;
+}
+
+test('scanned gear is added at its day rate for the days of the window', async () => {
+  const admin = await createWorkspace();
+  await admin.createItem({assetTag: 'C-7', dayRate: '170'});
+  const phone = await openQuote(
+    admin,
+    await createQuote(admin, {kind: 'rental', lines: [], ...WINDOW}),
+  );
+
+  await press('Gear');
+  await press('Scan gear');
+  await phone.scanCode('C-7');
+  await press('Done');
+
+  expect(await screen.findByLabelText('Total: €510.00')).toBeOnTheScreen();
+});
+
+test('gear from the search is billed for 2 days in a window from Sunday to Monday', async () => {
+  const admin = await createWorkspace();
+  await admin.createItem({name: 'Sony FX6', dayRate: '170'});
+  await openQuote(admin, await createQuote(admin, {kind: 'rental', ...WINDOW}));
+
+  await press(/^Rental window/);
+  await press('Sun 12 Jan 2031');
+  await press('Mon 13 Jan 2031');
+  await press('Done');
+  await press('Gear');
+  await press('Sony FX6');
+  await press('Done');
+
+  expect(await screen.findByText('1 × €170.00 × 2 days')).toBeOnTheScreen();
+});
+
+test('an amount typed with a decimal comma is unchanged after saving again', async () => {
+  const admin = await createWorkspace();
+  const quote = await createQuote(admin);
+  await launchApp(admin, {languageTags: ['de-DE']});
+  await openPath(`edit-quote/${quote.id}`);
+  await typeInto('Versand', '1234,56');
+  await press('Speichern');
+  await waitForServer(() => admin.get(`/quotes/${quote.id}`), {
+    shipping: '1234.56',
+  });
+
+  await openPath(`edit-quote/${quote.id}`);
+  expect(await screen.findByLabelText('Versand')).toHaveDisplayValue('1234,56');
+  await typeInto('Konditionen', 'Netto');
+  await press('Speichern');
+
+  await waitForServer(() => admin.get(`/quotes/${quote.id}`), {
+    terms: 'Netto',
+    shipping: '1234.56',
+  });
+});
+
+test.each([
+  ['Discount', '100.5', "This can't be more than 100."],
+  ['Shipping', '-1', "This can't be negative."],
+])('%s of %s is refused beside its field', async (label, text, message) => {
+  const admin = await createWorkspace();
+  await openQuote(admin, await createQuote(admin));
+
+  await typeInto(label, text);
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(message);
+});
+
+test('a fractional quantity is refused beside its field', async () => {
+  const admin = await createWorkspace();
+  await openQuote(admin, await createQuote(admin));
+
+  await press('Prep');
+  await typeInto('Quantity', '1.5');
+  await press('Done');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/whole number/);
+});
+
+test('a quote for a new customer is pending offline, and gets its number on reconnection', async () => {
+  const phone = await launchApp(await createWorkspace());
+  phone.goOffline();
+  await openPath('quotes');
+  await press('New quote');
+  await press('Gear or services that you sell');
+  await press('Choose');
+  await typeInto('Search, or type a new name', 'Harbour TV');
+  await press('Add “Harbour TV”');
+  await screen.findByText('Harbour TV');
+  await press('Save');
+  await screen.findByText('Pending');
+
+  await phone.goOnline();
+
+  expect(await screen.findByText(/^Q-0001/)).toBeOnTheScreen();
+});
+
+test('an edit keeps the change that another admin made to a different field', async () => {
+  const admin = await createWorkspace();
+  const quote = await createQuote(admin);
+  await openQuote(admin, quote);
+  await typeInto('Discount', '10');
+
+  await admin.put(`/quotes/${quote.id}`, {shipping: '20'});
+  await press('Save');
+
+  await waitForServer(() => admin.get(`/quotes/${quote.id}`), {
+    total: '110.00',
+  });
+});
+
+test('a rental warns of gear that another rental has booked', async () => {
+  const admin = await createWorkspace();
+  const item = await admin.createItem({name: 'Sony FX6'});
+  await createRental(admin, item, {status: 'accepted'});
+
+  await openQuote(admin, await createRental(admin, item));
+
+  expect(await screen.findByText(/Sony FX6 is booked/)).toBeOnTheScreen();
+});
+
+test('an accepted rental is checked out to its collector, due at the end of the window', async () => {
+  const admin = await createWorkspace({timeZone: 'America/Los_Angeles'});
+  const item = await admin.createItem();
+  const collector = await admin.post('/outside-crew', {name: 'Ana Ruiz'});
+  await openQuote(admin, await createRental(admin, item, {status: 'accepted'}));
+
+  await press('Check out gear');
+  await press('Ana Ruiz');
+  await press('Check out 1 item');
+
+  await waitForServer(() => admin.get('/checkouts'), {
+    results: [
+      {
+        itemIds: [item.id],
+        assigneeId: collector.id,
+        dueAt: '2031-01-21T07:59:00Z',
+      },
+    ],
+  });
+});
+
+test('sharing saves the quote and hands its PDF to the share sheet', async () => {
+  const admin = await createWorkspace();
+  const quote = await createQuote(admin);
+  const {shareSheet} = (await openQuote(admin, quote)).device;
+
+  await typeInto('Shipping', '20');
+  await press('Share PDF');
+
+  await waitFor(() => expect(shareSheet.sharedFiles).toHaveLength(1));
+  const [{name, bytes}] = shareSheet.sharedFiles;
+  expect([name, String.fromCharCode(...bytes.slice(0, 5))]).toEqual([
+    'Quote Q-0001.pdf',
+    '%PDF-',
+  ]);
+  expect(await admin.get(`/quotes/${quote.id}`)).toMatchObject({
+    total: '120.00',
+  });
+});
+
+test('sharing an offline edit says that the PDF has to wait', async () => {
+  const admin = await createWorkspace();
+  const phone = await openQuote(admin, await createQuote(admin));
+  phone.goOffline();
+
+  await typeInto('Shipping', '20');
+  await press('Share PDF');
+
+  expect(
+    await screen.findByText(/share the PDF once it has synced/),
+  ).toBeOnTheScreen();
+});
+
+test('the sale of a rental retires none of its gear', async () => {
+  const admin = await createWorkspace();
+  const item = await admin.createItem();
+  const rental = await createRental(admin, item, {
+    status: 'accepted',
+    discountPct: '10',
+  });
+  await openQuote(admin, rental);
+
+  await press('Create sale');
+  await screen.findByText('New sale');
+  await press('Save');
+
+  await waitForServer(() => admin.get('/sales'), {
+    results: [{quoteId: rental.id, total: '135.00', lines: [{itemId: null}]}],
+  });
+});
