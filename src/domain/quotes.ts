@@ -4,7 +4,7 @@ import type {PricedLine} from './totals';
 
 export type Quote = Schemas['QuotePublic'];
 export type Sale = Schemas['SalePublic'];
-type RentalWindow = Pick<Quote, 'start' | 'end'>;
+export type RentalWindow = Pick<Quote, 'start' | 'end'>;
 
 export const MAX_LINE_COUNT = 500;
 export const MAX_QUANTITY = 9999;

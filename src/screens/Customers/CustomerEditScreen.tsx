@@ -15,6 +15,7 @@ import {
   updateCustomer,
 } from '../../sync/operations/customers.operations';
 import {generateId} from '../../utils/ids';
+import {InvalidFormHint} from '../Office/InvalidFormHint';
 import {useRecordForm} from '../Office/useRecordForm';
 import {
   buildCustomerSchema,
@@ -66,11 +67,14 @@ function CustomerEditor({
     <Screen
       title={t(customer ? 'customers.edit' : 'customers.new')}
       footer={
-        <Button
-          label={t('common.save')}
-          isDisabled={form.isSubmitting}
-          onPress={saveAndLeave}
-        />
+        <>
+          <InvalidFormHint form={form} />
+          <Button
+            label={t('common.save')}
+            isDisabled={form.isSubmitting}
+            onPress={saveAndLeave}
+          />
+        </>
       }>
       <Card>
         <FormField

@@ -4,8 +4,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  Button,
   Divider,
+  IconTile,
+  ListRow,
   SearchField,
   SelectRow,
   Sheet,
@@ -94,11 +95,9 @@ function CustomerSheet({
         placeholder={t('customers.picker.search')}
       />
       {canCreate && (
-        <Button
-          isCompact
-          variant="secondary"
-          icon={Plus}
-          label={t('customers.picker.add', {name})}
+        <ListRow
+          title={t('customers.picker.add', {name})}
+          leading={<IconTile icon={Plus} size={44} />}
           onPress={addCustomer}
         />
       )}

@@ -2,7 +2,7 @@ import {type FormikValues, useFormik} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AnyObjectSchema} from 'yup';
-import {showToast, useConfirm} from '../../components';
+import {useConfirm} from '../../components';
 import {useDiscardGuard, useEnqueue} from '../../hooks';
 import type {OperationRequest} from '../../sync/operations/defineOperation';
 import {hasChanges, pickChanges} from '../../utils/forms';
@@ -60,14 +60,9 @@ export function useRecordForm<
   const leave = useDiscardGuard(form.dirty);
 
   /** Resolves with whether the record is stored. */
-  const saveForm = async (): Promise<boolean> => {
-    // Formik resolves with the result of onSubmit, which it does not call if a field is invalid.
-    const isSaved: boolean | undefined = await form.submitForm();
-    if (isSaved === undefined) {
-      showToast(t('office.checkFields'), 'error');
-    }
-    return isSaved === true;
-  };
+  const saveForm = async (): Promise<boolean> =>
+    // Formik resolves with the result of onSubmit, or with undefined if a field is invalid.
+    (await form.submitForm()) === true;
 
   const saveAndLeave = async (): Promise<void> => {
     if (await saveForm()) {

@@ -23,6 +23,7 @@ import type {ScreenProps} from '../../navigation/types';
 import {deleteParcel} from '../../sync/operations/parcels.operations';
 import {useColors} from '../../theme';
 import {formatDate} from '../../utils/dates';
+import {InvalidFormHint} from '../Office/InvalidFormHint';
 import {openLink} from '../Office/openLink';
 import {ParcelStatusRow} from './ParcelStatusRow';
 import {TrackingScanner} from './TrackingScanner';
@@ -76,21 +77,24 @@ function ParcelEditor(options: ParcelFormOptions) {
     <Screen
       title={t(options.parcel ? 'parcels.parcel' : 'parcels.new')}
       footer={
-        <ButtonRow>
-          {!!trackingUrl && (
+        <>
+          <InvalidFormHint form={form} />
+          <ButtonRow>
+            {!!trackingUrl && (
+              <Button
+                variant="secondary"
+                icon={ExternalLink}
+                label={t('parcels.track')}
+                onPress={() => openLink(trackingUrl)}
+              />
+            )}
             <Button
-              variant="secondary"
-              icon={ExternalLink}
-              label={t('parcels.track')}
-              onPress={() => openLink(trackingUrl)}
+              label={t('common.save')}
+              isDisabled={form.isSubmitting}
+              onPress={saveAndLeave}
             />
-          )}
-          <Button
-            label={t('common.save')}
-            isDisabled={form.isSubmitting}
-            onPress={saveAndLeave}
-          />
-        </ButtonRow>
+          </ButtonRow>
+        </>
       }>
       {!!values.transitTo && isParcelLate(values, today) && (
         <Notice

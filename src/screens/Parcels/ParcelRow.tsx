@@ -3,7 +3,13 @@ import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconTile, ListRow, PendingPill, Pill} from '../../components';
+import {
+  IconTile,
+  joinDetails,
+  ListRow,
+  PendingPill,
+  Pill,
+} from '../../components';
 import {
   getParcelState,
   type Parcel,
@@ -32,14 +38,14 @@ export const ParcelRow = memo(function ParcelRow({
   const navigation = useNavigation();
   const isPending = useIsPending(parcel.id);
   const state = getParcelState(parcel, today);
+  const route = joinDetails([
+    t(`parcels.direction.${parcel.direction}`),
+    parcel.carrier,
+  ]);
   return (
     <ListRow
       title={parcel.contents || parcel.trackingNo}
-      subtitle={[
-        t(`parcels.direction.${parcel.direction}`),
-        parcel.carrier,
-        formatDateRange(parcel.transitFrom, parcel.transitTo),
-      ]}
+      subtitle={`${route}\n${formatDateRange(parcel.transitFrom, parcel.transitTo)}`}
       leading={
         <IconTile
           icon={parcel.direction === 'in' ? ArrowDownLeft : ArrowUpRight}

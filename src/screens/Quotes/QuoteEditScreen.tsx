@@ -19,6 +19,7 @@ import {deleteQuote} from '../../sync/operations/quotes.operations';
 import {BookingWarning} from '../Bookings/BookingWarning';
 import {CustomerPickerRow} from '../Customers/CustomerPickerRow';
 import {AdjustmentsCard} from '../Office/AdjustmentsCard';
+import {InvalidFormHint} from '../Office/InvalidFormHint';
 import {LinesCard} from '../Office/LinesCard';
 import {LineScanner} from '../Office/LineScanner';
 import {TotalsSummary} from '../Office/TotalsSummary';
@@ -46,6 +47,7 @@ function QuoteEditor(options: QuoteFormOptions) {
     currency,
     lineEditor,
     changeWindow,
+    toggleKind,
     saveForm,
     saveAndLeave,
     deleteAndLeave,
@@ -61,7 +63,7 @@ function QuoteEditor(options: QuoteFormOptions) {
     [items, lines],
   );
   const title = storedQuote
-    ? formatQuoteTitle(t, storedQuote)
+    ? formatQuoteTitle(t, {kind, number: storedQuote.number})
     : t(`quotes.new.${kind}`);
 
   if (isScanning) {
@@ -91,6 +93,7 @@ function QuoteEditor(options: QuoteFormOptions) {
       }
       footer={
         <>
+          <InvalidFormHint form={form} />
           <TotalsSummary values={form.values} currency={currency} />
           <ButtonRow>
             <Button
@@ -154,6 +157,11 @@ function QuoteEditor(options: QuoteFormOptions) {
           multiline
         />
       </Card>
+      <Button
+        variant="plain"
+        label={t(`quotes.changeKind.${kind}`)}
+        onPress={toggleKind}
+      />
       {storedQuote && (
         <Button
           variant="danger"

@@ -4,6 +4,7 @@ import {
   applyRentalWindow,
   countRentalDays,
   type Quote,
+  type RentalWindow,
 } from '../../domain/quotes';
 import {usePendingOp, useWorkspace} from '../../hooks';
 import {
@@ -57,12 +58,18 @@ export function useQuoteForm({
   });
   const {values, setValues, setFieldValue} = recordForm.form;
 
-  const changeWindow = (window: Pick<Quote, 'start' | 'end'>) =>
-    setValues({
-      ...values,
-      ...window,
-      lines: applyRentalWindow(values.lines, values, window),
-    });
+  const applyWindow = (window: RentalWindow) => ({
+    ...values,
+    ...window,
+    lines: applyRentalWindow(values.lines, values, window),
+  });
+  const changeWindow = (window: RentalWindow) => setValues(applyWindow(window));
+  const toggleKind = () =>
+    setValues(
+      values.kind === 'rental'
+        ? {...applyWindow({start: null, end: null}), kind: 'quote'}
+        : {...values, kind: 'rental'},
+    );
 
   const lineEditor: LineEditor = {
     lines: values.lines,
@@ -73,5 +80,12 @@ export function useQuoteForm({
     onChange: lines => setFieldValue('lines', lines),
   };
 
-  return {...recordForm, quoteId, currency, lineEditor, changeWindow};
+  return {
+    ...recordForm,
+    quoteId,
+    currency,
+    lineEditor,
+    changeWindow,
+    toggleKind,
+  };
 }

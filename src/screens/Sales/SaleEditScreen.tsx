@@ -17,6 +17,7 @@ import type {ScreenProps} from '../../navigation/types';
 import {deleteSale} from '../../sync/operations/sales.operations';
 import {CustomerPickerRow} from '../Customers/CustomerPickerRow';
 import {AdjustmentsCard} from '../Office/AdjustmentsCard';
+import {InvalidFormHint} from '../Office/InvalidFormHint';
 import {LinesCard} from '../Office/LinesCard';
 import {LineScanner} from '../Office/LineScanner';
 import {TotalsSummary} from '../Office/TotalsSummary';
@@ -64,6 +65,7 @@ function SaleEditor(options: SaleFormOptions) {
       title={t(options.sale ? 'sales.sale' : 'sales.new')}
       footer={
         <>
+          <InvalidFormHint form={form} />
           <TotalsSummary values={form.values} currency={currency} />
           <Button
             label={t('common.save')}
