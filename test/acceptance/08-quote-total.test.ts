@@ -1,7 +1,7 @@
 import {
   createWorkspace,
   launchApp,
-  openSection,
+  openPath,
   press,
   screen,
   typeInto,
@@ -28,7 +28,7 @@ test('check 8: two lines with 10% discount and shipping of 20 total 380.00', asy
   await admin.post('/customers', {name: 'Bright Studio'});
   await launchApp(admin);
 
-  await openSection('Quotes and rentals');
+  await openPath('quotes');
   await press('New quote');
   await press('Gear or services that you sell');
   await press('Choose');
