@@ -15,6 +15,9 @@ export interface RecordedRequest {
   method: string;
   path: string;
   body: Buffer;
+  clientOpId?: string;
+  /** The server's status, even if the response was then lost. */
+  status?: number;
 }
 
 /** A loopback proxy that stands for one phone's connection, so its faults affect no other test. */
@@ -74,9 +77,15 @@ export class NetworkLink {
       return;
     }
     const body = Buffer.concat(chunks);
-    this.requests.push({method, path, body});
+    const record: RecordedRequest = {
+      method,
+      path,
+      body,
+      clientOpId: headers['idempotency-key'],
+    };
+    this.requests.push(record);
 
-    const fault = this.getFault({method, path, body});
+    const fault = this.getFault(record);
     if (typeof fault === 'number') {
       response.writeHead(fault).end();
     } else if (fault !== 'hang') {
@@ -84,6 +93,7 @@ export class NetworkLink {
         new URL(path, this.target),
         {method, headers, agent: false},
         answer => {
+          record.status = answer.statusCode;
           if (fault === 'loseResponse') {
             answer.resume();
             response.destroy();

@@ -16,3 +16,4 @@ export {
 export {addCleanup} from './cleanups';
 export {createWorkspace, generateEmail, PASSWORD, TestMember} from './members';
 export {launchApp, Phone} from './Phone';
+export {checkOutByScanning} from './flows';

@@ -1,27 +1,10 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {PersonType} from '../../domain/records';
+import type {Cart, ReturnCondition} from '../../domain/cart';
 
-export type CartMode = 'checkout' | 'return';
-
-export type ReturnCondition = 'undamaged' | 'damaged' | 'missing';
-
-export interface Cart {
-  mode: CartMode;
-  /** What the user scanned or chose, newest first. A case stands for its contents too. */
-  itemIds: string[];
-  /** The holder whom the user agreed to take an item over from, by item id. */
-  expectedHolderIds: Record<string, string>;
-  /** Only for items that are not simply undamaged, by item id. */
-  returnNotes: Record<string, {condition: ReturnCondition; issue: string}>;
-  /** Null stands for the signed-in member. */
-  assignee: {type: PersonType; id: string} | null;
-  shootId: string | null;
-  dueAt: string | null;
-}
-
-export const EMPTY_CART: Cart = {
+const EMPTY_CART: Cart = {
   mode: 'checkout',
   itemIds: [],
+  skippedItemIds: [],
   expectedHolderIds: {},
   returnNotes: {},
   assignee: null,
@@ -37,7 +20,14 @@ export const cartSlice = createSlice({
       cart.itemIds = [itemId, ...cart.itemIds.filter(id => id !== itemId)];
     },
     removeItem(cart, {payload: itemId}: PayloadAction<string>) {
-      cart.itemIds = cart.itemIds.filter(id => id !== itemId);
+      if (cart.itemIds.includes(itemId)) {
+        cart.itemIds = cart.itemIds.filter(id => id !== itemId);
+      } else {
+        cart.skippedItemIds.push(itemId);
+      }
+      if (cart.itemIds.length === 0) {
+        cart.skippedItemIds = [];
+      }
       delete cart.expectedHolderIds[itemId];
       delete cart.returnNotes[itemId];
     },

@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../components';
+import type {Cart} from '../../domain/cart';
 import {useSession} from '../../hooks';
-import {type Cart, cartActions} from './cart.slice';
+import {cartActions} from './cart.slice';
 
 type CartContent = Pick<Cart, 'mode' | 'itemIds'> & Partial<Cart>;
 

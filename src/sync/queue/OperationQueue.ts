@@ -89,6 +89,21 @@ export class OperationQueue {
     this.onSendable();
   }
 
+  /** Dismisses one rejected line, and the whole operation with its last line. */
+  async dismissLine(operationId: string, itemId: string): Promise<void> {
+    const operation = this.findOperation(operationId);
+    const lines = operation?.rejection?.lines?.filter(
+      line => line.itemId !== itemId,
+    );
+    if (operation?.rejection && lines?.length) {
+      await this.changeOperations([
+        {...operation, rejection: {...operation.rejection, lines}},
+      ]);
+    } else {
+      await this.discardOperation(operationId);
+    }
+  }
+
   /** Drops the rejected creation of `recordId`, and points later operations at `existingId`. */
   async redirectOperations(
     operationId: string,

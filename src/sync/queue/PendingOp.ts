@@ -37,6 +37,10 @@ export function hasExhaustedAttempts(operation: PendingOp): boolean {
   );
 }
 
+export function needsAttention(operation: PendingOp): boolean {
+  return !!operation.rejection || hasExhaustedAttempts(operation);
+}
+
 /** Returns whether the screens show the effect of `operation` on top of the replica. */
 export function isUnsynced(operation: PendingOp): boolean {
   return operation.status === 'queued' || operation.status === 'acknowledged';

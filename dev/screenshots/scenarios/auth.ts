@@ -1,0 +1,30 @@
+import type {Scenario} from '../scenario';
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'sign in',
+    account: 'signedOut',
+    async run({open, fill, press, capture}) {
+      await open('/');
+      await capture('sign in');
+      await fill('E-mail', 'mara@example.com');
+      await fill('Password', 'not the password');
+      await press('Sign in');
+      await capture('wrong password');
+      await press(/^Server:/);
+      await capture('server address');
+      await press('Close');
+      await press('Create a workspace');
+      await press('Create workspace');
+      await capture('sign up, empty fields');
+    },
+  },
+  {
+    name: 'side menu',
+    async run({open, press, capture}) {
+      await open('/');
+      await press('Open menu');
+      await capture('side menu');
+    },
+  },
+];

@@ -1,0 +1,68 @@
+import type {Scenario} from '../scenario';
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'check out',
+    async run({open, press, scanCode, scroll, capture}) {
+      await open('/scan');
+      await capture('scanner');
+      await scanCode('G-0031');
+      await scanCode('M-0015');
+      await scanCode('G-0004');
+      await capture('scanner with items');
+      await scanCode('K-0005');
+      await capture('scanner with a case');
+      await scanCode('XR-2291');
+      await capture('unknown code');
+      await press(/^Review/);
+      await capture('cart');
+      await scroll(600);
+      await capture('cart, staying behind');
+      await scroll(-600);
+      await press('Teammate');
+      await capture('teammate');
+      await press('Jon Keller');
+      await press('Due back');
+      await capture('due date');
+    },
+  },
+  {
+    name: 'return',
+    async run({open, press, scanCode, capture}) {
+      await open('/cart');
+      await capture('empty cart');
+      await open('/scan');
+      await scanCode('L-0112');
+      await press(/^Review/);
+      await capture('return');
+      await press('Good');
+      await press('Damaged');
+      await capture('damaged');
+    },
+  },
+  {
+    name: 'camera denied',
+    prepareDevice: device => {
+      device.camera.permission = 'denied';
+    },
+    async run({open, capture}) {
+      await open('/scan');
+      await capture('camera denied');
+    },
+  },
+  {
+    name: 'checkouts',
+    async run({open, press, setOffline, capture}) {
+      await open('/checkouts?filter=all');
+      await capture('checkouts');
+      await press(/Jon Keller/);
+      await capture('checkout');
+      await open('/checkouts?filter=closed');
+      await press(/Jon Keller/);
+      await capture('closed checkout');
+      await setOffline(true);
+      await open('/checkouts?filter=closed');
+      await capture('closed checkouts, offline');
+    },
+  },
+];

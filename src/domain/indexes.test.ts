@@ -1,0 +1,64 @@
+import * as fc from 'fast-check';
+import {Collection} from './Collection';
+import {createCountIndex, createGroupIndex, createSearchIndex} from './indexes';
+
+const NAMES = ['Étagère', 'etagere', 'Tripod', 'Boom pole', ''];
+
+const search = createSearchIndex({getSearchText: record => record.name});
+const recordsByName = createGroupIndex(record => record.name);
+const countByName = createCountIndex(record => record.name);
+
+const idArbitrary = fc.constantFrom('a001', 'b001', 'c002', 'd003', 'e004');
+const batchesArbitrary = fc.array(
+  fc.record({
+    records: fc.array(
+      fc.record({id: idArbitrary, name: fc.constantFrom(...NAMES)}),
+    ),
+    deletedIds: fc.array(idArbitrary, {maxLength: 2}),
+  }),
+);
+
+const sortIds = records => records.map(record => record.id).sort();
+
+test.each([
+  ['a search index', collection => search(collection)],
+  [
+    'a group index',
+    collection =>
+      NAMES.map(name => sortIds(recordsByName.find(collection, name))),
+  ],
+  ['a count index', collection => Object.fromEntries(countByName(collection))],
+  ['the size', collection => collection.size],
+])('%s that follows changes equals one built from scratch', (_, read) => {
+  fc.assert(
+    fc.property(batchesArbitrary, batches => {
+      let collection = Collection.from();
+      for (const {records, deletedIds} of batches) {
+        collection = collection.applyChanges(records, deletedIds);
+        expect(read(collection)).toEqual(
+          read(Collection.from(collection.getAll())),
+        );
+      }
+    }),
+    {seed: 1, numRuns: 50},
+  );
+});
+
+test('an earlier version of a collection keeps its own results', () => {
+  const before = Collection.from([{id: 'a001', name: 'Tripod'}]);
+  search(before.applyChanges([], ['a001']));
+
+  expect(search(before, 'tri')).toHaveLength(1);
+});
+
+test.each(['etagere', 'étagère', 'GERE eta'])(
+  'the search for %p finds Étagère',
+  query => {
+    const collection = Collection.from([
+      {id: 'a001', name: 'Étagère'},
+      {id: 'b001', name: 'Tripod'},
+    ]);
+
+    expect(search(collection, query)).toEqual([{id: 'a001', name: 'Étagère'}]);
+  },
+);

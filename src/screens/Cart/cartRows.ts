@@ -1,0 +1,60 @@
+import type {TFunction} from 'i18next';
+import type {CartMode, CartPlan} from '../../domain/cart';
+import type {Item} from '../../domain/records';
+
+export interface CartRow {
+  id: string;
+  item: Item;
+  isIncluded: boolean;
+  /** The scanned case that brought this item. */
+  parentCase?: Item;
+  contentCount?: number;
+}
+
+/** A return lists every item, each with its condition. A checkout lists a case as one row. */
+export function buildCartRows(
+  t: TFunction,
+  plan: CartPlan,
+  mode: CartMode,
+  expandedCaseId: string | null,
+): (CartRow | string)[] {
+  const includedRows = plan.entries.flatMap(
+    ({item, isIncluded, includedContents}): CartRow[] => {
+      const contentRows = includedContents.map(content => ({
+        id: content.id,
+        item: content,
+        isIncluded: true,
+        parentCase: item,
+      }));
+      if (!isIncluded) {
+        return contentRows;
+      }
+      const row = {
+        id: item.id,
+        item,
+        isIncluded,
+        contentCount: includedContents.length,
+      };
+      return mode === 'return' || item.id === expandedCaseId
+        ? [row, ...contentRows]
+        : [row];
+    },
+  );
+  const excludedRows = plan.excludedItems.map(excluded => ({
+    ...excluded,
+    id: excluded.item.id,
+    isIncluded: false,
+  }));
+
+  return [
+    ...(includedRows.length > 0
+      ? [
+          t('common.itemCount', {count: plan.includedItems.length}),
+          ...includedRows,
+        ]
+      : []),
+    ...(excludedRows.length > 0
+      ? [t(`cart.${mode}.excluded`), ...excludedRows]
+      : []),
+  ];
+}

@@ -1,0 +1,54 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Avatar, ListRow} from '../../components';
+import {findPerson} from '../../domain/people';
+import type {Checkout} from '../../domain/records';
+import {useDataSelector, useRecord} from '../../hooks';
+import {formatRelativeDate} from '../../utils/dates';
+import {CheckoutStatusPill} from './CheckoutStatusPill';
+
+export function useAssigneeName({assigneeId}: Checkout): string {
+  const {t} = useTranslation();
+  return (
+    useDataSelector(data => findPerson(data, assigneeId)?.name) ??
+    t('common.outsideCrew')
+  );
+}
+
+export const CheckoutRow = memo(function CheckoutRowView({
+  checkout,
+}: {
+  checkout: Checkout;
+}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const assigneeName = useAssigneeName(checkout);
+  const shoot = useRecord('shoots', checkout.shootId);
+  const {itemIds, returnedItemIds, state, closedAt, dueAt, createdAt} =
+    checkout;
+
+  const countText =
+    state === 'partial'
+      ? t('checkouts.stillOut', {
+          count: itemIds.length - returnedItemIds.length,
+          total: itemIds.length,
+        })
+      : t('common.itemCount', {count: itemIds.length});
+  const dateText =
+    dueAt && !closedAt
+      ? t('checkouts.due', {date: formatRelativeDate(dueAt)})
+      : formatRelativeDate(closedAt ?? createdAt);
+
+  return (
+    <ListRow
+      title={assigneeName}
+      subtitle={[countText, dateText, shoot?.name]}
+      leading={<Avatar name={assigneeName} />}
+      trailing={<CheckoutStatusPill checkout={checkout} />}
+      onPress={() =>
+        navigation.navigate('CheckoutDetail', {checkoutId: checkout.id})
+      }
+    />
+  );
+});

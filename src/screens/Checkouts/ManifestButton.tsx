@@ -1,0 +1,16 @@
+import {useNavigation} from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
+import {useTranslation} from 'react-i18next';
+import {HeaderButton} from '../../components';
+
+export function ManifestButton({checkoutId}: {checkoutId: string}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <HeaderButton
+      icon={FileText}
+      label={t('checkouts.manifest')}
+      onPress={() => navigation.navigate('Manifest', {checkoutId})}
+    />
+  );
+}
