@@ -29,8 +29,8 @@ test.each([
   ],
   ['a count index', collection => Object.fromEntries(countByName(collection))],
   ['the size', collection => collection.size],
-])('%s that follows changes equals one built from scratch', (_, read) => {
-  fc.assert(
+])('%s that follows changes equals one built from scratch', async (_, read) => {
+  await fc.assert(
     fc.property(batchesArbitrary, batches => {
       let collection = Collection.from();
       for (const {records, deletedIds} of batches) {
