@@ -45,6 +45,11 @@ body,
   outline: none;
 }
 
+/* A multiline TextInput grows with its text on a phone. */
+.phone textarea {
+  field-sizing: content;
+}
+
 /* A page cannot set env(safe-area-inset-*), so this pads the element that measures them. */
 .phone > div[style*='safe-area-inset-top'] {
   padding-top: 47px !important;
