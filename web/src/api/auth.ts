@@ -1,6 +1,7 @@
+import {refreshToken} from '../../../src/services/auth.api';
 import type {Schemas} from '../../../src/services/types';
-import {anonymousApi} from './client';
-import {startSession} from './session';
+import {anonymousApi, api} from './client';
+import {getToken, setToken, startSession} from './session';
 
 async function authenticate(path: string, body: object): Promise<void> {
   const response = await anonymousApi.post<Schemas['AccessToken']>(path, body);
@@ -29,4 +30,13 @@ export async function fetchInvitationPreview(
   token: string,
 ): Promise<Schemas['InvitationPreview']> {
   return (await anonymousApi.post('/auth/preview-invitation', {token})).data;
+}
+
+/** Extends the session. If the request fails, the current token stays until it expires. */
+export async function renewSession(): Promise<void> {
+  const previousToken = getToken();
+  const token = await refreshToken(api).catch(() => previousToken);
+  if (getToken() === previousToken) {
+    setToken(token);
+  }
 }

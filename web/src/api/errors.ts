@@ -1,5 +1,4 @@
-import {isAxiosError} from 'axios';
-import type {Schemas} from '../../../src/services/types';
+import {ApiError} from '../../../src/services/ApiError';
 
 const MESSAGES: Record<string, string> = {
   admin_required: 'Only an admin can do this.',
@@ -13,15 +12,15 @@ const MESSAGES: Record<string, string> = {
   invitation_expired: 'This invitation no longer works. Ask for a new one.',
   last_admin: 'A workspace needs an admin. Make someone else an admin first.',
   not_found: 'This no longer exists. Someone else may have changed it.',
+  offline: 'Kitcall can’t be reached. Check your connection and try again.',
   reset_link_expired: 'This link has expired or was already used.',
+  timeout: 'The server took too long to answer. Please try again.',
   too_many_attempts: 'Too many attempts. Try again later.',
 };
 
-/** Returns the API's refusal, or undefined if `error` is anything else. */
-export function getRefusal(
-  error: unknown,
-): Partial<Schemas['ErrorResponse']> | undefined {
-  return isAxiosError(error) ? error.response?.data : undefined;
+/** Returns `error` if a request caused it. */
+export function getRefusal(error: unknown): ApiError | undefined {
+  return error instanceof ApiError ? error : undefined;
 }
 
 /** `messages` adds the texts, by error code, that only one page needs. */
@@ -29,9 +28,6 @@ export function getErrorMessage(
   error: unknown,
   messages: Record<string, string> = {},
 ): string {
-  if (isAxiosError(error) && !error.response) {
-    return 'Kitcall can’t be reached. Check your connection and try again.';
-  }
   const code = getRefusal(error)?.code ?? '';
   return (
     messages[code] ??

@@ -4,13 +4,21 @@ import {queryClient} from './queryClient';
 const TOKEN_KEY = 'kitcall.accessToken';
 
 const sessionEvents = new EventTarget();
+let sessionNumber = 1;
 
-export function getToken(): string | null {
-  return localStorage.getItem(TOKEN_KEY);
+export function getToken(): string {
+  return localStorage.getItem(TOKEN_KEY) ?? '';
+}
+
+/** Replaces the token of the current session, as after a renewal. */
+export function setToken(token: string): void {
+  localStorage.setItem(TOKEN_KEY, token);
 }
 
 export function startSession(token: string): void {
-  localStorage.setItem(TOKEN_KEY, token);
+  // The removal tells other tabs that this is not a renewal.
+  localStorage.removeItem(TOKEN_KEY);
+  setToken(token);
   handleSessionChange();
 }
 
@@ -19,11 +27,15 @@ export function endSession(): void {
   handleSessionChange();
 }
 
-export function useToken(): string | null {
-  return useSyncExternalStore(subscribeToSession, getToken);
+/** Returns a key that changes with each sign-in, or null while nobody is signed in. */
+export function useSessionKey(): number | null {
+  return useSyncExternalStore(subscribeToSession, () =>
+    getToken() ? sessionNumber : null,
+  );
 }
 
 function handleSessionChange(): void {
+  sessionNumber += 1;
   queryClient.clear();
   sessionEvents.dispatchEvent(new Event('change'));
 }
@@ -34,8 +46,8 @@ function subscribeToSession(listener: () => void): () => void {
 }
 
 // A sign-in or sign-out in another tab applies to this one too.
-window.addEventListener('storage', event => {
-  if (event.key === TOKEN_KEY) {
+window.addEventListener('storage', ({key, oldValue, newValue}) => {
+  if (key === TOKEN_KEY && !(oldValue && newValue)) {
     handleSessionChange();
   }
 });

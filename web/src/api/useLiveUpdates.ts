@@ -1,30 +1,55 @@
+import type {Query} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
-import {io} from 'socket.io-client';
+import {RealtimeConnection} from '../../../src/services/RealtimeConnection';
+import {coalesceRuns} from '../../../src/utils/coalesceRuns';
 import {queryClient} from './queryClient';
+import {getToken} from './session';
 
-const LIVE_QUERY_KEYS = ['board', 'invitations', 'members', 'profile'];
+const LIVE_EVENT_PATTERN = /^(item|checkout|crew|member|workspace)\./;
+const LIVE_QUERY_NAMES: unknown[] = [
+  'board',
+  'invitations',
+  'members',
+  'profile',
+];
+const MIN_REFRESH_INTERVAL_MS = 500;
+// This catches a lost event, and an item that becomes overdue.
+const POLL_INTERVAL_MS = 60_000;
+
+function isLiveQuery({queryKey}: Query): boolean {
+  return LIVE_QUERY_NAMES.includes(queryKey[0]);
+}
+
+/** A burst of events causes one refetch per interval, and always one after the last event. */
+const refreshQueries = coalesceRuns(async () => {
+  // A request that is under way may have been answered before the change, so it finishes first.
+  await queryClient.refetchQueries(
+    {predicate: isLiveQuery, fetchStatus: 'fetching'},
+    {cancelRefetch: false},
+  );
+  await queryClient.invalidateQueries({predicate: isLiveQuery});
+  await new Promise(resolve => setTimeout(resolve, MIN_REFRESH_INTERVAL_MS));
+});
 
 /** Refetches the visible data when the workspace changes. Returns whether the socket is open. */
-export function useLiveUpdates(token: string): boolean {
-  const [isConnected, setIsConnected] = useState(true);
+export function useLiveUpdates(): boolean {
+  const [isLive, setIsLive] = useState(true);
   useEffect(() => {
-    const socket = io({transports: ['websocket'], auth: {token}});
-    const refresh = () =>
-      LIVE_QUERY_KEYS.forEach(key =>
-        queryClient.invalidateQueries({queryKey: [key]}),
-      );
-    socket.onAny(refresh);
-    socket.on('connect', () => {
-      setIsConnected(true);
-      refresh();
+    const connection = new RealtimeConnection(window.location.origin, getToken);
+    connection.onEvent(
+      name => LIVE_EVENT_PATTERN.test(name) && refreshQueries(),
+    );
+    connection.onConnectionChange(isConnected => {
+      setIsLive(isConnected);
+      // The server also disconnects on a role change or a removal, which this refetch reveals.
+      refreshQueries();
     });
-    socket.on('disconnect', () => {
-      setIsConnected(false);
-      refresh();
-    });
+    connection.open();
+    const timer = setInterval(refreshQueries, POLL_INTERVAL_MS);
     return () => {
-      socket.off().disconnect();
+      clearInterval(timer);
+      connection.close();
     };
-  }, [token]);
-  return isConnected;
+  }, []);
+  return isLive;
 }

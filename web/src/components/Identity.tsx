@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {getInitials} from '../../../src/domain/people';
 import styles from './Identity.module.css';
 
 interface IdentityProps {
@@ -26,10 +27,9 @@ export function Thumbnail({children}: {children: ReactNode}) {
 }
 
 export function Avatar({name, isSmall}: {name: string; isSmall?: boolean}) {
-  const words = name.split(/\s+/).slice(0, 2);
   return (
     <span className={styles.avatar} data-small={isSmall} aria-hidden>
-      {words.map(word => [...word][0]?.toUpperCase())}
+      {getInitials(name)}
     </span>
   );
 }

@@ -6,7 +6,7 @@ import {ConfirmDialog} from './ConfirmDialog';
 /** Asks before the user leaves the enclosing form with unsaved edits. */
 export function LeaveGuard() {
   const {dirty} = useFormikContext();
-  const blocker = useBlocker(() => dirty && getToken() !== null);
+  const blocker = useBlocker(() => dirty && getToken() !== '');
   useBeforeUnload(event => dirty && event.preventDefault());
 
   if (blocker.state !== 'blocked') {

@@ -1,7 +1,9 @@
 import {useQuery} from '@tanstack/react-query';
+import {useEffect} from 'react';
 import {Navigate, Outlet, ScrollRestoration, useLocation} from 'react-router';
+import {renewSession} from '../api/auth';
 import {profileQuery} from '../api/profile';
-import {useToken} from '../api/session';
+import {useSessionKey} from '../api/session';
 import {useLiveUpdates} from '../api/useLiveUpdates';
 import {Card} from '../components/Card';
 import {QueryContent} from '../components/QueryContent';
@@ -10,17 +12,21 @@ import styles from './Shell.module.css';
 
 /** The frame of every page that needs a signed-in member. */
 export function Shell() {
-  const token = useToken();
+  const sessionKey = useSessionKey();
   const location = useLocation();
-  if (!token) {
+  if (!sessionKey) {
     return <Navigate to="/sign-in" replace state={{from: location}} />;
   }
-  return <SignedInShell key={token} token={token} />;
+  return <SignedInShell key={sessionKey} />;
 }
 
-function SignedInShell({token}: {token: string}) {
+function SignedInShell() {
   const profile = useQuery(profileQuery);
-  const isLive = useLiveUpdates(token);
+  const isLive = useLiveUpdates();
+  useEffect(() => {
+    renewSession();
+  }, []);
+
   return (
     <div className={styles.shell}>
       <Header profile={profile.data} isLive={isLive} />

@@ -1,7 +1,7 @@
 import {Link, Navigate, useLocation} from 'react-router';
 import {object, string} from 'yup';
 import {signIn} from '../../api/auth';
-import {useToken} from '../../api/session';
+import {useSessionKey} from '../../api/session';
 import {ApiForm} from '../../components/ApiForm';
 import {Card} from '../../components/Card';
 import {PasswordField, TextField} from '../../components/Field';
@@ -15,7 +15,7 @@ const schema = object({
 
 export function SignInPage() {
   const {state} = useLocation();
-  if (useToken()) {
+  if (useSessionKey()) {
     return <Navigate to={state?.from ?? '/'} replace />;
   }
   return (

@@ -1,13 +1,43 @@
 import {useQuery} from '@tanstack/react-query';
-import {Briefcase, Package} from 'lucide-react';
+import {
+  Aperture,
+  BatteryFull,
+  Briefcase,
+  Cable,
+  HardDrive,
+  Lightbulb,
+  type LucideIcon,
+  Mic,
+  Monitor,
+  Package,
+  Radio,
+  Telescope,
+  Video,
+} from 'lucide-react';
 import type {ReactNode} from 'react';
+import {getItemKind, type ItemKind} from '../../../../src/domain/itemKinds';
 import type {Schemas} from '../../../../src/services/types';
 import {buildThumbnailQuery} from '../../api/board';
 import {Thumbnail} from '../../components/Identity';
 import {useObjectUrl} from '../../utils/useObjectUrl';
 
+const ICONS: Record<ItemKind, LucideIcon> = {
+  lens: Aperture,
+  grip: Telescope,
+  camera: Video,
+  light: Lightbulb,
+  sound: Mic,
+  monitor: Monitor,
+  power: BatteryFull,
+  cable: Cable,
+  media: HardDrive,
+  radio: Radio,
+  case: Briefcase,
+  other: Package,
+};
+
 export function ItemThumbnail({item}: {item: Schemas['ItemPublic']}) {
-  const Icon = item.isCase ? Briefcase : Package;
+  const Icon = ICONS[getItemKind(item)];
   return (
     <Thumbnail>
       {item.photoUrl ? (

@@ -1,0 +1,74 @@
+import {useFormik} from 'formik';
+import {useTranslation} from 'react-i18next';
+import {object, string} from 'yup';
+import {
+  Button,
+  Card,
+  FormField,
+  Notice,
+  Screen,
+  showToast,
+} from '../../components';
+import {useDiscardGuard, useSession} from '../../hooks';
+import {changePassword} from '../../services/account.api';
+import type {Schemas} from '../../services/types';
+import {buildNewPassword} from '../../utils/validation';
+import {runWithRealtimeClosed, withFormErrors} from './accountRequests';
+
+export function ChangePasswordScreen() {
+  const {t} = useTranslation();
+  const session = useSession();
+
+  const form = useFormik<Schemas['PasswordChange']>({
+    initialValues: {currentPassword: '', newPassword: ''},
+    validationSchema: object({
+      currentPassword: string().required(t('validation.required')),
+      newPassword: buildNewPassword(t),
+    }),
+    onSubmit: withFormErrors(async values => {
+      await runWithRealtimeClosed(session, async () =>
+        session.setToken(await changePassword(session.api, values)),
+      );
+      session.reconnect();
+      showToast(t('settings.password.changed'));
+      leave();
+    }),
+  });
+  const leave = useDiscardGuard(form.dirty);
+
+  return (
+    <Screen
+      title={t('settings.password.change')}
+      footer={
+        <Button
+          label={t('settings.password.change')}
+          isLoading={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      }>
+      {!!form.status && <Notice tone="danger" text={form.status} />}
+      <Card>
+        <FormField
+          form={form}
+          name="currentPassword"
+          label={t('settings.password.current')}
+          secureTextEntry
+          autoComplete="current-password"
+          autoCapitalize="none"
+        />
+        <FormField
+          form={form}
+          name="newPassword"
+          label={t('settings.password.new')}
+          hint={t('auth.passwordHint')}
+          secureTextEntry
+          autoComplete="new-password"
+          autoCapitalize="none"
+          returnKeyType="go"
+          onSubmitEditing={form.submitForm}
+        />
+      </Card>
+      <Notice tone="info" text={t('settings.password.notice')} />
+    </Screen>
+  );
+}
