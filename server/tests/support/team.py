@@ -1,7 +1,10 @@
 from datetime import timedelta
+from uuid import UUID
 
 import time_machine
+from sqlmodel import func, select
 
+from kitcall.accounts.models import Member, Role
 from kitcall.core.clock import get_now
 from tests.support.clients import PASSWORD, generate_email
 
@@ -30,3 +33,11 @@ async def log_in(client, email, password=PASSWORD):
 async def get_team_member(client, member_id):
     page = await client.get_json("/members")
     return next(member for member in page["results"] if member["id"] == member_id)
+
+
+async def count_active_admins(context, workspace_id):
+    statement = select(func.count()).where(
+        Member.workspace_id == UUID(workspace_id), Member.role == Role.ADMIN, Member.is_active
+    )
+    async with context.open_session() as session:
+        return (await session.exec(statement)).one()
