@@ -3,7 +3,6 @@ import {
   createWorkspace,
   launchApp,
   openPath,
-  openSection,
   PASSWORD,
   Phone,
   press,
@@ -38,7 +37,7 @@ async function deleteAccount(buttonLabel: string) {
 
 test('a saved job title appears in Settings', async () => {
   await launchApp(await createWorkspace());
-  await openSection('Settings');
+  await openPath('settings');
 
   await press('Edit profile');
   await typeInto('Job title', 'Gaffer');
