@@ -1,7 +1,11 @@
 import type {ScreenDefinition} from '../../navigation/types';
+import type {ManifestSubject} from '../../services/documents.api';
+import {ManifestScreen} from './ManifestScreen';
 
 export type ManifestRoutes = {
-  Manifest: {shootId: string} | {checkoutId: string};
+  Manifest: ManifestSubject;
 };
 
-export const MANIFEST_SCREENS: ScreenDefinition[] = [];
+export const MANIFEST_SCREENS: ScreenDefinition[] = [
+  {name: 'Manifest', component: ManifestScreen, path: 'manifest'},
+];

@@ -1,0 +1,90 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Printer from 'lucide-react-native/icons/printer';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import X from 'lucide-react-native/icons/x';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  EmptyState,
+  HeaderTextButton,
+  IconButton,
+  ItemRow,
+  ListScreen,
+  Notice,
+} from '../../components';
+import {getDefaultLayout, MAX_LABEL_COUNT} from '../../domain/labels';
+import {useAppSelector, useCollection, useWorkspace} from '../../hooks';
+import {useShareDocument} from '../../hooks/useShareDocument';
+import type {ScreenProps} from '../../navigation/types';
+import {fetchLabelsPdf} from '../../services/documents.api';
+import {AddItemsButtons} from './AddItemsButtons';
+import {type Paper, PaperCard} from './PaperCard';
+
+export function LabelsScreen({route}: ScreenProps<'Labels'>) {
+  const {t} = useTranslation();
+  const items = useCollection('items');
+  const {currency} = useWorkspace();
+  const isOffline = useAppSelector(state => state.syncStatus.connection === 'offline');
+  const {shareDocument, loadingFormat} = useShareDocument();
+  // A deep link passes its parameters as strings.
+  const [selectedIds, setSelectedIds] = useState([route.params?.itemIds ?? []].flat());
+  const [paper, setPaper] = useState<Paper>({layout: getDefaultLayout(currency), skipCount: 0});
+
+  const selectedItems = items.getMany(selectedIds);
+  const itemIds = selectedItems.map(({id}) => id);
+  const count = itemIds.length;
+  const isOverLimit = count > MAX_LABEL_COUNT;
+
+  return (
+    <ListScreen
+      title={t('labels.title')}
+      actions={
+        count > 0 && <HeaderTextButton label={t('labels.clear')} onPress={() => setSelectedIds([])} />
+      }
+      listHeader={
+        <>
+          {isOffline && <Notice tone="neutral" icon={CloudOff} text={t('labels.offline')} />}
+          {isOverLimit && (
+            <Notice tone="warning" text={t('labels.tooMany', {limit: MAX_LABEL_COUNT})} />
+          )}
+          {count > 0 ? (
+            <PaperCard paper={paper} labelCount={count} onChange={setPaper} />
+          ) : (
+            <EmptyState icon={QrCode} title={t('labels.empty.title')} hint={t('labels.empty.hint')} />
+          )}
+          <AddItemsButtons selectedIds={itemIds} onChange={setSelectedIds} />
+        </>
+      }
+      rows={selectedItems}
+      renderRow={item => (
+        <ItemRow
+          item={item}
+          trailing={null}
+          onPress={null}
+          action={
+            <IconButton
+              icon={X}
+              label={t('labels.remove', {name: item.name})}
+              onPress={() => setSelectedIds(itemIds.filter(id => id !== item.id))}
+            />
+          }
+        />
+      )}
+      emptyState={null}
+      footer={
+        count > 0 && (
+          <Button
+            icon={Printer}
+            label={t('labels.share', {count})}
+            isDisabled={isOffline || isOverLimit}
+            isLoading={!!loadingFormat}
+            onPress={() =>
+              shareDocument(t('labels.title'), 'pdf', api => fetchLabelsPdf(api, {itemIds, ...paper}))
+            }
+          />
+        )
+      }
+    />
+  );
+}

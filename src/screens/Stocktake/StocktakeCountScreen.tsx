@@ -1,0 +1,127 @@
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import Trash from 'lucide-react-native/icons/trash-2';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  ButtonRow,
+  Checkbox,
+  HeaderButton,
+  ListScreen,
+  MissingRecordScreen,
+  NoResultsState,
+  Notice,
+  SearchField,
+  SyncPill,
+} from '../../components';
+import {searchItems} from '../../domain/inventory';
+import {isCountable, type Outcome} from '../../domain/stocktakes';
+import {useIsReplicaComplete} from '../../hooks';
+import type {ScreenProps} from '../../navigation/types';
+import {CountSummary} from './CountSummary';
+import {isCountedOutcome} from './outcomeDisplay';
+import {OutcomeRow} from './OutcomeRow';
+import type {StocktakeDraft} from './stocktake.slice';
+import {useDraftActions} from './useDraftActions';
+import {useCount, useDraft} from './useDrafts';
+
+type Props = ScreenProps<'StocktakeCount'>;
+
+export function StocktakeCountScreen({navigation, route}: Props) {
+  const {t} = useTranslation();
+  const currentDraft = useDraft(route.params.stocktakeId);
+  // A finished or discarded draft stays visible while the screen slides away.
+  const [firstDraft] = useState(currentDraft);
+  const draft = currentDraft ?? firstDraft;
+  return draft ? (
+    <CountList draft={draft} navigation={navigation} />
+  ) : (
+    <MissingRecordScreen title={t('stocktake.title')} />
+  );
+}
+
+function CountList({draft, navigation}: {draft: StocktakeDraft} & Pick<Props, 'navigation'>) {
+  const {t} = useTranslation();
+  const {items, outcomes, groups, setCounted} = useCount(draft);
+  const {finishDraft, discardDraft, isFinishing} = useDraftActions(draft, groups, navigation);
+  const isReplicaComplete = useIsReplicaComplete();
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<Outcome | null>(null);
+
+  // A search also finds gear from elsewhere, so that an item without a label can be counted.
+  const rows = useMemo(
+    () =>
+      searchItems(items, query, ({id, isCase}) =>
+        filter
+          ? outcomes.get(id) === filter
+          : outcomes.has(id) || (!!query && (!isCase || isCountable(items, draft, id))),
+      ),
+    [items, query, filter, outcomes, draft],
+  );
+
+  return (
+    <ListScreen
+      title={draft.name}
+      actions={
+        <>
+          <SyncPill isHiddenWhenSynced />
+          <HeaderButton icon={Trash} label={t('stocktake.discard.action')} onPress={discardDraft} />
+        </>
+      }
+      accessory={
+        <SearchField value={query} onChange={setQuery} placeholder={t('common.searchItems')} />
+      }
+      listHeader={
+        <CountSummary
+          groups={groups}
+          caption={t('stocktake.countHint')}
+          filter={filter}
+          onChangeFilter={setFilter}
+        />
+      }
+      rows={rows}
+      renderRow={item => {
+        const outcome = outcomes.get(item.id);
+        const isCounted = isCountedOutcome(outcome);
+        const toggleItem = () => setCounted([item.id], !isCounted);
+        const hasPill = outcome === 'checkedOut' || outcome === 'unexpected';
+        return (
+          <OutcomeRow
+            item={item}
+            scope={draft}
+            outcome={outcome ?? 'unexpected'}
+            {...(!hasPill && {trailing: null})}
+            action={<Checkbox isChecked={isCounted} label={item.name} onChange={toggleItem} />}
+            onPress={toggleItem}
+          />
+        );
+      }}
+      emptyState={
+        query ? (
+          <NoResultsState onClear={() => setQuery('')} />
+        ) : (
+          <Notice
+            tone="neutral"
+            text={t(filter ? 'stocktake.noneWithOutcome' : 'stocktake.nothingExpected')}
+          />
+        )
+      }
+      footer={
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label={t('stocktake.finish.action')}
+            isDisabled={!isReplicaComplete}
+            isLoading={isFinishing}
+            onPress={finishDraft}
+          />
+          <Button
+            icon={ScanLine}
+            label={t('stocktake.scan.action')}
+            onPress={() => navigation.navigate('StocktakeScan', {stocktakeId: draft.id})}
+          />
+        </ButtonRow>
+      }
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {IconTile, ListRow, PendingPill, Pill} from '../../components';
+import {countExpectedOnSite, type Stocktake} from '../../domain/stocktakes';
+import {useIsPending, usePersonName} from '../../hooks';
+import {formatRelativeDate} from '../../utils/dates';
+import {getScopeIcon} from './outcomeDisplay';
+import type {StocktakeDraft} from './stocktake.slice';
+import {useCount} from './useDrafts';
+
+export function DraftRow({draft}: {draft: StocktakeDraft}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {groups} = useCount(draft);
+  return (
+    <ListRow
+      title={draft.name}
+      subtitle={t('stocktake.progress', {
+        found: groups.foundItemIds.length,
+        total: countExpectedOnSite(groups),
+      })}
+      leading={<IconTile icon={getScopeIcon(draft)} />}
+      trailing={<Pill tone="info" label={t('stocktake.continue')} />}
+      onPress={() => navigation.navigate('StocktakeCount', {stocktakeId: draft.id})}
+    />
+  );
+}
+
+export function ResultRow({stocktake}: {stocktake: Stocktake}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const counterName = usePersonName(stocktake.createdBy);
+  const isPending = useIsPending(stocktake.id);
+  const missingCount = stocktake.missingItemIds.length;
+  const resultPill =
+    missingCount > 0 ? (
+      <Pill tone="danger" label={t('stocktake.missingCount', {count: missingCount})} />
+    ) : (
+      <Pill tone="success" label={t('stocktake.complete')} />
+    );
+  return (
+    <ListRow
+      title={stocktake.name}
+      subtitle={[formatRelativeDate(stocktake.finishedAt), counterName]}
+      leading={<IconTile icon={getScopeIcon(stocktake)} />}
+      trailing={isPending ? <PendingPill /> : resultPill}
+      onPress={() => navigation.navigate('StocktakeResult', {stocktakeId: stocktake.id})}
+    />
+  );
+}

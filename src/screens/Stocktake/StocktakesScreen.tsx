@@ -1,0 +1,51 @@
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Plus from 'lucide-react-native/icons/plus';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState, HeaderButton, ListScreen, SyncPill} from '../../components';
+import {useCollection} from '../../hooks';
+import type {ScreenProps} from '../../navigation/types';
+import {DraftRow, ResultRow} from './StocktakeRows';
+import {useDrafts} from './useDrafts';
+
+export function StocktakesScreen({navigation}: ScreenProps<'Stocktakes'>) {
+  const {t} = useTranslation();
+  const drafts = useDrafts();
+  const stocktakes = useCollection('stocktakes');
+  const results = useMemo(
+    () =>
+      [...stocktakes.getAll()].sort(
+        (first, second) => Date.parse(second.finishedAt) - Date.parse(first.finishedAt),
+      ),
+    [stocktakes],
+  );
+  const rows = [
+    ...(drafts.length > 0 ? [t('stocktake.inProgress'), ...drafts] : []),
+    ...(results.length > 0 ? [t('stocktake.finished'), ...results] : []),
+  ];
+  const startStocktake = () => navigation.navigate('StocktakeStart');
+
+  return (
+    <ListScreen
+      title={t('stocktake.title')}
+      actions={
+        <>
+          <SyncPill isHiddenWhenSynced />
+          <HeaderButton icon={Plus} label={t('stocktake.new')} onPress={startStocktake} />
+        </>
+      }
+      rows={rows}
+      renderRow={row =>
+        'countedIds' in row ? <DraftRow draft={row} /> : <ResultRow stocktake={row} />
+      }
+      emptyState={
+        <EmptyState
+          icon={ClipboardCheck}
+          title={t('stocktake.empty.title')}
+          hint={t('stocktake.empty.hint')}
+          action={{label: t('stocktake.new'), onPress: startStocktake}}
+        />
+      }
+    />
+  );
+}
