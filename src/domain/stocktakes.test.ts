@@ -25,18 +25,21 @@ test.each([
   [{location: 'Van'}, false, undefined],
   [{status: 'retired'}, false, undefined],
   [{status: 'retired'}, true, 'unexpected'],
-] as const)('an item with %j, counted: %s, is %s', (fields, isCounted, expected) => {
-  const item = buildItem(fields);
-  const items = Collection.from([item]);
+] as const)(
+  'an item with %j, counted: %s, is %s',
+  (fields, isCounted, expected) => {
+    const item = buildItem(fields);
+    const items = Collection.from([item]);
 
-  const outcomes = classifyItems(
-    items,
-    getExpectedItems(items, BAY),
-    isCounted ? [item.id] : [],
-  );
+    const outcomes = classifyItems(
+      items,
+      getExpectedItems(items, BAY),
+      isCounted ? [item.id] : [],
+    );
 
-  expect(outcomes.get(item.id)).toBe(expected);
-});
+    expect(outcomes.get(item.id)).toBe(expected);
+  },
+);
 
 test('a counted item that was deleted since has no outcome', () => {
   expect(classifyItems(Collection.from(), [], [randomUUID()]).size).toBe(0);
@@ -53,7 +56,10 @@ test.each([
     const outerCase = buildItem({isCase: true, location: caseLocation});
     const item = buildItem({location, parentCaseId: outerCase.id});
 
-    const expectedItems = getExpectedItems(Collection.from([outerCase, item]), BAY);
+    const expectedItems = getExpectedItems(
+      Collection.from([outerCase, item]),
+      BAY,
+    );
 
     expect(expectedItems).toHaveLength(expectedCount);
   },
@@ -64,5 +70,7 @@ test('the case around the counted case cannot be counted', () => {
   const pouch = buildItem({isCase: true, parentCaseId: outerCase.id});
   const scope = {name: 'Pouch', caseId: pouch.id};
 
-  expect(isCountable(Collection.from([outerCase, pouch]), scope, outerCase.id)).toBe(false);
+  expect(
+    isCountable(Collection.from([outerCase, pouch]), scope, outerCase.id),
+  ).toBe(false);
 });

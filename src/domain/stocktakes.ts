@@ -8,7 +8,12 @@ export type Stocktake = RecordOf<'stocktakes'>;
 /** What is counted: the case `caseId`, or else the location `name`. */
 export type StocktakeScope = Pick<Stocktake, 'name' | 'caseId'>;
 
-export const OUTCOMES = ['found', 'missing', 'checkedOut', 'unexpected'] as const;
+export const OUTCOMES = [
+  'found',
+  'missing',
+  'checkedOut',
+  'unexpected',
+] as const;
 
 export type Outcome = (typeof OUTCOMES)[number];
 

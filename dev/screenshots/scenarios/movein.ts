@@ -47,19 +47,33 @@ export const scenarios: Scenario[] = [
 
       const details = {weightGrams: 900, originCountry: 'JP'};
       const items = [
-        {name: 'Sony FX6', serial: '4021877', replacementValue: '6500', ...details},
+        {
+          name: 'Sony FX6',
+          serial: '4021877',
+          replacementValue: '6500',
+          ...details,
+        },
         {name: 'V-mount battery', replacementValue: '290', ...details},
         {name: 'V-mount battery', replacementValue: '290', ...details},
-        {name: 'Sachtler flowtech 75 tripod with mid-level spreader, rubber feet and padded bag'},
+        {
+          name: 'Sachtler flowtech 75 tripod with mid-level spreader, rubber feet and padded bag',
+        },
       ];
       const itemIds: string[] = [];
       for (const [index, item] of items.entries()) {
         const body = {assetTag: `M-${index + 1}`, ...item};
-        itemIds.push((await api.post<Schemas['ItemPublic']>('/items', body)).id);
+        itemIds.push(
+          (await api.post<Schemas['ItemPublic']>('/items', body)).id,
+        );
       }
       const {id: assigneeId} = await api.get<Schemas['Profile']>('/me');
-      await api.post('/checkouts', {itemIds, assigneeId, assigneeType: 'member'});
-      const {results} = await api.get<Page<Schemas['CheckoutPublic']>>('/checkouts');
+      await api.post('/checkouts', {
+        itemIds,
+        assigneeId,
+        assigneeType: 'member',
+      });
+      const {results} =
+        await api.get<Page<Schemas['CheckoutPublic']>>('/checkouts');
       await open(`/manifest?checkoutId=${results[0]?.id}`);
       await capture('incomplete');
     },

@@ -2,7 +2,13 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, ButtonRow, Card, ItemPickerSheet, SelectSheet} from '../../components';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  ItemPickerSheet,
+  SelectSheet,
+} from '../../components';
 import {countItemsByLocation, searchItems} from '../../domain/inventory';
 import {getExpectedItems} from '../../domain/stocktakes';
 import {useCollection} from '../../hooks';
@@ -20,12 +26,16 @@ export function AddItemsButtons({selectedIds, onChange}: AddItemsButtonsProps) {
 
   const toggleItem = (id: string) =>
     onChange(
-      selectedIds.includes(id) ? selectedIds.filter(other => other !== id) : [...selectedIds, id],
+      selectedIds.includes(id)
+        ? selectedIds.filter(other => other !== id)
+        : [...selectedIds, id],
     );
 
   const addLocation = (name: string) => {
     const locatedItems = new Set(getExpectedItems(items, {name, caseId: null}));
-    const sortedIds = searchItems(items, '', item => locatedItems.has(item)).map(({id}) => id);
+    const sortedIds = searchItems(items, '', item =>
+      locatedItems.has(item),
+    ).map(({id}) => id);
     onChange([...new Set([...selectedIds, ...sortedIds])]);
   };
 

@@ -25,11 +25,18 @@ export function LabelsScreen({route}: ScreenProps<'Labels'>) {
   const {t} = useTranslation();
   const items = useCollection('items');
   const {currency} = useWorkspace();
-  const isOffline = useAppSelector(state => state.syncStatus.connection === 'offline');
+  const isOffline = useAppSelector(
+    state => state.syncStatus.connection === 'offline',
+  );
   const {shareDocument, loadingFormat} = useShareDocument();
   // A deep link passes its parameters as strings.
-  const [selectedIds, setSelectedIds] = useState([route.params?.itemIds ?? []].flat());
-  const [paper, setPaper] = useState<Paper>({layout: getDefaultLayout(currency), skipCount: 0});
+  const [selectedIds, setSelectedIds] = useState(
+    [route.params?.itemIds ?? []].flat(),
+  );
+  const [paper, setPaper] = useState<Paper>({
+    layout: getDefaultLayout(currency),
+    skipCount: 0,
+  });
 
   const selectedItems = items.getMany(selectedIds);
   const itemIds = selectedItems.map(({id}) => id);
@@ -40,18 +47,32 @@ export function LabelsScreen({route}: ScreenProps<'Labels'>) {
     <ListScreen
       title={t('labels.title')}
       actions={
-        count > 0 && <HeaderTextButton label={t('labels.clear')} onPress={() => setSelectedIds([])} />
+        count > 0 && (
+          <HeaderTextButton
+            label={t('labels.clear')}
+            onPress={() => setSelectedIds([])}
+          />
+        )
       }
       listHeader={
         <>
-          {isOffline && <Notice tone="neutral" icon={CloudOff} text={t('labels.offline')} />}
+          {isOffline && (
+            <Notice tone="neutral" icon={CloudOff} text={t('labels.offline')} />
+          )}
           {isOverLimit && (
-            <Notice tone="warning" text={t('labels.tooMany', {limit: MAX_LABEL_COUNT})} />
+            <Notice
+              tone="warning"
+              text={t('labels.tooMany', {limit: MAX_LABEL_COUNT})}
+            />
           )}
           {count > 0 ? (
             <PaperCard paper={paper} labelCount={count} onChange={setPaper} />
           ) : (
-            <EmptyState icon={QrCode} title={t('labels.empty.title')} hint={t('labels.empty.hint')} />
+            <EmptyState
+              icon={QrCode}
+              title={t('labels.empty.title')}
+              hint={t('labels.empty.hint')}
+            />
           )}
           <AddItemsButtons selectedIds={itemIds} onChange={setSelectedIds} />
         </>
@@ -66,7 +87,9 @@ export function LabelsScreen({route}: ScreenProps<'Labels'>) {
             <IconButton
               icon={X}
               label={t('labels.remove', {name: item.name})}
-              onPress={() => setSelectedIds(itemIds.filter(id => id !== item.id))}
+              onPress={() =>
+                setSelectedIds(itemIds.filter(id => id !== item.id))
+              }
             />
           }
         />
@@ -80,7 +103,9 @@ export function LabelsScreen({route}: ScreenProps<'Labels'>) {
             isDisabled={isOffline || isOverLimit}
             isLoading={!!loadingFormat}
             onPress={() =>
-              shareDocument(t('labels.title'), 'pdf', api => fetchLabelsPdf(api, {itemIds, ...paper}))
+              shareDocument(t('labels.title'), 'pdf', api =>
+                fetchLabelsPdf(api, {itemIds, ...paper}),
+              )
             }
           />
         )

@@ -4,7 +4,13 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {IconButton, RowCard, SelectRow, SelectSheet, Text} from '../../components';
+import {
+  IconButton,
+  RowCard,
+  SelectRow,
+  SelectSheet,
+  Text,
+} from '../../components';
 import {
   countPages,
   getLabelsPerPage,
@@ -26,12 +32,17 @@ interface PaperCardProps {
   onChange: (paper: Paper) => void;
 }
 
-export function PaperCard({paper: {layout, skipCount}, labelCount, onChange}: PaperCardProps) {
+export function PaperCard({
+  paper: {layout, skipCount},
+  labelCount,
+  onChange,
+}: PaperCardProps) {
   const {t} = useTranslation();
   const [isChoosing, setIsChoosing] = useState(false);
   const stock = LABEL_STOCKS[layout];
   const isRoll = stock.paper === 'roll';
-  const changeSkipCount = (step: number) => onChange({layout, skipCount: skipCount + step});
+  const changeSkipCount = (step: number) =>
+    onChange({layout, skipCount: skipCount + step});
 
   const options = LABEL_LAYOUTS.map(value => {
     const option = LABEL_STOCKS[value];
@@ -40,7 +51,10 @@ export function PaperCard({paper: {layout, skipCount}, labelCount, onChange}: Pa
       label:
         option.paper === 'roll'
           ? t('labels.roll')
-          : t('labels.sheet', {paper: option.paper, labels: getLabelsPerPage(option)}),
+          : t('labels.sheet', {
+              paper: option.paper,
+              labels: getLabelsPerPage(option),
+            }),
       description: `${option.product} · ${option.size}`,
     };
   });
@@ -55,7 +69,11 @@ export function PaperCard({paper: {layout, skipCount}, labelCount, onChange}: Pa
           onPress={() => setIsChoosing(true)}
         />
         <View style={styles.details}>
-          <SheetPreview stock={stock} skipCount={skipCount} labelCount={labelCount} />
+          <SheetPreview
+            stock={stock}
+            skipCount={skipCount}
+            labelCount={labelCount}
+          />
           <View style={styles.text}>
             <Text variant="row">
               {isRoll
@@ -108,8 +126,17 @@ export function PaperCard({paper: {layout, skipCount}, labelCount, onChange}: Pa
 }
 
 const styles = StyleSheet.create({
-  details: {paddingVertical: spacing.md, flexDirection: 'row', alignItems: 'center', gap: spacing.lg},
+  details: {
+    paddingVertical: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+  },
   text: {flex: 1},
-  stepper: {paddingVertical: spacing.xs, flexDirection: 'row', alignItems: 'center'},
+  stepper: {
+    paddingVertical: spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   count: {minWidth: spacing.xl},
 });

@@ -9,7 +9,11 @@ interface SheetPreviewProps {
 }
 
 /** The first page in miniature, with its used, printed and free labels. */
-export function SheetPreview({stock, skipCount, labelCount}: SheetPreviewProps) {
+export function SheetPreview({
+  stock,
+  skipCount,
+  labelCount,
+}: SheetPreviewProps) {
   const styles = useStyles();
   const getLabelStyle = (index: number) => {
     if (index < skipCount) {
@@ -18,13 +22,18 @@ export function SheetPreview({stock, skipCount, labelCount}: SheetPreviewProps) 
     return index < skipCount + labelCount && styles.printedLabel;
   };
   return (
-    <View aria-hidden style={[styles.page, stock.paper === 'roll' && styles.rollPage]}>
+    <View
+      aria-hidden
+      style={[styles.page, stock.paper === 'roll' && styles.rollPage]}>
       {Array.from({length: stock.rowCount}, (_, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {Array.from({length: stock.columnCount}, (__, columnIndex) => (
             <View
               key={columnIndex}
-              style={[styles.label, getLabelStyle(rowIndex * stock.columnCount + columnIndex)]}
+              style={[
+                styles.label,
+                getLabelStyle(rowIndex * stock.columnCount + columnIndex),
+              ]}
             />
           ))}
         </View>

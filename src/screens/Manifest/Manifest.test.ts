@@ -7,7 +7,12 @@ import {
   waitFor,
 } from '../../../test/harness';
 
-const CAMERA = {serial: '402', weightGrams: 900, replacementValue: '6500.00', originCountry: 'JP'};
+const CAMERA = {
+  serial: '402',
+  weightGrams: 900,
+  replacementValue: '6500.00',
+  originCountry: 'JP',
+};
 
 async function openManifest(fields: object, {isOffline = false} = {}) {
   const admin = await createWorkspace();
@@ -44,7 +49,10 @@ test('a missing value has to be acknowledged before the PDF is shared', async ()
 });
 
 test('a value that is filled in leaves the missing ones', async () => {
-  const {admin, item} = await openManifest({weightGrams: null, originCountry: null});
+  const {admin, item} = await openManifest({
+    weightGrams: null,
+    originCountry: null,
+  });
   await screen.findByText(/Missing: Weight, Origin/);
 
   await admin.put(`/items/${item.id}`, {weightGrams: 900});

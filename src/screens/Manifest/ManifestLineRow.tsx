@@ -19,17 +19,24 @@ export function ManifestLineRow({line, currency}: ManifestLineRowProps) {
   const colors = useColors();
   const navigation = useNavigation();
   const item = useRecord('items', line.itemIds[0]);
-  const {description, pieceCount, serial, weightGrams, value, missingFields} = line;
+  const {description, pieceCount, serial, weightGrams, value, missingFields} =
+    line;
   const title = pieceCount > 1 ? `${pieceCount} × ${description}` : description;
 
   if (missingFields.length > 0) {
-    const fields = missingFields.map(field => t(`manifests.fields.${field}`)).join(', ');
+    const fields = missingFields
+      .map(field => t(`manifests.fields.${field}`))
+      .join(', ');
     return (
       <ListRow
         title={title}
         subtitle={[line.assetTags[0], t('manifests.missing', {fields})]}
-        trailing={item && <ChevronRight color={colors.mutedText} size={sizes.icon} />}
-        onPress={item && (() => navigation.navigate('ItemEdit', {itemId: item.id}))}
+        trailing={
+          item && <ChevronRight color={colors.mutedText} size={sizes.icon} />
+        }
+        onPress={
+          item && (() => navigation.navigate('ItemEdit', {itemId: item.id}))
+        }
       />
     );
   }
@@ -37,8 +44,12 @@ export function ManifestLineRow({line, currency}: ManifestLineRowProps) {
     <ListRow
       title={title}
       subtitle={[serial, formatKilograms(weightGrams ?? 0), line.originCountry]}
-      trailing={<Text variant="strong">{formatMoney(value ?? '0', currency)}</Text>}
-      onPress={item && (() => navigation.navigate('ItemDetail', {itemId: item.id}))}
+      trailing={
+        <Text variant="strong">{formatMoney(value ?? '0', currency)}</Text>
+      }
+      onPress={
+        item && (() => navigation.navigate('ItemDetail', {itemId: item.id}))
+      }
     />
   );
 }

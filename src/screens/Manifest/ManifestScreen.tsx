@@ -63,7 +63,10 @@ function ManifestList({manifest, subject}: ManifestListProps) {
   const {pendingCount} = useSyncCounts();
   const {shareDocument, loadingFormat} = useShareDocument();
   const count = manifest.incompleteLineCount;
-  const lines = manifest.lines.map(line => ({...line, id: line.itemIds.join()}));
+  const lines = manifest.lines.map(line => ({
+    ...line,
+    id: line.itemIds.join(),
+  }));
   const incompleteLines = lines.filter(line => line.missingFields.length > 0);
   const completeLines = lines.filter(line => line.missingFields.length === 0);
 
@@ -76,8 +79,10 @@ function ManifestList({manifest, subject}: ManifestListProps) {
         confirmLabel: t('manifests.incomplete.confirm'),
       }));
     if (isConfirmed) {
-      await shareDocument(`${t('manifests.title')} ${manifest.title}`, format, api =>
-        fetchManifestFile(api, subject, format),
+      await shareDocument(
+        `${t('manifests.title')} ${manifest.title}`,
+        format,
+        api => fetchManifestFile(api, subject, format),
       );
     }
   };
@@ -90,7 +95,9 @@ function ManifestList({manifest, subject}: ManifestListProps) {
         lines.length > 0 && (
           <>
             <ManifestTotals manifest={manifest} />
-            {pendingCount > 0 && <Notice tone="neutral" text={t('manifests.pending')} />}
+            {pendingCount > 0 && (
+              <Notice tone="neutral" text={t('manifests.pending')} />
+            )}
             {count > 0 && (
               <Notice
                 tone="warning"
@@ -103,9 +110,13 @@ function ManifestList({manifest, subject}: ManifestListProps) {
       }
       rows={[
         ...incompleteLines,
-        ...(completeLines.length > 0 ? [t('manifests.complete'), ...completeLines] : []),
+        ...(completeLines.length > 0
+          ? [t('manifests.complete'), ...completeLines]
+          : []),
       ]}
-      renderRow={line => <ManifestLineRow line={line} currency={manifest.currency} />}
+      renderRow={line => (
+        <ManifestLineRow line={line} currency={manifest.currency} />
+      )}
       emptyState={
         <EmptyState
           icon={FileText}

@@ -20,7 +20,10 @@ export function ManifestTotals({manifest}: {manifest: Schemas['Manifest']}) {
         leading={<IconTile icon={FileText} />}
       />
       <View style={styles.totals}>
-        <LabelledValue label={t('manifests.pieces')} value={formatNumber(manifest.pieceCount)} />
+        <LabelledValue
+          label={t('manifests.pieces')}
+          value={formatNumber(manifest.pieceCount)}
+        />
         <LabelledValue
           label={t('manifests.fields.weight')}
           value={formatKilograms(manifest.weightGrams)}
@@ -35,5 +38,10 @@ export function ManifestTotals({manifest}: {manifest: Schemas['Manifest']}) {
 }
 
 const styles = StyleSheet.create({
-  totals: {paddingVertical: spacing.md, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
+  totals: {
+    paddingVertical: spacing.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.md,
+  },
 });

@@ -5,7 +5,10 @@ import type {Outcome, StocktakeScope} from '../../domain/stocktakes';
 import {usePersonName, useRecord} from '../../hooks';
 import {OUTCOME_TONES} from './outcomeDisplay';
 
-interface OutcomeRowProps extends Omit<ComponentProps<typeof ItemRow>, 'subtitle'> {
+interface OutcomeRowProps extends Omit<
+  ComponentProps<typeof ItemRow>,
+  'subtitle'
+> {
   outcome: Outcome;
   scope: StocktakeScope;
 }
@@ -16,7 +19,8 @@ export function OutcomeRow({outcome, scope, ...rowProps}: OutcomeRowProps) {
   const {assetTag, status, location, holderId, parentCaseId} = rowProps.item;
   const holderName = usePersonName(holderId);
   const parentCase = useRecord('items', parentCaseId);
-  const caseName = parentCase?.id === scope.caseId ? undefined : parentCase?.name;
+  const caseName =
+    parentCase?.id === scope.caseId ? undefined : parentCase?.name;
   const hasOtherLocation = outcome === 'unexpected' && location !== scope.name;
 
   return (

@@ -27,7 +27,10 @@ async function startCount(scopeName: RegExp = /Bay 2/) {
   return phone;
 }
 
-async function scanCodes(phone: Awaited<ReturnType<typeof launchApp>>, codes: string[]) {
+async function scanCodes(
+  phone: Awaited<ReturnType<typeof launchApp>>,
+  codes: string[],
+) {
   await press('Start scanning');
   for (const code of codes) {
     await phone.scanCode(code);
@@ -87,7 +90,11 @@ test('only the chosen unexpected items are moved', async () => {
   await press('Move 1 item here');
 
   await waitForServer(() => admin.get('/items'), {
-    results: [{}, {name: 'Lamp', location: 'Van'}, {name: 'Slate', location: 'Bay 2'}],
+    results: [
+      {},
+      {name: 'Lamp', location: 'Van'},
+      {name: 'Slate', location: 'Bay 2'},
+    ],
   });
 });
 
@@ -101,7 +108,9 @@ test('an item found by search is packed into the counted case', async () => {
 
   await press('Move 1 item here');
 
-  await waitForServer(() => admin.get(`/items/${lens.id}`), {parentCaseId: lensCase.id});
+  await waitForServer(() => admin.get(`/items/${lens.id}`), {
+    parentCaseId: lensCase.id,
+  });
 });
 
 test('the contents of a scanned case are counted on request', async () => {

@@ -40,10 +40,17 @@ export function StocktakeCountScreen({navigation, route}: Props) {
   );
 }
 
-function CountList({draft, navigation}: {draft: StocktakeDraft} & Pick<Props, 'navigation'>) {
+function CountList({
+  draft,
+  navigation,
+}: {draft: StocktakeDraft} & Pick<Props, 'navigation'>) {
   const {t} = useTranslation();
   const {items, outcomes, groups, setCounted} = useCount(draft);
-  const {finishDraft, discardDraft, isFinishing} = useDraftActions(draft, groups, navigation);
+  const {finishDraft, discardDraft, isFinishing} = useDraftActions(
+    draft,
+    groups,
+    navigation,
+  );
   const isReplicaComplete = useIsReplicaComplete();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<Outcome | null>(null);
@@ -54,7 +61,8 @@ function CountList({draft, navigation}: {draft: StocktakeDraft} & Pick<Props, 'n
       searchItems(items, query, ({id, isCase}) =>
         filter
           ? outcomes.get(id) === filter
-          : outcomes.has(id) || (!!query && (!isCase || isCountable(items, draft, id))),
+          : outcomes.has(id) ||
+            (!!query && (!isCase || isCountable(items, draft, id))),
       ),
     [items, query, filter, outcomes, draft],
   );
@@ -65,11 +73,19 @@ function CountList({draft, navigation}: {draft: StocktakeDraft} & Pick<Props, 'n
       actions={
         <>
           <SyncPill isHiddenWhenSynced />
-          <HeaderButton icon={Trash} label={t('stocktake.discard.action')} onPress={discardDraft} />
+          <HeaderButton
+            icon={Trash}
+            label={t('stocktake.discard.action')}
+            onPress={discardDraft}
+          />
         </>
       }
       accessory={
-        <SearchField value={query} onChange={setQuery} placeholder={t('common.searchItems')} />
+        <SearchField
+          value={query}
+          onChange={setQuery}
+          placeholder={t('common.searchItems')}
+        />
       }
       listHeader={
         <CountSummary
@@ -91,7 +107,13 @@ function CountList({draft, navigation}: {draft: StocktakeDraft} & Pick<Props, 'n
             scope={draft}
             outcome={outcome ?? 'unexpected'}
             {...(!hasPill && {trailing: null})}
-            action={<Checkbox isChecked={isCounted} label={item.name} onChange={toggleItem} />}
+            action={
+              <Checkbox
+                isChecked={isCounted}
+                label={item.name}
+                onChange={toggleItem}
+              />
+            }
             onPress={toggleItem}
           />
         );
@@ -102,7 +124,11 @@ function CountList({draft, navigation}: {draft: StocktakeDraft} & Pick<Props, 'n
         ) : (
           <Notice
             tone="neutral"
-            text={t(filter ? 'stocktake.noneWithOutcome' : 'stocktake.nothingExpected')}
+            text={t(
+              filter
+                ? 'stocktake.noneWithOutcome'
+                : 'stocktake.nothingExpected',
+            )}
           />
         )
       }
@@ -118,7 +144,9 @@ function CountList({draft, navigation}: {draft: StocktakeDraft} & Pick<Props, 'n
           <Button
             icon={ScanLine}
             label={t('stocktake.scan.action')}
-            onPress={() => navigation.navigate('StocktakeScan', {stocktakeId: draft.id})}
+            onPress={() =>
+              navigation.navigate('StocktakeScan', {stocktakeId: draft.id})
+            }
           />
         </ButtonRow>
       }

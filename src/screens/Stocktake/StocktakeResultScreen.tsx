@@ -15,17 +15,38 @@ import {
   useConfirm,
 } from '../../components';
 import {searchItems} from '../../domain/inventory';
-import {listOutcomes, type Outcome, type Stocktake} from '../../domain/stocktakes';
-import {useCollection, useEnqueue, useIsAdmin, usePersonName, useRecord} from '../../hooks';
+import {
+  listOutcomes,
+  type Outcome,
+  type Stocktake,
+} from '../../domain/stocktakes';
+import {
+  useCollection,
+  useEnqueue,
+  useIsAdmin,
+  usePersonName,
+  useRecord,
+} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
-import {deleteStocktake, moveStocktakeItems} from '../../sync/operations/stocktakes.operations';
+import {
+  deleteStocktake,
+  moveStocktakeItems,
+} from '../../sync/operations/stocktakes.operations';
 import {formatDateTime} from '../../utils/dates';
 import {CountSummary} from './CountSummary';
 import {OutcomeRow} from './OutcomeRow';
 
-const SECTION_ORDER: Outcome[] = ['unexpected', 'missing', 'checkedOut', 'found'];
+const SECTION_ORDER: Outcome[] = [
+  'unexpected',
+  'missing',
+  'checkedOut',
+  'found',
+];
 
-export function StocktakeResultScreen({navigation, route}: ScreenProps<'StocktakeResult'>) {
+export function StocktakeResultScreen({
+  navigation,
+  route,
+}: ScreenProps<'StocktakeResult'>) {
   const {t} = useTranslation();
   const stocktake = useRecord('stocktakes', route.params.stocktakeId);
   return stocktake ? (
@@ -35,7 +56,13 @@ export function StocktakeResultScreen({navigation, route}: ScreenProps<'Stocktak
   );
 }
 
-function ResultList({stocktake, onDeleted}: {stocktake: Stocktake; onDeleted: () => void}) {
+function ResultList({
+  stocktake,
+  onDeleted,
+}: {
+  stocktake: Stocktake;
+  onDeleted: () => void;
+}) {
   const {t} = useTranslation();
   const items = useCollection('items');
   const enqueue = useEnqueue();
@@ -50,8 +77,12 @@ function ResultList({stocktake, onDeleted}: {stocktake: Stocktake; onDeleted: ()
   const rows = useMemo(() => {
     const sortedItems = searchItems(items, '', ({id}) => outcomes.has(id));
     return (filter ? [filter] : SECTION_ORDER).flatMap(outcome => {
-      const section = sortedItems.filter(({id}) => outcomes.get(id) === outcome);
-      return section.length > 0 ? [t(`stocktake.outcomes.${outcome}`), ...section] : [];
+      const section = sortedItems.filter(
+        ({id}) => outcomes.get(id) === outcome,
+      );
+      return section.length > 0
+        ? [t(`stocktake.outcomes.${outcome}`), ...section]
+        : [];
     });
   }, [items, outcomes, filter, t]);
 
@@ -86,14 +117,21 @@ function ResultList({stocktake, onDeleted}: {stocktake: Stocktake; onDeleted: ()
         <>
           <SyncPill isHiddenWhenSynced />
           {isAdmin && (
-            <HeaderButton icon={Trash} label={t('stocktake.delete.action')} onPress={deleteResult} />
+            <HeaderButton
+              icon={Trash}
+              label={t('stocktake.delete.action')}
+              onPress={deleteResult}
+            />
           )}
         </>
       }
       listHeader={
         <CountSummary
           groups={stocktake}
-          caption={joinDetails([formatDateTime(stocktake.finishedAt), counterName])}
+          caption={joinDetails([
+            formatDateTime(stocktake.finishedAt),
+            counterName,
+          ])}
           filter={filter}
           onChangeFilter={setFilter}
         />
@@ -116,7 +154,9 @@ function ResultList({stocktake, onDeleted}: {stocktake: Stocktake; onDeleted: ()
                 isChecked={!keptIds.includes(item.id)}
                 onChange={isChecked =>
                   setKeptIds(
-                    isChecked ? keptIds.filter(id => id !== item.id) : [...keptIds, item.id],
+                    isChecked
+                      ? keptIds.filter(id => id !== item.id)
+                      : [...keptIds, item.id],
                   )
                 }
               />
@@ -124,7 +164,9 @@ function ResultList({stocktake, onDeleted}: {stocktake: Stocktake; onDeleted: ()
           }
         />
       )}
-      emptyState={<Notice tone="neutral" text={t('stocktake.noneWithOutcome')} />}
+      emptyState={
+        <Notice tone="neutral" text={t('stocktake.noneWithOutcome')} />
+      }
       footer={
         movableIds.length > 0 && (
           <Button

@@ -21,7 +21,9 @@ export function DraftRow({draft}: {draft: StocktakeDraft}) {
       })}
       leading={<IconTile icon={getScopeIcon(draft)} />}
       trailing={<Pill tone="info" label={t('stocktake.continue')} />}
-      onPress={() => navigation.navigate('StocktakeCount', {stocktakeId: draft.id})}
+      onPress={() =>
+        navigation.navigate('StocktakeCount', {stocktakeId: draft.id})
+      }
     />
   );
 }
@@ -34,7 +36,10 @@ export function ResultRow({stocktake}: {stocktake: Stocktake}) {
   const missingCount = stocktake.missingItemIds.length;
   const resultPill =
     missingCount > 0 ? (
-      <Pill tone="danger" label={t('stocktake.missingCount', {count: missingCount})} />
+      <Pill
+        tone="danger"
+        label={t('stocktake.missingCount', {count: missingCount})}
+      />
     ) : (
       <Pill tone="success" label={t('stocktake.complete')} />
     );
@@ -44,7 +49,9 @@ export function ResultRow({stocktake}: {stocktake: Stocktake}) {
       subtitle={[formatRelativeDate(stocktake.finishedAt), counterName]}
       leading={<IconTile icon={getScopeIcon(stocktake)} />}
       trailing={isPending ? <PendingPill /> : resultPill}
-      onPress={() => navigation.navigate('StocktakeResult', {stocktakeId: stocktake.id})}
+      onPress={() =>
+        navigation.navigate('StocktakeResult', {stocktakeId: stocktake.id})
+      }
     />
   );
 }

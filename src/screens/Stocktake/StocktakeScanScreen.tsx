@@ -18,7 +18,10 @@ import {useCount, useDraft} from './useDrafts';
 
 const MAX_ROW_COUNT = 20;
 
-export function StocktakeScanScreen({navigation, route}: ScreenProps<'StocktakeScan'>) {
+export function StocktakeScanScreen({
+  navigation,
+  route,
+}: ScreenProps<'StocktakeScan'>) {
   const {t} = useTranslation();
   const draft = useDraft(route.params.stocktakeId);
   return draft ? (
@@ -28,17 +31,27 @@ export function StocktakeScanScreen({navigation, route}: ScreenProps<'StocktakeS
   );
 }
 
-function CountScanner({draft, onDone}: {draft: StocktakeDraft; onDone: () => void}) {
+function CountScanner({
+  draft,
+  onDone,
+}: {
+  draft: StocktakeDraft;
+  onDone: () => void;
+}) {
   const {t} = useTranslation();
   const {items, outcomes, groups, setCounted} = useCount(draft);
   const recentItems = items.getMany(draft.countedIds.slice(0, MAX_ROW_COUNT));
 
   // A closed case proves nothing about its contents, so counting them takes a press.
   const lastItem = recentItems[0];
-  const uncountedContentIds = (lastItem ? getCaseContents(items, lastItem.id) : [])
+  const uncountedContentIds = (
+    lastItem ? getCaseContents(items, lastItem.id) : []
+  )
     .filter(
       ({id, status}) =>
-        !isCountedOutcome(outcomes.get(id)) && status !== 'checked_out' && status !== 'retired',
+        !isCountedOutcome(outcomes.get(id)) &&
+        status !== 'checked_out' &&
+        status !== 'retired',
     )
     .map(({id}) => id);
 
@@ -70,7 +83,9 @@ function CountScanner({draft, onDone}: {draft: StocktakeDraft; onDone: () => voi
             <Button
               isCompact
               variant="secondary"
-              label={t('stocktake.scan.countContents', {count: uncountedContentIds.length})}
+              label={t('stocktake.scan.countContents', {
+                count: uncountedContentIds.length,
+              })}
               onPress={() => setCounted(uncountedContentIds, true)}
             />
           )}
@@ -96,7 +111,10 @@ function CountScanner({draft, onDone}: {draft: StocktakeDraft; onDone: () => voi
           ))}
         </Rows>
       ) : (
-        <ScanHint title={t('stocktake.scan.title')} hint={t('stocktake.scan.hint')} />
+        <ScanHint
+          title={t('stocktake.scan.title')}
+          hint={t('stocktake.scan.hint')}
+        />
       )}
     </ScanScreen>
   );

@@ -25,7 +25,9 @@ interface ScopeRow extends StocktakeScope {
   assetTag?: string;
 }
 
-export function StocktakeStartScreen({navigation}: ScreenProps<'StocktakeStart'>) {
+export function StocktakeStartScreen({
+  navigation,
+}: ScreenProps<'StocktakeStart'>) {
   const {t} = useTranslation();
   const items = useCollection('items');
   const drafts = useDrafts();
@@ -35,7 +37,9 @@ export function StocktakeStartScreen({navigation}: ScreenProps<'StocktakeStart'>
   const rows = useMemo((): (ScopeRow | string)[] => {
     const terms = splitSearchTerms(query);
     const locations = [...countItemsByLocation(items).keys()]
-      .filter(name => name && terms.every(term => foldText(name).includes(term)))
+      .filter(
+        name => name && terms.every(term => foldText(name).includes(term)),
+      )
       .sort((first, second) => first.localeCompare(second))
       .map(name => ({id: `location:${name}`, name, caseId: null}));
     const cases = searchItems(
@@ -44,13 +48,17 @@ export function StocktakeStartScreen({navigation}: ScreenProps<'StocktakeStart'>
       item => item.isCase && item.status !== 'retired',
     ).map(({id, name, assetTag}) => ({id, name, assetTag, caseId: id}));
     return [
-      ...(locations.length > 0 ? [t('stocktake.start.locations'), ...locations] : []),
+      ...(locations.length > 0
+        ? [t('stocktake.start.locations'), ...locations]
+        : []),
       ...(cases.length > 0 ? [t('stocktake.start.cases'), ...cases] : []),
     ];
   }, [items, query, t]);
 
   const findDraft = ({name, caseId}: StocktakeScope) =>
-    drafts.find(draft => draft.caseId === caseId && (caseId || draft.name === name));
+    drafts.find(
+      draft => draft.caseId === caseId && (caseId || draft.name === name),
+    );
 
   const openCount = ({name, caseId}: StocktakeScope) => {
     const draft = findDraft({name, caseId});
@@ -65,7 +73,11 @@ export function StocktakeStartScreen({navigation}: ScreenProps<'StocktakeStart'>
     <ListScreen
       title={t('stocktake.start.title')}
       accessory={
-        <SearchField value={query} onChange={setQuery} placeholder={t('stocktake.start.search')} />
+        <SearchField
+          value={query}
+          onChange={setQuery}
+          placeholder={t('stocktake.start.search')}
+        />
       }
       rows={rows}
       renderRow={row => (
@@ -76,7 +88,11 @@ export function StocktakeStartScreen({navigation}: ScreenProps<'StocktakeStart'>
             t('common.itemCount', {count: getExpectedItems(items, row).length}),
           ]}
           leading={<IconTile icon={getScopeIcon(row)} />}
-          trailing={findDraft(row) && <Pill tone="info" label={t('stocktake.continue')} />}
+          trailing={
+            findDraft(row) && (
+              <Pill tone="info" label={t('stocktake.continue')} />
+            )
+          }
           onPress={() => openCount(row)}
         />
       )}

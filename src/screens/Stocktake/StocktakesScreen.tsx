@@ -15,7 +15,8 @@ export function StocktakesScreen({navigation}: ScreenProps<'Stocktakes'>) {
   const results = useMemo(
     () =>
       [...stocktakes.getAll()].sort(
-        (first, second) => Date.parse(second.finishedAt) - Date.parse(first.finishedAt),
+        (first, second) =>
+          Date.parse(second.finishedAt) - Date.parse(first.finishedAt),
       ),
     [stocktakes],
   );
@@ -31,12 +32,20 @@ export function StocktakesScreen({navigation}: ScreenProps<'Stocktakes'>) {
       actions={
         <>
           <SyncPill isHiddenWhenSynced />
-          <HeaderButton icon={Plus} label={t('stocktake.new')} onPress={startStocktake} />
+          <HeaderButton
+            icon={Plus}
+            label={t('stocktake.new')}
+            onPress={startStocktake}
+          />
         </>
       }
       rows={rows}
       renderRow={row =>
-        'countedIds' in row ? <DraftRow draft={row} /> : <ResultRow stocktake={row} />
+        'countedIds' in row ? (
+          <DraftRow draft={row} />
+        ) : (
+          <ResultRow stocktake={row} />
+        )
       }
       emptyState={
         <EmptyState

@@ -15,8 +15,24 @@ export type StocktakeRoutes = {
 
 export const STOCKTAKE_SCREENS: ScreenDefinition[] = [
   {name: 'Stocktakes', component: StocktakesScreen, path: 'stocktakes'},
-  {name: 'StocktakeStart', component: StocktakeStartScreen, path: 'new-stocktake'},
-  {name: 'StocktakeCount', component: StocktakeCountScreen, path: 'stocktakes/:stocktakeId/count'},
-  {name: 'StocktakeScan', component: StocktakeScanScreen, path: 'stocktakes/:stocktakeId/scan'},
-  {name: 'StocktakeResult', component: StocktakeResultScreen, path: 'stocktakes/:stocktakeId'},
+  {
+    name: 'StocktakeStart',
+    component: StocktakeStartScreen,
+    path: 'new-stocktake',
+  },
+  {
+    name: 'StocktakeCount',
+    component: StocktakeCountScreen,
+    path: 'stocktakes/:stocktakeId/count',
+  },
+  {
+    name: 'StocktakeScan',
+    component: StocktakeScanScreen,
+    path: 'stocktakes/:stocktakeId/scan',
+  },
+  {
+    name: 'StocktakeResult',
+    component: StocktakeResultScreen,
+    path: 'stocktakes/:stocktakeId',
+  },
 ];

@@ -23,7 +23,11 @@ export const stocktakeSlice = createSlice({
     },
     setCounted(
       state,
-      action: PayloadAction<{id: string; itemIds: string[]; isCounted: boolean}>,
+      action: PayloadAction<{
+        id: string;
+        itemIds: string[];
+        isCounted: boolean;
+      }>,
     ) {
       const {id, itemIds, isCounted} = action.payload;
       const draft = state.drafts[id];

@@ -68,10 +68,12 @@ export const moveStocktakeItems = defineOperation<{
         .findRecords('items', itemsByParentCase, id)
         .forEach(child => movingIds.add(child.id));
     }
-    const location = draft.getRecord('items', caseId)?.location ?? stocktake.name;
+    const location =
+      draft.getRecord('items', caseId)?.location ?? stocktake.name;
     for (const id of movingIds) {
       const parentId = draft.getRecord('items', id)?.parentCaseId;
-      const parentCaseId = parentId && movingIds.has(parentId) ? parentId : caseId;
+      const parentCaseId =
+        parentId && movingIds.has(parentId) ? parentId : caseId;
       draft.updateRecord('items', id, {location, parentCaseId});
     }
     draft.updateRecord('stocktakes', stocktakeId, {
@@ -90,7 +92,8 @@ export const deleteStocktake = defineOperation<{stocktakeId: string}>({
     method: 'DELETE',
     path: `/stocktakes/${stocktakeId}`,
   }),
-  apply: (draft, {stocktakeId}) => draft.deleteRecord('stocktakes', stocktakeId),
+  apply: (draft, {stocktakeId}) =>
+    draft.deleteRecord('stocktakes', stocktakeId),
   getTitle: (t, _, name) => t('stocktake.operations.delete', {name}),
   getSubject: getStocktakeName,
 });
