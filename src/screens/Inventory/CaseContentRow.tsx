@@ -1,3 +1,4 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
 import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ItemRow} from '../../components';
@@ -14,6 +15,7 @@ export function CaseContentRow({
   ...rowProps
 }: CaseContentRowProps) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const holderName = usePersonName(item.holderId);
   const innerCase = useRecord(
     'items',
@@ -27,6 +29,10 @@ export function CaseContentRow({
         innerCase && t('inventory.case.inside', {name: innerCase.name}),
         holderName,
       ]}
+      // On the case's own screen, `navigate` would replace the case instead of covering it.
+      onPress={() =>
+        navigation.dispatch(StackActions.push('ItemDetail', {itemId: item.id}))
+      }
       {...rowProps}
     />
   );

@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 import {
   EmptyState,
   HeaderButton,
-  ItemRow,
   ListScreen,
   NoResultsState,
   SearchField,
@@ -16,6 +15,7 @@ import type {Item} from '../../domain/records';
 import {useCollection} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {InventoryFilters, NO_FILTER} from './InventoryFilters';
+import {InventoryRow} from './InventoryRow';
 
 export function InventoryScreen({navigation}: ScreenProps<'Inventory'>) {
   const {t} = useTranslation();
@@ -67,7 +67,7 @@ export function InventoryScreen({navigation}: ScreenProps<'Inventory'>) {
         )
       }
       rows={matches}
-      renderRow={item => <ItemRow item={item} />}
+      renderRow={item => <InventoryRow item={item} />}
       emptyState={
         items.size > 0 ? (
           <NoResultsState onClear={clearFilters} />

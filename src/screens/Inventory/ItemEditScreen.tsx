@@ -1,18 +1,21 @@
-import Briefcase from 'lucide-react-native/icons/briefcase';
+import {useNavigation} from '@react-navigation/native';
+import Nfc from 'lucide-react-native/icons/nfc';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
-  Card,
-  FormField,
+  FieldError,
   MissingRecordScreen,
-  RowCard,
+  Notice,
   Screen,
-  SwitchRow,
 } from '../../components';
-import type {Item} from '../../domain/records';
 import {useRecord} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
-import {useItemForm} from './useItemForm';
+import {PhotoField} from '../Photos/PhotoField';
+import {ItemCaseFields} from './ItemCaseFields';
+import {ItemIdentityFields, ItemValueFields} from './ItemFields';
+import {ItemManagement} from './ItemManagement';
+import {type ItemFormOptions, useItemForm} from './useItemForm';
 
 export function ItemEditScreen({route}: ScreenProps<'ItemEdit'>) {
   const {t} = useTranslation();
@@ -24,59 +27,54 @@ export function ItemEditScreen({route}: ScreenProps<'ItemEdit'>) {
   return <ItemEditor item={item} {...options} />;
 }
 
-function ItemEditor(props: {
-  item: Item | undefined;
-  scannedCode?: string;
-  operationId?: string;
-}) {
+function ItemEditor(props: ItemFormOptions) {
   const {t} = useTranslation();
-  const {form} = useItemForm(props);
+  const navigation = useNavigation<ScreenProps<'ItemEdit'>['navigation']>();
+  const {form, itemId, photo, extraCodes, leave} = useItemForm(props);
+
+  const closeItemScreens = () => {
+    const isDetailBelow =
+      navigation.getState().routes.at(-2)?.name === 'ItemDetail';
+    leave(() => navigation.pop(isDetailBelow ? 2 : 1));
+  };
 
   return (
     <Screen
       title={t(props.item ? 'inventory.editItem' : 'inventory.newItem')}
       footer={
-        <Button
-          label={t('common.save')}
-          isDisabled={form.isSubmitting}
-          onPress={form.submitForm}
-        />
+        <>
+          {form.submitCount > 0 && !form.isValid && (
+            <FieldError message={t('inventory.fixErrors')} />
+          )}
+          <Button
+            label={t('common.save')}
+            isDisabled={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        </>
       }>
-      <Card>
-        <FormField form={form} name="name" label={t('inventory.fields.name')} />
-        <FormField
-          form={form}
-          name="assetTag"
-          label={t('common.assetTag')}
-          autoCapitalize="characters"
-          autoCorrect={false}
+      {extraCodes.map(code => (
+        <Notice
+          key={code}
+          tone="info"
+          icon={ScanLine}
+          text={t('inventory.codes.willLinkCode', {code})}
         />
-        <FormField
-          form={form}
-          name="serial"
-          label={t('inventory.fields.serial')}
-          autoCapitalize="characters"
-          autoCorrect={false}
+      ))}
+      {!!props.nfcUid && (
+        <Notice
+          tone="info"
+          icon={Nfc}
+          text={t('inventory.codes.willLinkSticker')}
         />
-        <FormField
-          form={form}
-          name="category"
-          label={t('inventory.fields.category')}
-        />
-        <FormField
-          form={form}
-          name="location"
-          label={t('inventory.fields.location')}
-        />
-      </Card>
-      <RowCard>
-        <SwitchRow
-          icon={Briefcase}
-          label={t('inventory.fields.isCase')}
-          value={form.values.isCase}
-          onChange={isCase => form.setFieldValue('isCase', isCase)}
-        />
-      </RowCard>
+      )}
+      <PhotoField draft={photo} />
+      <ItemIdentityFields form={form} />
+      <ItemCaseFields form={form} itemId={itemId} />
+      <ItemValueFields form={form} />
+      {props.item && (
+        <ItemManagement item={props.item} onDelete={closeItemScreens} />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,8 @@
+import Big from 'big.js';
 import type {TFunction} from 'i18next';
-import {object} from 'yup';
-import {normalizeCode} from '../../domain/codes';
+import {object, string} from 'yup';
+import {wouldFormCycle} from '../../domain/cases';
+import {MAX_ASSET_TAG_LENGTH, normalizeCode} from '../../domain/codes';
 import type {Collection} from '../../domain/Collection';
 import {itemsByCodeKey} from '../../domain/inventory';
 import type {Item} from '../../domain/records';
@@ -9,9 +11,15 @@ import {isOperationOf} from '../../sync/operations/defineOperation';
 import {createItem, updateItem} from '../../sync/operations/items.operations';
 import type {PendingOp} from '../../sync/queue/PendingOp';
 import {trimToNull} from '../../utils/forms';
-import {buildOptionalText, buildRequiredText} from '../../utils/validation';
+import {formatDecimalInput, parseDecimalInput} from '../../utils/numbers';
+import {
+  buildOptionalDecimal,
+  buildOptionalText,
+  buildRequiredText,
+} from '../../utils/validation';
 
-const MAX_TAG_LENGTH = 100;
+const GRAMS_PER_KILOGRAM = 1000;
+const WEIGHT_LIMITS = {max: 100_000, maxFractionDigits: 3};
 
 export type ItemFormValues = ReturnType<typeof toFormValues>;
 
@@ -23,10 +31,27 @@ export function toFormValues(item: Schemas['ItemUpdate']) {
     category: item.category ?? '',
     location: item.location ?? '',
     isCase: item.isCase ?? false,
+    parentCaseId: item.parentCaseId ?? null,
+    dayRate: formatDecimalInput(item.dayRate),
+    replacementValue: formatDecimalInput(item.replacementValue),
+    weight:
+      typeof item.weightGrams === 'number'
+        ? formatDecimalInput(String(item.weightGrams / GRAMS_PER_KILOGRAM))
+        : '',
+    originCountry: item.originCountry ?? '',
   };
 }
 
+function parseMoneyInput(text: string): string | null {
+  const amount = parseDecimalInput(text);
+  return amount && Big(amount).toFixed(2);
+}
+
 export function toItemFields(values: ItemFormValues) {
+  const weight = parseDecimalInput(
+    values.weight,
+    WEIGHT_LIMITS.maxFractionDigits,
+  );
   return {
     name: values.name.trim(),
     assetTag: values.assetTag.trim(),
@@ -34,6 +59,12 @@ export function toItemFields(values: ItemFormValues) {
     category: values.category.trim(),
     location: values.location.trim(),
     isCase: values.isCase,
+    parentCaseId: values.parentCaseId,
+    dayRate: parseMoneyInput(values.dayRate),
+    replacementValue: parseMoneyInput(values.replacementValue),
+    weightGrams:
+      weight === null ? null : Math.round(Number(weight) * GRAMS_PER_KILOGRAM),
+    originCountry: trimToNull(values.originCountry),
   };
 }
 
@@ -48,7 +79,7 @@ export function buildItemSchema(
       .every(({id}) => id === itemId);
   return object({
     name: buildRequiredText(t),
-    assetTag: buildRequiredText(t, MAX_TAG_LENGTH).test(
+    assetTag: buildRequiredText(t, MAX_ASSET_TAG_LENGTH).test(
       'unique',
       t('inventory.errors.asset_tag_used'),
       (tag = '') => isTagFree(tag),
@@ -56,7 +87,26 @@ export function buildItemSchema(
     serial: buildOptionalText(t),
     category: buildOptionalText(t),
     location: buildOptionalText(t),
+    parentCaseId: string()
+      .nullable()
+      .test(
+        'cycle',
+        t('inventory.errors.case_cycle'),
+        caseId => !caseId || !wouldFormCycle(items, itemId, caseId),
+      ),
+    dayRate: buildOptionalDecimal(t),
+    replacementValue: buildOptionalDecimal(t),
+    weight: buildOptionalDecimal(t, WEIGHT_LIMITS),
+    originCountry: buildOptionalText(t),
   });
+}
+
+/** Returns the `codes` that a new item needs besides its asset tag. */
+export function getExtraCodes(
+  codes: readonly string[],
+  assetTag: string,
+): string[] {
+  return codes.filter(code => normalizeCode(code) !== normalizeCode(assetTag));
 }
 
 /** Returns what the user had entered for a rejected creation or edit. */

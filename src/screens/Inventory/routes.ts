@@ -1,13 +1,13 @@
 import type {ScreenDefinition} from '../../navigation/types';
+import {ITEM_DETAIL_SCREENS, type ItemDetailRoutes} from '../ItemDetail/routes';
 import {CaseContentsScreen} from './CaseContentsScreen';
 import {InventoryScreen} from './InventoryScreen';
 import {ItemEditScreen} from './ItemEditScreen';
 import {getItemEditParams} from './itemForm';
 import {PackCaseScreen} from './PackCaseScreen';
 
-export type InventoryRoutes = {
+export type InventoryRoutes = ItemDetailRoutes & {
   Inventory: undefined;
-  ItemDetail: {itemId: string};
   CaseContents: {caseId: string};
   PackCase: {caseId: string};
   ItemEdit:
@@ -21,6 +21,7 @@ export type InventoryRoutes = {
 };
 
 export const INVENTORY_SCREENS: ScreenDefinition[] = [
+  ...ITEM_DETAIL_SCREENS,
   {name: 'Inventory', component: InventoryScreen, path: 'inventory'},
   {
     name: 'ItemEdit',

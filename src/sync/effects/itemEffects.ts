@@ -1,4 +1,5 @@
 import {itemsByParentCase} from '../../domain/inventory';
+import {kitsByItem} from '../../domain/kits';
 import {notesByItem} from '../../domain/notes';
 import type {Collections, Item} from '../../domain/records';
 import type {Schemas} from '../../services/types';
@@ -71,6 +72,11 @@ export function unpackCase(draft: Draft, {id, parentCaseId}: Item): void {
 
 export function removeItem(draft: Draft, item: Item): void {
   unpackCase(draft, item);
+  for (const kit of draft.findRecords('kits', kitsByItem, item.id)) {
+    draft.updateRecord('kits', kit.id, {
+      itemIds: kit.itemIds.filter(id => id !== item.id),
+    });
+  }
   for (const note of draft.findRecords('notes', notesByItem, item.id)) {
     draft.deleteRecord('notes', note.id);
   }

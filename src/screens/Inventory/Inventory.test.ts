@@ -1,0 +1,263 @@
+import {
+  createWorkspace,
+  launchApp,
+  openPath,
+  press,
+  screen,
+  type TestMember,
+  typeInto,
+  waitForServer,
+} from '../../../test/harness';
+
+let admin: TestMember;
+
+beforeEach(async () => {
+  admin = await createWorkspace();
+});
+
+function waitForItem(item: {id: string}, expected: object) {
+  return waitForServer(() => admin.get(`/items/${item.id}`), expected);
+}
+
+describe('the item editor', () => {
+  test('saves amounts that were typed with a decimal comma', async () => {
+    const item = await admin.createItem();
+    await launchApp(admin);
+    await openPath(`edit-item/${item.id}`);
+
+    await typeInto('Replacement value', '1234,56');
+    await typeInto('Weight', '0,89');
+    await press('Save');
+
+    await waitForItem(item, {replacementValue: '1234.56', weightGrams: 890});
+  });
+
+  test('puts the item in the chosen case', async () => {
+    const caseItem = await admin.createItem({name: 'A-cam case', isCase: true});
+    const item = await admin.createItem();
+    await launchApp(admin);
+    await openPath(`edit-item/${item.id}`);
+
+    await press('Packed in');
+    await press('A-cam case');
+    await press('Save');
+
+    await waitForItem(item, {parentCaseId: caseItem.id});
+  });
+
+  test('keeps a scanned URL as a code of the new item', async () => {
+    const code = 'https://old.example/hardware/12';
+    await launchApp(admin);
+    await openPath(`edit-item?scannedCode=${encodeURIComponent(code)}`);
+
+    await typeInto('Name', 'Tripod');
+    await typeInto('Asset tag', 'R-001');
+    await press('Save');
+
+    await waitForServer(() => admin.get('/items'), {
+      results: [{assetTag: 'R-001', codes: [code]}],
+    });
+  });
+
+  test('adds copies offline, and skips a tag that is in use', async () => {
+    const item = await admin.createItem({assetTag: 'P-008'});
+    await admin.createItem({assetTag: 'P-009'});
+    const phone = await launchApp(admin);
+    phone.goOffline();
+    await openPath(`edit-item/${item.id}`);
+
+    await press('Add copies');
+    await typeInto('Number of copies', '2');
+    await press('Add copies');
+    await screen.findByText('2 copies added');
+    await phone.goOnline();
+
+    await waitForServer(() => admin.get('/items?query=P-01'), {
+      results: expect.arrayContaining([
+        expect.objectContaining({assetTag: 'P-010'}),
+        expect.objectContaining({assetTag: 'P-011'}),
+      ]),
+    });
+  });
+
+  test('lets an admin retire a missing item', async () => {
+    const item = await admin.createItem();
+    const checkout = await admin.checkOut([item]);
+    await admin.post(`/checkouts/${checkout.id}/return`, {
+      missingItemIds: [item.id],
+    });
+    await launchApp(admin);
+    await openPath(`edit-item/${item.id}`);
+
+    await press('Retire item');
+    await screen.findByText('Retire Sony FX6?');
+    await press('Retire item');
+
+    await waitForItem(item, {status: 'retired', holderId: null});
+  });
+
+  test('does not offer to delete an item that is out', async () => {
+    const item = await admin.createItem();
+    await admin.checkOut([item]);
+    await launchApp(admin);
+
+    await openPath(`edit-item/${item.id}`);
+
+    expect(await screen.findByText('Delete item')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: 'Delete item'})).toBeNull();
+  });
+
+  test('returns to the inventory after a deletion', async () => {
+    await admin.createItem();
+    await launchApp(admin);
+    await press('Inventory', 'tab');
+    await press('Sony FX6');
+    await press('Edit item');
+
+    await press('Delete item');
+    await press('Delete');
+
+    expect(await screen.findByText('No gear yet')).toBeOnTheScreen();
+    await waitForServer(() => admin.get('/items'), {results: []});
+  });
+});
+
+describe('the item screen', () => {
+  test('names the holder', async () => {
+    const item = await admin.createItem();
+    await (await admin.inviteMember('Jon Keller')).checkOut([item]);
+    await launchApp(admin);
+
+    await openPath(`items/${item.id}`);
+
+    expect(await screen.findByText('With Jon Keller')).toBeOnTheScreen();
+  });
+
+  test('adds a checkout from another phone to the history', async () => {
+    const item = await admin.createItem();
+    await launchApp(admin);
+    await openPath(`items/${item.id}`);
+    await screen.findByText('Added to the inventory');
+
+    await admin.checkOut([item]);
+
+    expect(
+      await screen.findByText('Checked out to Mara Okafor'),
+    ).toBeOnTheScreen();
+  });
+
+  test('says that history needs signal', async () => {
+    const item = await admin.createItem();
+    (await launchApp(admin)).goOffline();
+
+    await openPath(`items/${item.id}`);
+
+    expect(
+      await screen.findByText('History loads when you have signal.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('sends a note that was written offline', async () => {
+    const item = await admin.createItem();
+    const phone = await launchApp(admin);
+    phone.goOffline();
+    await openPath(`items/${item.id}`);
+
+    await press('Note');
+    await typeInto('New note', 'Fan is loud');
+    await press('Add note');
+    await screen.findByText('Pending');
+    await phone.goOnline();
+
+    await waitForServer(() => admin.get(`/items/${item.id}/notes`), {
+      results: [{text: 'Fan is loud'}],
+    });
+  });
+
+  test('removes a code', async () => {
+    const item = await admin.createItem({codes: ['old-1', 'old-2']});
+    await launchApp(admin);
+    await openPath(`items/${item.id}`);
+
+    await press('Remove old-1');
+    await press('Remove');
+
+    await waitForItem(item, {codes: ['old-2']});
+  });
+
+  test('restores a retired item', async () => {
+    const item = await admin.createItem();
+    await admin.post(`/items/${item.id}/retire`);
+    await launchApp(admin);
+    await openPath(`items/${item.id}`);
+
+    await press('Restore item');
+
+    await waitForItem(item, {status: 'available'});
+  });
+
+  test('says when the item was deleted elsewhere', async () => {
+    const item = await admin.createItem();
+    await launchApp(admin);
+    await openPath(`items/${item.id}`);
+
+    await admin.delete(`/items/${item.id}`);
+
+    expect(await screen.findByText('No longer here')).toBeOnTheScreen();
+  });
+});
+
+describe('a case', () => {
+  test('is packed by scanning', async () => {
+    const caseItem = await admin.createItem({isCase: true});
+    const item = await admin.createItem({assetTag: 'A-001'});
+    const phone = await launchApp(admin);
+    await openPath(`cases/${caseItem.id}/pack`);
+
+    await phone.scanCode(' a-001\r\n');
+
+    await waitForItem(item, {parentCaseId: caseItem.id});
+  });
+
+  test('refuses the case that holds it', async () => {
+    const outerCase = await admin.createItem({assetTag: 'K-001', isCase: true});
+    const pouch = await admin.createItem({
+      isCase: true,
+      parentCaseId: outerCase.id,
+    });
+    const phone = await launchApp(admin);
+    await openPath(`cases/${pouch.id}/pack`);
+
+    await phone.scanCode('K-001');
+
+    expect(
+      await screen.findByText("A case can't go inside itself."),
+    ).toBeOnTheScreen();
+  });
+
+  test('is unpacked from its list of contents', async () => {
+    const caseItem = await admin.createItem({name: 'A-cam case', isCase: true});
+    const item = await admin.createItem({parentCaseId: caseItem.id});
+    await launchApp(admin);
+    await openPath(`cases/${caseItem.id}`);
+
+    await press('Take Sony FX6 out');
+
+    await waitForItem(item, {parentCaseId: null});
+  });
+
+  test('is shown again after going back from one of its items', async () => {
+    const caseItem = await admin.createItem({name: 'A-cam case', isCase: true});
+    await admin.createItem({parentCaseId: caseItem.id});
+    await launchApp(admin);
+    await openPath(`items/${caseItem.id}`);
+    await press('Sony FX6');
+    await screen.findByText('Packed in A-cam case');
+
+    await press('Back');
+
+    expect(
+      await screen.findByRole('heading', {name: 'A-cam case'}),
+    ).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,110 @@
+import {useNavigation} from '@react-navigation/native';
+import Barcode from 'lucide-react-native/icons/barcode';
+import Nfc from 'lucide-react-native/icons/nfc';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import X from 'lucide-react-native/icons/x';
+import {useTranslation} from 'react-i18next';
+import {
+  IconButton,
+  IconTile,
+  ListRow,
+  RowCard,
+  SectionHeader,
+  useConfirm,
+} from '../../components';
+import type {Item} from '../../domain/records';
+import {useEnqueue} from '../../hooks';
+import type {OperationRequest} from '../../sync/operations/defineOperation';
+import {
+  removeItemCode,
+  unlinkNfcTag,
+} from '../../sync/operations/itemCommands.operations';
+
+const TILE_SIZE = 40;
+
+/** Everything that identifies the item in a scan. */
+export function ItemCodesSection({item}: {item: Item}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const enqueue = useEnqueue();
+
+  const confirmRemoval = async (
+    title: string,
+    message: string,
+    request: OperationRequest,
+  ) => {
+    if (
+      await confirm({
+        title,
+        message,
+        confirmLabel: t('common.remove'),
+        isDestructive: true,
+      })
+    ) {
+      await enqueue(request);
+    }
+  };
+  const removeCode = (code: string) =>
+    confirmRemoval(
+      t('inventory.codes.removeTitle'),
+      t('inventory.codes.removeMessage', {code}),
+      removeItemCode({itemId: item.id, code}),
+    );
+  const unlinkSticker = () =>
+    confirmRemoval(
+      t('inventory.codes.unlinkTitle'),
+      t('inventory.codes.unlinkMessage'),
+      unlinkNfcTag({itemId: item.id}),
+    );
+
+  return (
+    <>
+      <SectionHeader
+        title={t('inventory.codes.title')}
+        action={{
+          label: t('inventory.codes.printLabel'),
+          onPress: () => navigation.navigate('Labels', {itemIds: [item.id]}),
+        }}
+      />
+      <RowCard>
+        <ListRow
+          title={t('common.assetTag')}
+          subtitle={item.assetTag}
+          leading={<IconTile icon={QrCode} size={TILE_SIZE} />}
+        />
+        {!!item.nfcUid && (
+          <ListRow
+            title={t('inventory.codes.nfcSticker')}
+            subtitle={item.nfcUid}
+            leading={<IconTile icon={Nfc} size={TILE_SIZE} />}
+            action={
+              <IconButton
+                icon={X}
+                label={t('inventory.codes.remove', {
+                  code: t('inventory.codes.nfcSticker'),
+                })}
+                onPress={unlinkSticker}
+              />
+            }
+          />
+        )}
+        {item.codes.map(code => (
+          <ListRow
+            key={code}
+            title={t('inventory.codes.linkedCode')}
+            subtitle={code}
+            leading={<IconTile icon={Barcode} size={TILE_SIZE} />}
+            action={
+              <IconButton
+                icon={X}
+                label={t('inventory.codes.remove', {code})}
+                onPress={() => removeCode(code)}
+              />
+            }
+          />
+        ))}
+      </RowCard>
+    </>
+  );
+}

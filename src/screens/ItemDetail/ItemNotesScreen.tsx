@@ -1,0 +1,81 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Trash from 'lucide-react-native/icons/trash';
+import {useTranslation} from 'react-i18next';
+import {
+  EmptyState,
+  IconButton,
+  ListScreen,
+  MissingRecordScreen,
+  useConfirm,
+} from '../../components';
+import {type GearNote, getItemNotes} from '../../domain/notes';
+import {
+  useCollection,
+  useCurrentMember,
+  useEnqueue,
+  useRecord,
+} from '../../hooks';
+import type {ScreenProps} from '../../navigation/types';
+import {deleteNote} from '../../sync/operations/notes.operations';
+import {useColors} from '../../theme';
+import {NoteComposer} from './NoteComposer';
+import {NoteRow} from './NoteRow';
+
+export function ItemNotesScreen({route}: ScreenProps<'ItemNotes'>) {
+  const {t} = useTranslation();
+  const {itemId, isWriting} = route.params;
+  const colors = useColors();
+  const confirm = useConfirm();
+  const enqueue = useEnqueue();
+  const member = useCurrentMember();
+  const item = useRecord('items', itemId);
+  const notes = getItemNotes(useCollection('notes'), itemId);
+  if (!item) {
+    return <MissingRecordScreen title={t('inventory.notes.title')} />;
+  }
+
+  const confirmDeletion = async (note: GearNote) => {
+    const isConfirmed = await confirm({
+      title: t('inventory.notes.delete.title'),
+      message: t('inventory.notes.delete.message'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await enqueue(deleteNote({noteId: note.id}));
+    }
+  };
+
+  const renderNote = (note: GearNote) => (
+    <NoteRow
+      note={note}
+      action={
+        (note.authorId === member.id || member.role === 'admin') && (
+          <IconButton
+            icon={Trash}
+            color={colors.mutedText}
+            size={18}
+            label={t('inventory.notes.delete.action')}
+            onPress={() => confirmDeletion(note)}
+          />
+        )
+      }
+    />
+  );
+
+  return (
+    <ListScreen
+      title={t('inventory.notes.titleFor', {name: item.name})}
+      rows={notes}
+      renderRow={renderNote}
+      emptyState={
+        <EmptyState
+          icon={FileText}
+          title={t('inventory.notes.empty.title')}
+          hint={t('inventory.notes.empty.hint')}
+        />
+      }
+      footer={<NoteComposer itemId={itemId} autoFocus={isWriting} />}
+    />
+  );
+}

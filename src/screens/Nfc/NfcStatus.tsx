@@ -1,0 +1,89 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Nfc from 'lucide-react-native/icons/nfc';
+import Replace from 'lucide-react-native/icons/replace';
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {type Icon, Text} from '../../components';
+import {radii, spacing, type Tone, useColors} from '../../theme';
+import type {NfcWriteState} from './useNfcWrite';
+
+type Step = NfcWriteState['step'] | 'noItem' | 'unsupported';
+
+interface Appearance {
+  icon: Icon;
+  tone: Tone;
+}
+
+const FAILURE_APPEARANCE: Appearance = {icon: CircleAlert, tone: 'danger'};
+const APPEARANCES: Partial<Record<Step, Appearance>> = {
+  noItem: {icon: Nfc, tone: 'info'},
+  ready: {icon: Nfc, tone: 'info'},
+  waiting: {icon: Nfc, tone: 'info'},
+  occupied: {icon: Replace, tone: 'warning'},
+  written: {icon: Check, tone: 'success'},
+  disabled: {icon: Nfc, tone: 'neutral'},
+  unsupported: {icon: Nfc, tone: 'neutral'},
+};
+
+export function NfcStatus({
+  step,
+  previousItemName,
+}: {
+  step: Step;
+  previousItemName?: string;
+}) {
+  const {t} = useTranslation();
+  const colors = useColors();
+  const {icon: IconComponent, tone} = APPEARANCES[step] ?? FAILURE_APPEARANCE;
+  const {text, background} = colors.tones[tone];
+  const isWaiting = step === 'waiting';
+  const title = t(`nfc.steps.${step}.title`, {name: previousItemName});
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+
+  return (
+    <View style={styles.container}>
+      <View
+        style={[
+          styles.ring,
+          styles.outerRing,
+          {borderColor: isWaiting ? colors.accent : background},
+        ]}>
+        <View style={[styles.ring, {backgroundColor: background}]}>
+          <View
+            style={[
+              styles.ring,
+              {backgroundColor: isWaiting ? colors.accent : colors.card},
+            ]}>
+            <IconComponent
+              color={isWaiting ? colors.onAccent : text}
+              size={52}
+              strokeWidth={1.7}
+            />
+          </View>
+        </View>
+      </View>
+      <Text role="heading" variant="title" align="center">
+        {title}
+      </Text>
+      <Text isMuted align="center">
+        {t(`nfc.steps.${step}.hint`)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.lg,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+  ring: {padding: spacing.xl, borderRadius: radii.round},
+  outerRing: {padding: spacing.lg, marginBottom: spacing.lg, borderWidth: 2},
+});

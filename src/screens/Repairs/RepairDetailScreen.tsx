@@ -1,0 +1,92 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Pencil from 'lucide-react-native/icons/pencil';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  Card,
+  Divider,
+  HeaderButton,
+  ItemRow,
+  joinDetails,
+  MissingRecordScreen,
+  PendingPill,
+  RowCard,
+  Screen,
+  Text,
+} from '../../components';
+import {PhotoTile} from '../../components/items/ItemThumbnail';
+import {usePhotoSource} from '../../components/Photo';
+import {useEnqueue, useIsPending, usePersonName, useRecord} from '../../hooks';
+import type {ScreenProps} from '../../navigation/types';
+import {updateTicket} from '../../sync/operations/repairs.operations';
+import {spacing} from '../../theme';
+import {formatDateTime} from '../../utils/dates';
+import {PhotoViewer} from '../Photos/PhotoViewer';
+import {TicketStatusField} from './TicketStatusField';
+
+const PHOTO_SIZE = 84;
+
+export function RepairDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'RepairDetail'>) {
+  const {t} = useTranslation();
+  const {ticketId} = route.params;
+  const enqueue = useEnqueue();
+  const ticket = useRecord('tickets', ticketId);
+  const item = useRecord('items', ticket?.itemId);
+  const authorName = usePersonName(ticket?.createdBy);
+  const isPending = useIsPending(ticketId);
+  const photoSource = usePhotoSource(ticket);
+  if (!ticket || !item) {
+    return <MissingRecordScreen title={t('repairs.ticket')} />;
+  }
+
+  return (
+    <Screen
+      hasGradient
+      title={t('repairs.ticket')}
+      actions={
+        <HeaderButton
+          icon={Pencil}
+          label={t('repairs.editTicket')}
+          onPress={() => navigation.navigate('RepairEdit', {ticketId})}
+        />
+      }>
+      <RowCard>
+        <ItemRow item={item} />
+      </RowCard>
+      <Card>
+        <View style={styles.report}>
+          <View style={styles.issue}>
+            <Text variant="row" selectable>
+              {ticket.issue}
+            </Text>
+            <Text variant="caption" isMuted>
+              {joinDetails([authorName, formatDateTime(ticket.createdAt)])}
+            </Text>
+            {isPending && <PendingPill />}
+          </View>
+          {photoSource && (
+            <PhotoViewer title={item.name} source={photoSource}>
+              <PhotoTile source={photoSource} icon={Camera} size={PHOTO_SIZE} />
+            </PhotoViewer>
+          )}
+        </View>
+        <Divider />
+        <TicketStatusField
+          item={item}
+          value={ticket.status}
+          onChange={status =>
+            enqueue(updateTicket({ticketId, changes: {status}}))
+          }
+        />
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  report: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md},
+  issue: {flex: 1, alignItems: 'flex-start', gap: spacing.xs},
+});

@@ -1,0 +1,90 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Wrench from 'lucide-react-native/icons/wrench';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Chip,
+  ChipRow,
+  EmptyState,
+  HeaderButton,
+  ListScreen,
+  NoResultsState,
+  SearchField,
+  SyncPill,
+} from '../../components';
+import {useCollection} from '../../hooks';
+import type {ScreenProps} from '../../navigation/types';
+import {isUnresolved} from '../../sync/effects/repairEffects';
+import {searchTickets} from './searchTickets';
+import {TicketRow} from './TicketRow';
+
+const FILTERS = ['unresolved', 'resolved'] as const;
+
+export function RepairsScreen({navigation}: ScreenProps<'Repairs'>) {
+  const {t} = useTranslation();
+  const tickets = useCollection('tickets');
+  const items = useCollection('items');
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('unresolved');
+  const matchesByFilter = useMemo(() => {
+    const matches = searchTickets(tickets, items, query);
+    return {
+      unresolved: matches.filter(isUnresolved),
+      resolved: matches.filter(ticket => !isUnresolved(ticket)),
+    };
+  }, [tickets, items, query]);
+  const addTicket = () => navigation.navigate('RepairEdit');
+
+  return (
+    <ListScreen
+      title={t('repairs.title')}
+      actions={
+        <>
+          <SyncPill isHiddenWhenSynced />
+          <HeaderButton
+            icon={Plus}
+            label={t('repairs.newTicket')}
+            onPress={addTicket}
+          />
+        </>
+      }
+      accessory={
+        <SearchField
+          value={query}
+          onChange={setQuery}
+          placeholder={t('repairs.search')}
+        />
+      }
+      listHeader={
+        tickets.size > 0 && (
+          <ChipRow>
+            {FILTERS.map(name => (
+              <Chip
+                key={name}
+                label={t(`repairs.filters.${name}`, {
+                  count: matchesByFilter[name].length,
+                })}
+                isSelected={name === filter}
+                onPress={() => setFilter(name)}
+              />
+            ))}
+          </ChipRow>
+        )
+      }
+      rows={matchesByFilter[filter]}
+      renderRow={ticket => <TicketRow ticket={ticket} />}
+      emptyState={
+        query.trim() ? (
+          <NoResultsState onClear={() => setQuery('')} />
+        ) : (
+          <EmptyState
+            icon={Wrench}
+            title={t(`repairs.empty.${filter}.title`)}
+            hint={t(`repairs.empty.${filter}.hint`)}
+            action={{label: t('repairs.newTicket'), onPress: addTicket}}
+          />
+        )
+      }
+    />
+  );
+}
