@@ -3,10 +3,7 @@ import {Rows} from './Card';
 import type {Icon} from './Icon';
 import {IconTile} from './IconTile';
 import {ListRow} from './ListRow';
-import {Sheet} from './Sheet';
-
-// iOS cannot present a picker, a share sheet or a dialog while a modal is still being dismissed.
-const DISMISSAL_DELAY_MS = 150;
+import {DISMISSAL_DELAY_MS, Sheet} from './Sheet';
 
 export interface SheetAction {
   icon: Icon;

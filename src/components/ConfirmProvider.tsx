@@ -5,6 +5,7 @@ import Modal from 'react-native-modal';
 import {useRequiredContext} from '../hooks/useRequiredContext';
 import {createStyles, radii, spacing, useColors} from '../theme';
 import {Button} from './Button';
+import {DISMISSAL_DELAY_MS} from './Sheet';
 import {Text} from './Text';
 
 export interface Confirmation {
@@ -33,7 +34,12 @@ export function ConfirmProvider({children}: {children: ReactNode}) {
   >(null);
   const confirm = useCallback<Confirm>(
     confirmation =>
-      new Promise(resolve => setRequest({...confirmation, resolve})),
+      new Promise(resolve =>
+        setTimeout(
+          () => setRequest({...confirmation, resolve}),
+          DISMISSAL_DELAY_MS,
+        ),
+      ),
     [],
   );
 

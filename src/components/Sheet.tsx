@@ -21,6 +21,9 @@ import {createStyles, radii, spacing} from '../theme';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 
+// iOS cannot present a picker, a share sheet or a dialog while a modal is still being dismissed.
+export const DISMISSAL_DELAY_MS = 150;
+
 const SLIDE_DISTANCE = 240;
 const SLIDE_DURATION_MS = 220;
 

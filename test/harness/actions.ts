@@ -19,12 +19,19 @@ export function getVisibleTexts() {
 }
 
 function queryControls(name: string | RegExp, role: Role) {
-  const namedControls = screen.queryAllByRole(role, {name, disabled: false});
+  // The side menu is revealed by an animation, which does not run under Jest.
+  const options = {includeHiddenElements: role === 'menuitem'};
+  const controls = screen.queryAllByRole(role, {...options, disabled: false});
+  const namedControls = screen.queryAllByRole(role, {
+    ...options,
+    name,
+    disabled: false,
+  });
   return namedControls.length > 0
     ? namedControls
-    : screen
-        .queryAllByRole(role, {disabled: false})
-        .filter(control => within(control).queryAllByText(name).length > 0);
+    : controls.filter(
+        control => within(control).queryAllByText(name, options).length > 0,
+      );
 }
 
 /** Presses the enabled control with this name, or else with this text. Of several, the last. */

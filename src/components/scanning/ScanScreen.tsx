@@ -66,6 +66,7 @@ export function ScanScreen({
   } = useScanHandler(onScan);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isTyping, setIsTyping] = useState(false);
+  const typeLabelKey = codeLabel ? 'scanner.typeCode' : 'scanner.typeTag';
   const isCameraBlocked =
     cameraState === 'denied' || cameraState === 'unavailable';
 
@@ -134,7 +135,7 @@ export function ScanScreen({
               isCompact
               variant="onDark"
               icon={KeyboardIcon}
-              label={t(isTyping ? 'scanner.stopTyping' : 'scanner.typeTag')}
+              label={t(isTyping ? 'scanner.stopTyping' : typeLabelKey)}
               onPress={() => setIsTyping(!isTyping)}
             />
           )}

@@ -79,13 +79,17 @@ export class Sender {
 
     if (result.outcome === 'unreachable') {
       store.dispatch(syncStatusActions.setConnection('offline'));
-    } else {
-      this.isBackingOff = true;
     }
     if (result.outcome === 'serverError') {
       store.dispatch(queueActions.countAttempt(operation));
     }
-    this.backoff.scheduleRetry(this.resume);
+    // After the last attempt nothing is left to retry, and the user's Retry must not be delayed.
+    if (this.getNextOperation()) {
+      this.isBackingOff = result.outcome !== 'unreachable';
+      this.backoff.scheduleRetry(this.resume);
+    } else {
+      this.backoff.reset();
+    }
     return false;
   }
 }
