@@ -5,6 +5,7 @@ export {Card, Divider, RowCard, Rows} from './Card';
 export {Checkbox, CheckMark} from './Checkbox';
 export {Chip, ChipRow} from './Chip';
 export {useConfirm} from './ConfirmProvider';
+export {DateRangeRow} from './DateRangeRow';
 export {DateRow} from './DateRow';
 export {EmptyState, ErrorState, NoResultsState} from './EmptyState';
 export {FieldError} from './FieldError';

@@ -65,18 +65,25 @@ export function formatTime(timestamp: DateInput): string {
   return moment(timestamp).format('LT');
 }
 
-/** "Today", "Tomorrow", "Yesterday", or else "Fri 15 Jan". */
-export function formatRelativeDate(date: DateInput): string {
+/** "Today", "Tomorrow", "Yesterday", or else "Fri 15 Jan". Inside a sentence, "today". */
+export function formatRelativeDate(
+  date: DateInput,
+  {isInSentence = false} = {},
+): string {
   const dayCount = moment(date)
     .startOf('day')
     .diff(moment().startOf('day'), 'days');
   const key = (['yesterday', 'today', 'tomorrow'] as const)[dayCount + 1];
-  return key ? i18next.t(`common.${key}`) : formatDate(date);
+  const word = key && i18next.t(`common.${key}`);
+  return (isInSentence ? word?.toLowerCase() : word) ?? formatDate(date);
 }
 
 /** "Today, 07:41" or "Fri 15 Jan, 18:00". */
-export function formatDateTime(timestamp: DateInput): string {
-  return `${formatRelativeDate(timestamp)}, ${formatTime(timestamp)}`;
+export function formatDateTime(
+  timestamp: DateInput,
+  options?: {isInSentence: boolean},
+): string {
+  return `${formatRelativeDate(timestamp, options)}, ${formatTime(timestamp)}`;
 }
 
 /** "11–13 Jan" or "30 Jan – 2 Feb". */

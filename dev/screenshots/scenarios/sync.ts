@@ -14,22 +14,27 @@ export const scenarios: Scenario[] = [
       useDevice,
       capture,
     }) {
-      const lens = await api.post('/items', {
+      const lens = await api.send('POST', '/items', {
         name: 'Sigma 50 f/1.4',
         assetTag: 'L-1',
       });
-      await api.post('/items', {name: 'Sony FX6', assetTag: 'C-1'});
-      const crew = await api.post('/outside-crew', {name: 'Jon Keller'});
+      await api.send('POST', '/items', {name: 'Sony FX6', assetTag: 'C-1'});
+      const crew = await api.send('POST', '/outside-crew', {
+        name: 'Jon Keller',
+      });
       await open('/sync');
       await capture('synced');
 
       await setOffline(true);
-      await api.post('/checkouts', {
+      await api.send('POST', '/checkouts', {
         itemIds: [lens.id],
         assigneeId: crew.id,
         assigneeType: 'crew',
       });
-      await api.post('/items', {name: 'Sachtler Flowtech', assetTag: 'R-1'});
+      await api.send('POST', '/items', {
+        name: 'Sachtler Flowtech',
+        assetTag: 'R-1',
+      });
       await open('/scan');
       await scanCode('L-1');
       await scanCode('C-1');

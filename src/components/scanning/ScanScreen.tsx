@@ -117,7 +117,7 @@ export function ScanScreen({
         </View>
       </View>
 
-      <View style={styles.viewfinder}>
+      <View style={[styles.viewfinder, isCameraBlocked && styles.centered]}>
         {isCameraBlocked && <CameraNotice reason={cameraState} />}
         <ScanFrame feedback={feedback} hasCorners={!isCameraBlocked} />
         <View style={styles.tools}>
@@ -183,14 +183,16 @@ const useStyles = createStyles(colors => ({
   },
   title: {flex: 1},
   torch: {width: sizes.touchTarget},
+  // The frame is anchored at the top, so that it stays still while the sheet grows.
   viewfinder: {
     flex: 1,
     padding: spacing.lg,
     alignItems: 'center',
-    justifyContent: 'center',
+    paddingTop: spacing.xxl,
     gap: spacing.lg,
     overflow: 'hidden',
   },
+  centered: {justifyContent: 'center'},
   tools: {
     flexDirection: 'row',
     flexWrap: 'wrap',

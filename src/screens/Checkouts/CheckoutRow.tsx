@@ -37,7 +37,9 @@ export const CheckoutRow = memo(function CheckoutRowView({
       : t('common.itemCount', {count: itemIds.length});
   const dateText =
     dueAt && !closedAt
-      ? t('checkouts.due', {date: formatRelativeDate(dueAt)})
+      ? t('checkouts.due', {
+          date: formatRelativeDate(dueAt, {isInSentence: true}),
+        })
       : formatRelativeDate(closedAt ?? createdAt);
 
   return (

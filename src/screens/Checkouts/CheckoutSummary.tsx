@@ -26,7 +26,7 @@ export function CheckoutSummary({
       <ListRow
         title={assigneeName}
         subtitle={t('checkouts.takenAt', {
-          date: formatDateTime(checkout.createdAt),
+          date: formatDateTime(checkout.createdAt, {isInSentence: true}),
         })}
         leading={<Avatar name={assigneeName} />}
         trailing={<CheckoutStatusPill checkout={checkout} />}

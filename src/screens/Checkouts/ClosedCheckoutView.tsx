@@ -18,7 +18,7 @@ import {useIsPending, useRecord, useSession} from '../../hooks';
 import {ApiError} from '../../services/ApiError';
 import {fetchCheckout} from '../../services/checkouts.api';
 import type {Schemas} from '../../services/types';
-import {formatDateTime} from '../../utils/dates';
+import {formatShortDate} from '../../utils/dates';
 import {ChecklistsSection} from '../Checklists/ChecklistsSection';
 import {CheckoutSummary} from './CheckoutSummary';
 import {ManifestButton} from './ManifestButton';
@@ -93,7 +93,7 @@ function LineRow({line}: {line: Schemas['CheckoutLinePublic']}) {
   const {t} = useTranslation();
   const item = useRecord('items', line.itemId);
   const rowProps = {
-    subtitle: [line.assetTag, line.closedAt && formatDateTime(line.closedAt)],
+    subtitle: [line.assetTag, line.closedAt && formatShortDate(line.closedAt)],
     trailing: (
       <Pill
         tone={LINE_TONES[line.status]}

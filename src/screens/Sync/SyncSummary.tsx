@@ -70,7 +70,7 @@ export function SyncSummary() {
             <Text variant="caption" isMuted>
               {lastSyncedAt
                 ? t('sync.summary.lastSynced', {
-                    time: formatDateTime(lastSyncedAt),
+                    time: formatDateTime(lastSyncedAt, {isInSentence: true}),
                   })
                 : t('sync.summary.neverSynced')}
             </Text>
