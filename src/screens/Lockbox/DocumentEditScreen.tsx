@@ -7,7 +7,6 @@ import {
   Screen,
   showErrorToast,
   showToast,
-  useConfirm,
 } from '../../components';
 import type {LockboxDoc} from '../../domain/lockbox';
 import {useDiscardGuard, useSession} from '../../hooks';
@@ -35,7 +34,6 @@ function DocumentEditor({doc}: {doc: LockboxDoc}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {api, engine} = useSession();
-  const confirm = useConfirm();
 
   const form = useFormik<DocumentValues>({
     initialValues: {title: doc.title, kind: doc.kind},
@@ -59,20 +57,11 @@ function DocumentEditor({doc}: {doc: LockboxDoc}) {
       await deleteLockboxDoc(api, doc.id);
       showToast(t('lockbox.delete.done'));
       leave(() => navigation.dispatch(StackActions.popTo('Lockbox')));
-    },
-  );
-
-  async function confirmDelete() {
-    const isConfirmed = await confirm({
+    }, {
       title: t('lockbox.delete.title', {title: doc.title}),
       message: t('lockbox.delete.message'),
       confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      deleteDocument();
-    }
-  }
+});
 
   return (
     <Screen
@@ -91,7 +80,7 @@ function DocumentEditor({doc}: {doc: LockboxDoc}) {
         icon={Trash}
         label={t('lockbox.delete.button')}
         isLoading={isDeleting}
-        onPress={confirmDelete}
+        onPress={deleteDocument}
       />
     </Screen>
   );

@@ -14,7 +14,6 @@ import {
   NoResultsState,
   Pill,
   SearchField,
-  SyncPill,
 } from '../../components';
 import {
   getShareLinkStatus,
@@ -56,7 +55,6 @@ function DocumentList() {
       title={t('lockbox.title')}
       actions={
         <>
-          <SyncPill isHiddenWhenSynced />
           <HeaderButton
             icon={KeyRound}
             label={t('lockbox.newCode.title')}

@@ -10,7 +10,6 @@ import {
   RowCard,
   SectionHeader,
   Text,
-  useConfirm,
 } from '../../components';
 import {
   getShareLinkStatus,
@@ -57,24 +56,14 @@ export function ShareLinksSection({docId}: {docId: string}) {
 function ShareLinkRow({link}: {link: ShareLink}) {
   const {t} = useTranslation();
   const {api} = useSession();
-  const confirm = useConfirm();
   const status = getShareLinkStatus(link, useNow());
   const creatorName = usePersonName(link.createdBy);
   const {runAction, isRunning} = useLockboxAction(() =>
-    revokeShareLink(api, link.id),
-  );
-
-  async function confirmRevoke() {
-    const isConfirmed = await confirm({
+    revokeShareLink(api, link.id), {
       title: t('lockbox.links.revokeTitle'),
       message: t('lockbox.links.revokeMessage'),
       confirmLabel: t('lockbox.links.revokeConfirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      runAction();
-    }
-  }
+});
 
   if (status !== 'active') {
     return (
@@ -101,7 +90,7 @@ function ShareLinkRow({link}: {link: ShareLink}) {
           isCompact
           label={t('lockbox.links.revoke')}
           isLoading={isRunning}
-          onPress={confirmRevoke}
+          onPress={runAction}
         />
       }
     />

@@ -1,7 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Card, Screen, Text, useConfirm} from '../../components';
+import {Button, Card, Screen, Text} from '../../components';
 import {
   DecryptionError,
   recoverWorkspaceKey,
@@ -76,23 +76,13 @@ export function UnlockForm({keyId}: {keyId: string}) {
 function LostCodeHelp({keyId}: {keyId: string}) {
   const {t} = useTranslation();
   const {api} = useSession();
-  const confirm = useConfirm();
   const documentCount = useCollection('lockboxDocs').size;
   const {runAction, isRunning} = useLockboxAction(() =>
-    deleteLockboxKey(api, keyId),
-  );
-
-  async function confirmErase() {
-    const isConfirmed = await confirm({
+    deleteLockboxKey(api, keyId), {
       title: t('lockbox.lost.confirmTitle'),
       message: t('lockbox.lost.confirmMessage', {count: documentCount}),
       confirmLabel: t('lockbox.lost.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      runAction();
-    }
-  }
+});
 
   return (
     <Card>
@@ -105,7 +95,7 @@ function LostCodeHelp({keyId}: {keyId: string}) {
         isCompact
         label={t('lockbox.lost.erase')}
         isLoading={isRunning}
-        onPress={confirmErase}
+        onPress={runAction}
       />
     </Card>
   );

@@ -125,6 +125,19 @@ test('altered ciphertext is refused', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a document that was opened offline loads when the connection returns', async () => {
+  const {phone} = await launchUnlockedPhone();
+  await addDocument(phone);
+  phone.goOffline();
+  await screen.findByText(/The Lockbox needs a connection/);
+  await press('View');
+  await screen.findByText('This needs a connection');
+
+  await phone.goOnline();
+
+  expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen();
+});
+
 test('a file over 25 MB is refused when it is chosen', async () => {
   const {phone} = await launchUnlockedPhone();
 

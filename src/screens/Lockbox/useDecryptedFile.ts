@@ -1,5 +1,6 @@
 import {useEffect, useEffectEvent, useState} from 'react';
-import {useDevice, useSession} from '../../hooks';
+import {useAppSelector, useDevice, useSession} from '../../hooks';
+import {isConnectionError} from '../../services/ApiError';
 import {downloadDocument} from './documentTransfers';
 import type {UnlockedDocument} from './LockboxGate';
 import {useTemporaryFile} from './useTemporaryFile';
@@ -32,10 +33,18 @@ export function useDecryptedFile({doc, workspaceKey}: UnlockedDocument) {
     return () => controller.abort();
   }, [doc.id, attemptCount]);
 
-  return {
-    file,
+  const retry = () => setAttemptCount(count => count + 1);
+  const isOnline = useAppSelector(state => state.syncStatus.connection === 'online');
+  const retryAfterOutage = useEffectEvent(() => isConnectionError(error) && retry());
+  useEffect(() => {
+    if (isOnline) {
+      retryAfterOutage();
+    }
+  }, [isOnline]);
+
+  return {file,
     progress,
     error,
-    retry: () => setAttemptCount(attemptCount + 1),
+    retry,
   };
 }
