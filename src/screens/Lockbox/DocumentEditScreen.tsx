@@ -2,12 +2,7 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import {useFormik} from 'formik';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
-import {
-  Button,
-  Screen,
-  showErrorToast,
-  showToast,
-} from '../../components';
+import {Button, Screen, showErrorToast, showToast} from '../../components';
 import type {LockboxDoc} from '../../domain/lockbox';
 import {useDiscardGuard, useSession} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
@@ -57,11 +52,13 @@ function DocumentEditor({doc}: {doc: LockboxDoc}) {
       await deleteLockboxDoc(api, doc.id);
       showToast(t('lockbox.delete.done'));
       leave(() => navigation.dispatch(StackActions.popTo('Lockbox')));
-    }, {
+    },
+    {
       title: t('lockbox.delete.title', {title: doc.title}),
       message: t('lockbox.delete.message'),
       confirmLabel: t('common.delete'),
-});
+    },
+  );
 
   return (
     <Screen

@@ -58,12 +58,14 @@ function ShareLinkRow({link}: {link: ShareLink}) {
   const {api} = useSession();
   const status = getShareLinkStatus(link, useNow());
   const creatorName = usePersonName(link.createdBy);
-  const {runAction, isRunning} = useLockboxAction(() =>
-    revokeShareLink(api, link.id), {
+  const {runAction, isRunning} = useLockboxAction(
+    () => revokeShareLink(api, link.id),
+    {
       title: t('lockbox.links.revokeTitle'),
       message: t('lockbox.links.revokeMessage'),
       confirmLabel: t('lockbox.links.revokeConfirm'),
-});
+    },
+  );
 
   if (status !== 'active') {
     return (

@@ -77,12 +77,14 @@ function LostCodeHelp({keyId}: {keyId: string}) {
   const {t} = useTranslation();
   const {api} = useSession();
   const documentCount = useCollection('lockboxDocs').size;
-  const {runAction, isRunning} = useLockboxAction(() =>
-    deleteLockboxKey(api, keyId), {
+  const {runAction, isRunning} = useLockboxAction(
+    () => deleteLockboxKey(api, keyId),
+    {
       title: t('lockbox.lost.confirmTitle'),
       message: t('lockbox.lost.confirmMessage', {count: documentCount}),
       confirmLabel: t('lockbox.lost.confirm'),
-});
+    },
+  );
 
   return (
     <Card>

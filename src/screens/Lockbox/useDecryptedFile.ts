@@ -34,17 +34,17 @@ export function useDecryptedFile({doc, workspaceKey}: UnlockedDocument) {
   }, [doc.id, attemptCount]);
 
   const retry = () => setAttemptCount(count => count + 1);
-  const isOnline = useAppSelector(state => state.syncStatus.connection === 'online');
-  const retryAfterOutage = useEffectEvent(() => isConnectionError(error) && retry());
+  const isOnline = useAppSelector(
+    state => state.syncStatus.connection === 'online',
+  );
+  const retryAfterOutage = useEffectEvent(
+    () => isConnectionError(error) && retry(),
+  );
   useEffect(() => {
     if (isOnline) {
       retryAfterOutage();
     }
   }, [isOnline]);
 
-  return {file,
-    progress,
-    error,
-    retry,
-  };
+  return {file, progress, error, retry};
 }

@@ -7,7 +7,10 @@ import {useSession} from '../../hooks';
  * Runs a request that needs a connection, shows its failure, and pulls its result.
  * With `confirmation`, the action is destructive and asks first.
  */
-export function useLockboxAction(action: () => Promise<unknown>, confirmation?: Confirmation): {runAction: () => void; isRunning: boolean} {
+export function useLockboxAction(
+  action: () => Promise<unknown>,
+  confirmation?: Confirmation,
+): {runAction: () => void; isRunning: boolean} {
   const {engine} = useSession();
   const confirm = useConfirm();
   const {mutate, isPending} = useMutation({
@@ -18,7 +21,9 @@ export function useLockboxAction(action: () => Promise<unknown>, confirmation?: 
 
   function runAction() {
     if (confirmation) {
-      confirm({...confirmation, isDestructive: true}).then(isConfirmed => isConfirmed && mutate());
+      confirm({...confirmation, isDestructive: true}).then(
+        isConfirmed => isConfirmed && mutate(),
+      );
     } else {
       mutate();
     }
