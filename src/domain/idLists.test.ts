@@ -3,8 +3,8 @@ import {applyIdListChange, getIdListChange, toggleId} from './idLists';
 
 const idList = fc.uniqueArray(fc.constantFrom('a', 'b', 'c', 'd', 'e'));
 
-test('the change between two lists turns the first into the second', () => {
-  fc.assert(
+test('the change between two lists turns the first into the second', async () => {
+  await fc.assert(
     fc.property(idList, idList, (previousIds, nextIds) => {
       const change = getIdListChange(previousIds, nextIds) ?? {
         add: [],

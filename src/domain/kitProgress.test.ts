@@ -125,9 +125,9 @@ describe('extra gear', () => {
     expect(getExtraGear(builder.build(), shoot)).toEqual([]);
   });
 
-  test('each item that is out for a shoot is returned with either its kit or the extra gear', () => {
+  test('each item that is out for a shoot is returned with either its kit or the extra gear', async () => {
     const itemPlan = fc.record({isInKit: fc.boolean(), isPickup: fc.boolean()});
-    fc.assert(
+    await fc.assert(
       fc.property(
         fc.array(itemPlan, {maxLength: 8}),
         fc.boolean(),
