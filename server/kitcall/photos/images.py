@@ -9,7 +9,7 @@ from kitcall.core.errors import InvalidInputError, TooLargeError
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_PHOTO_SIZE = (1600, 1600)
-MAX_THUMBNAIL_SIZE = (320, 320)
+MAX_THUMBNAIL_SIZE = (480, 480)
 JPEG_QUALITY = 82
 # A small file can declare a huge image. A JPEG is decoded at reduced scale, and others are not.
 MAX_SOURCE_PIXEL_COUNT = 64_000_000

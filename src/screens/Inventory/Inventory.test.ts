@@ -6,6 +6,7 @@ import {
   screen,
   type TestMember,
   typeInto,
+  waitFor,
   waitForServer,
 } from '../../../test/harness';
 
@@ -18,6 +19,33 @@ beforeEach(async () => {
 function waitForItem(item: {id: string}, expected: object) {
   return waitForServer(() => admin.get(`/items/${item.id}`), expected);
 }
+
+test.each(['etagere', 'étagère'])(
+  'a search for "%s" finds Étagère',
+  async query => {
+    await admin.createItem({name: 'Étagère'});
+    await admin.createItem({name: 'Tripod'});
+    await launchApp(admin);
+    await press('Inventory', 'tab');
+
+    await typeInto('Name, serial or tag', query);
+
+    await waitFor(() => expect(screen.queryByText('Tripod')).toBeNull());
+    expect(screen.getByText('Étagère')).toBeOnTheScreen();
+  },
+);
+
+test('an unknown code can be linked to an existing item', async () => {
+  const item = await admin.createItem();
+  const phone = await launchApp(admin);
+  await press('Scan');
+  await phone.scanCode('036000291452');
+
+  await press('Link to an existing item');
+  await press('Sony FX6');
+
+  await waitForItem(item, {codes: ['036000291452']});
+});
 
 describe('the item editor', () => {
   test('saves amounts that were typed with a decimal comma', async () => {

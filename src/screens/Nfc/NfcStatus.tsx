@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Nfc from 'lucide-react-native/icons/nfc';
-import Replace from 'lucide-react-native/icons/replace';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
@@ -21,7 +21,7 @@ const APPEARANCES: Partial<Record<Step, Appearance>> = {
   noItem: {icon: Nfc, tone: 'info'},
   ready: {icon: Nfc, tone: 'info'},
   waiting: {icon: Nfc, tone: 'info'},
-  occupied: {icon: Replace, tone: 'warning'},
+  occupied: {icon: TriangleAlert, tone: 'warning'},
   written: {icon: Check, tone: 'success'},
   disabled: {icon: Nfc, tone: 'neutral'},
   unsupported: {icon: Nfc, tone: 'neutral'},

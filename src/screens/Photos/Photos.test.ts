@@ -2,7 +2,6 @@ import {
   createWorkspace,
   launchApp,
   openPath,
-  openSection,
   type Phone,
   press,
   screen,
@@ -103,7 +102,7 @@ test('a file that is not an image is explained on the Sync screen', async () => 
   await saveWithPhoto(phone, Buffer.from('not an image'));
   await waitForEditorToClose();
 
-  await openSection('Sync');
+  await press('Sync: 1 to review');
 
   expect(
     await screen.findByText("That file isn't a JPEG, PNG or WebP image."),

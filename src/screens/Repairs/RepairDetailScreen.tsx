@@ -21,6 +21,9 @@ import type {ScreenProps} from '../../navigation/types';
 import {updateTicket} from '../../sync/operations/repairs.operations';
 import {spacing} from '../../theme';
 import {formatDateTime} from '../../utils/dates';
+import {CommentComposer} from '../Comments/CommentComposer';
+import {CommentsSection} from '../Comments/CommentsSection';
+import {useScrollToEnd} from '../Comments/useScrollToEnd';
 import {PhotoViewer} from '../Photos/PhotoViewer';
 import {TicketStatusField} from './TicketStatusField';
 
@@ -38,6 +41,7 @@ export function RepairDetailScreen({
   const authorName = usePersonName(ticket?.createdBy);
   const isPending = useIsPending(ticketId);
   const photoSource = usePhotoSource(ticket);
+  const {scrollRef, scrollToEnd} = useScrollToEnd();
   if (!ticket || !item) {
     return <MissingRecordScreen title={t('repairs.ticket')} />;
   }
@@ -51,6 +55,15 @@ export function RepairDetailScreen({
           icon={Pencil}
           label={t('repairs.editTicket')}
           onPress={() => navigation.navigate('RepairEdit', {ticketId})}
+        />
+      }
+      scrollRef={scrollRef}
+      footer={
+        <CommentComposer
+          key={ticketId}
+          parentType="ticket"
+          parentId={ticketId}
+          onSent={scrollToEnd}
         />
       }>
       <RowCard>
@@ -82,6 +95,7 @@ export function RepairDetailScreen({
           }
         />
       </Card>
+      <CommentsSection parentType="ticket" parentId={ticketId} />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Chip, FieldError, Notice, Text, useConfirm} from '../../components';
 import type {Item, RepairTicket} from '../../domain/records';
+import {isUnresolved} from '../../sync/effects/repairEffects';
 import {spacing} from '../../theme';
 
 type Status = RepairTicket['status'];
@@ -25,7 +26,6 @@ export function TicketStatusField({
   const confirm = useConfirm();
   const [isScrapRefused, setIsScrapRefused] = useState(false);
   const isOut = item?.status === 'checked_out';
-  const isUnresolved = value === 'open' || value === 'in_progress';
 
   const confirmScrapping = async () => {
     setIsScrapRefused(isOut);
@@ -70,7 +70,7 @@ export function TicketStatusField({
           <FieldError message={t('inventory.errors.item_checked_out')} />
         )}
       </View>
-      {isOut && isUnresolved && (
+      {isOut && isUnresolved({status: value}) && (
         <Notice tone="info" text={t('repairs.itemIsOut')} />
       )}
       {item?.status === 'retired' && value !== 'scrapped' && (

@@ -2,12 +2,13 @@ import {createGroupIndex} from '../../domain/indexes';
 import type {Item, RepairTicket} from '../../domain/records';
 import type {OperationContext} from '../operations/defineOperation';
 import type {Draft} from '../view/Draft';
+import {deleteThread} from './collaborationEffects';
 
 export const ticketsByItem = createGroupIndex<RepairTicket>(
   ticket => ticket.itemId,
 );
 
-export function isUnresolved({status}: RepairTicket): boolean {
+export function isUnresolved({status}: Pick<RepairTicket, 'status'>): boolean {
   return status === 'open' || status === 'in_progress';
 }
 
@@ -51,5 +52,6 @@ export function refreshRepairStatus(draft: Draft, itemId: string): void {
 }
 
 export function removeTicket(draft: Draft, ticketId: string): void {
+  deleteThread(draft, ticketId);
   draft.deleteRecord('tickets', ticketId);
 }

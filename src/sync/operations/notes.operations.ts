@@ -22,7 +22,9 @@ export const createNote = defineOperation<{
       });
     }
   },
-  getTitle: (t, _, name) => t('inventory.operations.createNote', {name}),
+  // The text stays readable on the Sync screen if the note is rejected.
+  getTitle: (t, {text}, name) =>
+    t('inventory.operations.createNote', {name, text}),
   getSubject: getItemName,
   getCreatedIds: ({id}) => [id],
 });
