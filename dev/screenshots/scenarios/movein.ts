@@ -1,4 +1,4 @@
-import type {Page, Schemas} from '../../../src/services/types';
+import type {Schemas} from '../../../src/services/types';
 import type {Scenario} from '../scenario';
 
 export const scenarios: Scenario[] = [
@@ -62,19 +62,19 @@ export const scenarios: Scenario[] = [
       const itemIds: string[] = [];
       for (const [index, item] of items.entries()) {
         const body = {assetTag: `M-${index + 1}`, ...item};
-        itemIds.push(
-          (await api.post<Schemas['ItemPublic']>('/items', body)).id,
-        );
+        itemIds.push((await api.send('POST', '/items', body)).id);
       }
-      const {id: assigneeId} = await api.get<Schemas['Profile']>('/me');
-      await api.post('/checkouts', {
+      const {id: assigneeId} = await api.send<Schemas['Profile']>('GET', '/me');
+      await api.send('POST', '/checkouts', {
         itemIds,
         assigneeId,
         assigneeType: 'member',
       });
-      const {results} =
-        await api.get<Page<Schemas['CheckoutPublic']>>('/checkouts');
-      await open(`/manifest?checkoutId=${results[0]?.id}`);
+      const {results} = await api.send<Page<Schemas['CheckoutPublic']>>(
+        'GET',
+        '/checkouts',
+      );
+      await open(`/manifest?checkoutId=${checkout.id}`);
       await capture('incomplete');
     },
   },

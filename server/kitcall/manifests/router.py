@@ -9,7 +9,7 @@ from kitcall.exports.spreadsheets import SpreadsheetFormat, describe_responses
 from kitcall.manifests import service
 from kitcall.manifests.documents import build_csv_response, build_pdf_response
 from kitcall.manifests.schemas import Manifest
-from kitcall.pdf.responses import PdfResponse
+from kitcall.pdf.responses import PDF_RESPONSES
 
 router = APIRouter(tags=["manifests"])
 
@@ -35,8 +35,8 @@ async def get_shoot_manifest(manifest: ShootManifestDep) -> Manifest:
     return manifest
 
 
-@router.get("/shoots/{shoot_id}/manifest/pdf", response_class=PdfResponse)
-async def get_shoot_manifest_pdf(manifest: ShootManifestDep, caller: CallerDep) -> PdfResponse:
+@router.get("/shoots/{shoot_id}/manifest/pdf", response_class=Response, responses=PDF_RESPONSES)
+async def get_shoot_manifest_pdf(manifest: ShootManifestDep, caller: CallerDep) -> Response:
     return await build_pdf_response(manifest, caller.workspace)
 
 
@@ -50,10 +50,10 @@ async def get_checkout_manifest(manifest: CheckoutManifestDep) -> Manifest:
     return manifest
 
 
-@router.get("/checkouts/{checkout_id}/manifest/pdf", response_class=PdfResponse)
-async def get_checkout_manifest_pdf(
-    manifest: CheckoutManifestDep, caller: CallerDep
-) -> PdfResponse:
+@router.get(
+    "/checkouts/{checkout_id}/manifest/pdf", response_class=Response, responses=PDF_RESPONSES
+)
+async def get_checkout_manifest_pdf(manifest: CheckoutManifestDep, caller: CallerDep) -> Response:
     return await build_pdf_response(manifest, caller.workspace)
 
 
