@@ -8,12 +8,14 @@ from sqlmodel import select
 
 from kitcall.checkouts.schemas import MAX_LINE_COUNT, CheckoutCreate
 from kitcall.checkouts.service import open_checkout
+from kitcall.core.errors import InvalidInputError
 from kitcall.core.text import fold_text
 from kitcall.crew.models import OutsideCrew
 from kitcall.imports.planned import Assignee, Plan
 from kitcall.items.models import ItemEventKind
 from kitcall.kits.id_lists import IdListChange
 from kitcall.kits.models import Kit
+from kitcall.kits.schemas import MAX_KIT_ITEM_COUNT
 from kitcall.kits.service import apply_item_change
 from kitcall.writes.transaction import Transaction
 
@@ -45,7 +47,7 @@ async def save_checkouts(transaction: Transaction, plan: Plan) -> None:
 
 async def save_kits(transaction: Transaction, plan: Plan) -> None:
     """Add each item to the kit that its row names, and create the kits that are missing."""
-    kit_items = [item for item in plan.items.values() if item.kit_name]
+    kit_items = [item for item in plan.items.values() if item.new_kit_name]
     if not kit_items:
         return
     workspace_id = transaction.workspace.id
@@ -56,15 +58,15 @@ async def save_kits(transaction: Transaction, plan: Plan) -> None:
 
     item_ids_by_name: dict[str, list[UUID]] = defaultdict(list)
     for item in kit_items:
-        name = fold_text(item.kit_name)
+        name = fold_text(item.new_kit_name)
         if name not in kits_by_name:
-            kits_by_name[name] = Kit(workspace_id=workspace_id, id=uuid4(), name=item.kit_name)
+            kits_by_name[name] = Kit(workspace_id=workspace_id, id=uuid4(), name=item.new_kit_name)
         item_ids_by_name[name].append(item.id)
 
     for name, item_ids in item_ids_by_name.items():
         kit = kits_by_name[name]
-        previous_item_ids = kit.item_ids
-        # The size limit that applies is the kit's, which apply_item_change checks.
-        await apply_item_change(transaction, kit, IdListChange.model_construct(add=item_ids))
-        if kit.item_ids != previous_item_ids:
-            transaction.save_record(kit)
+        if len(kit.item_ids) + len(item_ids) > MAX_KIT_ITEM_COUNT:
+            message = f"the kit {kit.name!r} would have more than {MAX_KIT_ITEM_COUNT} items"
+            raise InvalidInputError("list_too_long", message)
+        await apply_item_change(transaction, kit, IdListChange(add=item_ids))
+        transaction.save_record(kit)

@@ -120,6 +120,7 @@ class CellReader:
         if amount is None or amount > MAX_AMOUNT or (unit and not is_currency(unit)):
             self.report_problem(field, ProblemCode.INVALID_NUMBER, cell)
             return None
+        unit = unit or self.formats.header_currencies[self.columns[field][0]]
         is_foreign = unit and not is_workspace_currency(unit, self.currency)
         if is_foreign and field not in self._foreign_currency_fields:
             self._foreign_currency_fields.add(field)

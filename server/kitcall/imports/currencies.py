@@ -6,6 +6,13 @@ from babel import numbers
 CURRENCY_SYMBOL = re.compile(r"[A-Z]{0,3}[$¢-¥\u20a0-\u20c0]")
 CURRENCY_WORDS = {"EURO": "EUR", "EUROS": "EUR", "FR": "CHF", "SFR": "CHF", "KR": "KR", "ZŁ": "PLN"}
 PER_DAY_SUFFIX = re.compile(r"(/|PER|PRO|POR)\s*(DAY|D|TAG|DÍA)$")
+HEADER_UNIT = re.compile(r"[(\[]([^()\[\]]{1,8})[)\]]$")
+
+
+def find_header_currency(header: str) -> str:
+    """Return the currency of a header such as `Value (EUR)`, or an empty string."""
+    match = HEADER_UNIT.search(header)
+    return match[1] if match and is_currency(match[1]) else ""
 
 
 def normalize_currency(unit: str) -> str:

@@ -18,11 +18,13 @@ YEAR_FIRST_OR_NAMED_MONTH = re.compile(r"\d{4}[./-]\d|\d{8}$|.*[A-Za-z]{3}")
 DEFAULT_DATES = (datetime.fromisoformat("2000-01-01"), datetime.fromisoformat("2004-03-02"))
 
 
-@lru_cache(maxsize=4096)
 def parse_date(text: str) -> dict[DateOrder, datetime]:
     """Return the date under each order that fits `text`. Empty if it is not a complete date."""
-    if len(text) > MAX_DATE_LENGTH:
-        return {}
+    return parse_short_text(text) if len(text) <= MAX_DATE_LENGTH else {}
+
+
+@lru_cache(maxsize=4096)
+def parse_short_text(text: str) -> dict[DateOrder, datetime]:
     if ISO_DATE.fullmatch(text):
         # The commonest form, which dateutil reads many times more slowly.
         with suppress(ValueError):

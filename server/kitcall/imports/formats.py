@@ -6,6 +6,7 @@ from dataclasses import dataclass, field
 from typing import TypeVar
 
 from kitcall.imports.columns import ColumnIndexes
+from kitcall.imports.currencies import find_header_currency
 from kitcall.imports.dates import parse_date
 from kitcall.imports.fields import ImportField
 from kitcall.imports.numbers import find_weight_unit, parse_number
@@ -38,6 +39,7 @@ class Formats:
     decimal_separators: dict[int, DecimalSeparator] = field(default_factory=dict)
     date_orders: dict[int, DateOrder] = field(default_factory=dict)
     weight_unit: WeightUnit | None = None
+    header_currencies: list[str] = field(default_factory=list)
     questions: list[ImportQuestion] = field(default_factory=list)
 
 
@@ -49,7 +51,7 @@ def choose_reading(readings: Mapping[FormatT, ValueT], column_format: FormatT | 
 
 
 def resolve_formats(sheet: Sheet, columns: ColumnIndexes, options: ImportOptions) -> Formats:
-    formats = Formats()
+    formats = Formats(header_currencies=list(map(find_header_currency, sheet.headers)))
 
     def resolve_columns(
         fields: tuple[ImportField, ...],

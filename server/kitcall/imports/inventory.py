@@ -10,10 +10,12 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kitcall.accounts.models import Member
 from kitcall.core.records import split_into_batches
+from kitcall.core.text import fold_text
 from kitcall.crew.models import OutsideCrew
 from kitcall.imports.rows import ImportRow
 from kitcall.items.code_keys import normalize_code, normalize_nfc_uid
 from kitcall.items.models import Item, ItemCode
+from kitcall.kits.models import Kit
 from kitcall.notes.models import GearNote
 
 GENERATED_TAG_PREFIX = "KC-"
@@ -37,6 +39,7 @@ DEFAULT_VALUES: dict[str, Any] = {
 ITEM = inspect(Item, raiseerr=True).columns
 CODE = inspect(ItemCode, raiseerr=True).columns
 NOTE = inspect(GearNote, raiseerr=True).columns
+KIT = inspect(Kit, raiseerr=True).columns
 CREW = inspect(OutsideCrew, raiseerr=True).columns
 MEMBER = inspect(Member, raiseerr=True).columns
 LOADED_COLUMNS = [ITEM[name] for name in ("id", "status", "holder_id", *DEFAULT_VALUES)]
@@ -53,6 +56,8 @@ class Inventory:
     generated_tag_keys: list[str] = field(default_factory=list)
     # Of the items that a row with a note may describe, as (item id, text).
     notes: set[tuple[UUID, str]] = field(default_factory=set)
+    # As (item id, folded kit name).
+    kit_memberships: set[tuple[str, str]] = field(default_factory=set)
     member_ids_by_email: dict[str, UUID] = field(default_factory=dict)
     names_by_member_id: dict[UUID, str] = field(default_factory=dict)
     names_by_crew_id: dict[UUID, str] = field(default_factory=dict)
@@ -124,6 +129,10 @@ async def load_inventory(
             inventory.notes.update(
                 (note.item_id, note.text) for note in await connection.execute(notes)
             )
+
+    for kit in await connection.execute(select_in_workspace(KIT.name, KIT.item_ids)):
+        kit_name = fold_text(kit.name)
+        inventory.kit_memberships.update((item_id, kit_name) for item_id in kit.item_ids)
 
     members = select_in_workspace(MEMBER.id, MEMBER.name, MEMBER.email).where(MEMBER.is_active)
     for member in await connection.execute(members):

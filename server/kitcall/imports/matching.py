@@ -18,12 +18,14 @@ PRODUCT_BARCODE = re.compile(r"[0-9]{8}|[0-9]{12,14}")
 
 
 def count_code_keys(rows: Sequence[ImportRow]) -> Counter[str]:
-    """Count the rows on which each code appears, as a tag or as a code."""
-    return Counter(
-        key
+    """Count the items on which each code appears, as a tag or as a code."""
+    claims = {
+        (normalize_code(code), row.asset_tag.upper() or row.number)
         for row in rows
-        for key in {normalize_code(code) for code in (row.asset_tag, *row.codes) if code}
-    )
+        for code in (row.asset_tag, *row.codes)
+        if code
+    }
+    return Counter(key for key, _ in claims)
 
 
 def get_serial_key(row: ImportRow) -> str:

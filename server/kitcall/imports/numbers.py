@@ -2,7 +2,6 @@
 
 import re
 from decimal import Decimal
-from functools import lru_cache
 from typing import NamedTuple
 
 from kitcall.imports.schemas import DecimalSeparator, WeightUnit
@@ -40,7 +39,6 @@ class ParsedNumber(NamedTuple):
     unit: str
 
 
-@lru_cache(maxsize=1024)
 def parse_number(cell: Cell) -> ParsedNumber:
     """Read a number that is not negative."""
     if isinstance(cell, float):

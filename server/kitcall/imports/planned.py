@@ -29,7 +29,7 @@ class PlannedItem:
     new_code_keys: list[str] = field(default_factory=list)
     is_tag_generated: bool = False
     new_note: str = ""
-    kit_name: str = ""
+    new_kit_name: str = ""
     # These three apply to a new item only.
     status: ItemStatus = ItemStatus.AVAILABLE
     assignee: Assignee | None = None
@@ -43,7 +43,7 @@ class PlannedItem:
     def get_action(self) -> ImportAction:
         if self.stored is None:
             return ImportAction.CREATE
-        is_changed = self.new_note or self.get_changed_columns()
+        is_changed = self.new_note or self.new_kit_name or self.get_changed_columns()
         return ImportAction.UPDATE if is_changed else ImportAction.UNCHANGED
 
 

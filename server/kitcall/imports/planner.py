@@ -41,7 +41,11 @@ class Planner:
             item = build_planned_item(item_id, row.number, self.inventory.items.get(item_id))
             self.plan.items[item_id] = item
             item.values.update(row.values)
-            item.kit_name = row.kit_name
+            if row.kit_name:
+                membership = (str(item_id), fold_text(row.kit_name))
+                item.new_kit_name = (
+                    "" if membership in self.inventory.kit_memberships else row.kit_name
+                )
             item.new_note = "" if (item_id, row.note) in self.inventory.notes else row.note
             self.plan_tag(item, row.asset_tag)
             self.plan_codes(item, row.codes, matcher.code_key_counts)
@@ -116,7 +120,7 @@ class Planner:
                 item.assignee = assignee or self.add_crew(custody.holder)
         elif custody.holder:
             if assignee is None or assignee.id != item.stored.holder_id:
-                self.report_problem(item, ImportField.STATUS, ProblemCode.STATUS_KEPT)
+                self.report_problem(item, ImportField.HOLDER_NAME, ProblemCode.STATUS_KEPT)
         elif custody.status not in (None, item.stored.status):
             self.report_problem(item, ImportField.STATUS, ProblemCode.STATUS_KEPT)
 

@@ -130,4 +130,8 @@ def build_changes(plan: Plan, inventory: Inventory, item: PlannedItem) -> list[I
     if item.stored is not None and item.new_note:
         note = item.new_note[:MAX_SAMPLE_LENGTH]
         changes.append(ImportChange(field=ImportField.NOTES, old_value="", new_value=note))
+    if item.stored is not None and item.new_kit_name:
+        changes.append(
+            ImportChange(field=ImportField.KIT, old_value="", new_value=item.new_kit_name)
+        )
     return changes

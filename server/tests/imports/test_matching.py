@@ -18,6 +18,7 @@ from tests.support.imports import (
         pytest.param("Name,Serial\nLens,1\nBody,1\n", id="shared serial"),
         pytest.param("Name,EAN\nCard,4006381333931\nCard,4006381333931\n", id="shared code"),
         pytest.param("Name,Case\nLens,Lens case\nCap,Lens case\n", id="new case"),
+        pytest.param("Name,Kit\nLens,Doc kit\n", id="kit"),
         pytest.param("Name,Qty\nCable,3\n", id="quantity"),
     ],
 )
@@ -106,6 +107,20 @@ async def test_repeated_tag_skips_later_row(admin):
     preview = await preview_file(admin, "Name,Tag\nTripod,A-1\nSlate,a-1\n")
 
     assert list_problems(preview) == [(3, "Tag", "duplicate_item")]
+
+
+async def test_repeated_row_leaves_code_with_first(admin):
+    items = await import_items(admin, "Name,Tag,QR\nTripod,A-1,OLD-1\nTripod,A-1,OLD-1\n")
+
+    assert items["Tripod"]["codes"] == ["OLD-1"]
+
+
+async def test_joining_kit_is_an_update(admin):
+    await create_item(admin, assetTag="A-1")
+
+    counts = await import_file(admin, "Name,Tag,Kit\nSony FX6,A-1,Doc kit\n")
+
+    assert counts["updatedCount"] == 1
 
 
 async def test_code_of_another_item_is_named(admin):

@@ -44,6 +44,12 @@ async def test_foreign_currency_is_named_once(admin):
     assert list_problems(preview) == [(2, "Value", "foreign_currency")]
 
 
+async def test_foreign_currency_in_header_is_named(admin):
+    preview = await preview_file(admin, "Name,Value (GBP)\nTripod,500\n")
+
+    assert list_problems(preview) == [(2, "Value (GBP)", "foreign_currency")]
+
+
 async def test_other_cells_settle_ambiguous_amount(admin):
     items = await import_items(admin, "Name;Value\nTripod;1.234\nSlate;12,50\n")
 

@@ -14,7 +14,7 @@ import {OUTCOME_TONES} from './outcomeDisplay';
 // Below this width, in points at the normal text size, four labels do not fit in a row.
 const MIN_SINGLE_ROW_WIDTH = 380;
 
-export function CountProgress({groups}: {groups: ItemIdsByOutcome}) {
+function CountProgress({groups}: {groups: ItemIdsByOutcome}) {
   const {t} = useTranslation();
   const found = groups.foundItemIds.length;
   const total = countExpectedOnSite(groups);
@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
   figures: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
   figure: {
     flexGrow: 1,
+    minWidth: 70,
     padding: 6,
     alignItems: 'center',
     borderWidth: 2,
