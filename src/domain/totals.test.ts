@@ -10,7 +10,7 @@ test.each(vectors)('totals match the shared vector: $name', vector => {
   expect(computeTotals(vector)).toEqual(vector.expected);
 });
 
-test('the total equals the formula in integer arithmetic, rounded half up', () => {
+test('the total equals the formula in integer arithmetic, rounded half up', async () => {
   const cents = fc.bigInt({min: 0n, max: 99_999_999_999n});
   const line = fc.record({
     qty: fc.integer({min: 1, max: 9999}),
@@ -18,7 +18,7 @@ test('the total equals the formula in integer arithmetic, rounded half up', () =
     days: fc.integer({min: 0, max: 3650}),
   });
 
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.array(line),
       fc.bigInt({min: 0n, max: 10_000n}),

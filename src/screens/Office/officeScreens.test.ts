@@ -95,6 +95,25 @@ describe('sales', () => {
     });
   });
 
+  test('an offline sale that the server refused reopens with what was entered', async () => {
+    const admin = await createWorkspace();
+    const item = await admin.createItem({
+      name: 'Sony FX6',
+      replacementValue: '4200',
+    });
+    const phone = await enterSale(admin);
+    phone.goOffline();
+    await press('Save');
+    await press('Sell and retire');
+    await admin.checkOut([item]);
+    await phone.goOnline();
+
+    await openPath('sync');
+    await press('Edit');
+
+    expect(await screen.findByLabelText('Total: €4,200.00')).toBeOnTheScreen();
+  });
+
   test('selling a checked-out item is refused beside the lines', async () => {
     const admin = await createWorkspace();
     await admin.checkOut([await admin.createItem({name: 'Sony FX6'})]);

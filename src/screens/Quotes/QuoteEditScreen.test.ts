@@ -237,3 +237,31 @@ test('the sale of a rental retires none of its gear', async () => {
     results: [{quoteId: rental.id, total: '135.00', lines: [{itemId: null}]}],
   });
 });
+
+test('deleting a quote returns to the list without it', async () => {
+  const admin = await createWorkspace();
+  await createQuote(admin);
+  await launchApp(admin);
+  await openPath('quotes');
+  await press('Bright Studio');
+
+  await press('Delete quote');
+  await press('Delete');
+
+  expect(await screen.findByText('No quotes yet')).toBeOnTheScreen();
+});
+
+test('a rental that is turned into a quote loses its window and is billed once', async () => {
+  const admin = await createWorkspace();
+  const rental = await createRental(admin, await admin.createItem());
+  await openQuote(admin, rental);
+
+  await press('Turn into a quote');
+  await press('Save');
+
+  await waitForServer(() => admin.get(`/quotes/${rental.id}`), {
+    kind: 'quote',
+    start: null,
+    total: '50.00',
+  });
+});
