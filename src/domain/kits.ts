@@ -39,6 +39,14 @@ export function deriveShootKitId(shootId: string, kitId: string): string {
   return deriveUuid(kitId, namespace);
 }
 
+function compareByName(first: Item, second: Item): number {
+  const [firstKey, secondKey] = [
+    `${first.name}\n${first.assetTag}`,
+    `${second.name}\n${second.assetTag}`,
+  ];
+  return firstKey < secondKey ? -1 : Number(firstKey > secondKey);
+}
+
 /** Returns the items of `itemIds` that exist, each once, with each case followed by its contents. */
 export function expandCases(
   items: Collection<Item>,
@@ -47,7 +55,9 @@ export function expandCases(
   const expandedItems = items
     .getMany(itemIds)
     .flatMap(item =>
-      item.isCase ? [item, ...getCaseContents(items, item.id)] : item,
+      item.isCase
+        ? [item, ...getCaseContents(items, item.id).sort(compareByName)]
+        : item,
     );
   return [...new Set(expandedItems)];
 }

@@ -1,4 +1,4 @@
-import Layers from 'lucide-react-native/icons/layers';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Search from 'lucide-react-native/icons/search';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -116,7 +116,7 @@ function KitEditor(options: KitFormOptions) {
             <ListRow
               title={t('kits.progress.empty')}
               subtitle={t('kits.caseHint')}
-              leading={<IconTile icon={Layers} />}
+              leading={<IconTile icon={Briefcase} />}
             />
           </RowCard>
         }

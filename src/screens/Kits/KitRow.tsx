@@ -1,13 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import Layers from 'lucide-react-native/icons/layers';
-import {memo} from 'react';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import {useTranslation} from 'react-i18next';
 import {IconTile, ListRow, PendingPill} from '../../components';
 import {expandCases, type Kit, listKitShoots} from '../../domain/kits';
 import {useDataSelector, useIsPending, useToday} from '../../hooks';
 import {KitStatePill} from './KitStatePill';
 
-export const KitRow = memo(function KitRow({kit}: {kit: Kit}) {
+export function KitRow({kit}: {kit: Kit}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
@@ -22,11 +21,11 @@ export const KitRow = memo(function KitRow({kit}: {kit: Kit}) {
     <ListRow
       title={kit.name}
       subtitle={[t('common.itemCount', {count: itemCount}), nextShoot?.name]}
-      leading={<IconTile icon={Layers} />}
+      leading={<IconTile icon={Briefcase} />}
       trailing={
         isPending ? <PendingPill /> : <KitStatePill state={kit.state} />
       }
       onPress={() => navigation.navigate('KitEdit', {kitId: kit.id})}
     />
   );
-});
+}

@@ -1,4 +1,4 @@
-import Layers from 'lucide-react-native/icons/layers';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import Plus from 'lucide-react-native/icons/plus';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -47,7 +47,7 @@ export function KitsScreen({navigation}: ScreenProps<'Kits'>) {
           <NoResultsState onClear={() => setQuery('')} />
         ) : (
           <EmptyState
-            icon={Layers}
+            icon={Briefcase}
             title={t('kits.empty.title')}
             hint={t('kits.empty.hint')}
             action={{label: t('kits.newKit'), onPress: addKit}}

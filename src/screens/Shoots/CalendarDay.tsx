@@ -1,6 +1,6 @@
 import moment from 'moment';
-import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import type {DateData} from 'react-native-calendars';
 import {Text, Touchable} from '../../components';
 import {useToday} from '../../hooks';

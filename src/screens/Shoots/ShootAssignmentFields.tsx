@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {FormikProps} from 'formik';
-import Layers from 'lucide-react-native/icons/layers';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import {useMemo, useState} from 'react';
@@ -73,7 +73,7 @@ export function ShootAssignmentFields({
           onPress={() => setOpenSheet('crew')}
         />
         <SelectRow
-          icon={Layers}
+          icon={Briefcase}
           label={t('kits.title')}
           value={joinNames(kits.getMany(values.kitIds))}
           placeholder={t('shoots.fields.choose')}

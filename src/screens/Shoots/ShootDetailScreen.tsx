@@ -7,7 +7,9 @@ import {
   HeaderButton,
   joinDetails,
   MissingRecordScreen,
+  RowCard,
   Screen,
+  SelectRow,
   SyncPill,
   Text,
 } from '../../components';
@@ -53,11 +55,6 @@ function ShootDetail({shoot}: {shoot: Shoot}) {
         <>
           <SyncPill isHiddenWhenSynced />
           <HeaderButton
-            icon={FileSpreadsheet}
-            label={t('shoots.manifest')}
-            onPress={() => navigation.navigate('Manifest', {shootId})}
-          />
-          <HeaderButton
             icon={Pencil}
             label={t('shoots.editShoot')}
             onPress={() => navigation.navigate('ShootEdit', {shootId})}
@@ -93,6 +90,13 @@ function ShootDetail({shoot}: {shoot: Shoot}) {
       <ShootClashWarning {...shoot} />
       <ShootKitsCard shoot={shoot} />
       <ExtraGearCard shoot={shoot} />
+      <RowCard>
+        <SelectRow
+          icon={FileSpreadsheet}
+          label={t('shoots.manifest')}
+          onPress={() => navigation.navigate('Manifest', {shootId})}
+        />
+      </RowCard>
       <TasksSection shootId={shootId} />
       <ChecklistsSection targetType="shoot" targetId={shootId} />
       <CommentsSection parentType="shoot" parentId={shootId} />

@@ -5,13 +5,13 @@ import {StyleSheet, View} from 'react-native';
 import {
   Button,
   Card,
-  DateRow,
   FormField,
   MissingRecordScreen,
   RowCard,
   Screen,
 } from '../../components';
-import {addDays, countDays, getTravelTotal} from '../../domain/shoots';
+import {DateRangeRow} from '../../components/DateRangeRow';
+import {countDays, getTravelTotal} from '../../domain/shoots';
 import {useRecord} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {formatMoney} from '../../utils/numbers';
@@ -33,13 +33,6 @@ function ShootEditor(options: ShootFormOptions) {
   const {t} = useTranslation();
   const {form, confirmDeletion} = useShootForm(options);
   const {values} = form;
-  // Moving the first day keeps the shoot's length.
-  const moveStart = (start: string) =>
-    form.setValues({
-      ...values,
-      start,
-      end: addDays(start, Math.max(countDays(values) - 1, 0)),
-    });
 
   return (
     <Screen
@@ -60,18 +53,12 @@ function ShootEditor(options: ShootFormOptions) {
         />
       </Card>
       <RowCard>
-        <DateRow
-          mode="date"
-          label={t('shoots.fields.start')}
-          value={values.start}
-          onChange={moveStart}
-        />
-        <DateRow
-          mode="date"
-          label={t('shoots.fields.end')}
-          value={values.end}
+        <DateRangeRow
+          label={t('shoots.fields.dates')}
+          start={values.start}
+          end={values.end}
           error={form.errors.end}
-          onChange={end => form.setFieldValue('end', end)}
+          onChange={range => form.setValues({...values, ...range})}
         />
       </RowCard>
       <ShootAssignmentFields form={form} />

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import Layers from 'lucide-react-native/icons/layers';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -31,7 +31,7 @@ export function ShootKitsCard({shoot}: {shoot: Shoot}) {
         <ListRow
           title={t('shoots.noKits.title')}
           subtitle={t('shoots.noKits.hint')}
-          leading={<IconTile icon={Layers} />}
+          leading={<IconTile icon={Briefcase} />}
           onPress={() => navigation.navigate('ShootEdit', {shootId: shoot.id})}
         />
       </RowCard>
@@ -94,7 +94,7 @@ export function ShootKitsCard({shoot}: {shoot: Shoot}) {
                 count: (sheetAction === 'pickUp' ? availableItems : outItems)
                   .length,
               }),
-              leading: <IconTile icon={Layers} size={40} />,
+              leading: <IconTile icon={Briefcase} size={40} />,
             }),
           )}
           onSelect={kitId => openKit(kitId, sheetAction)}

@@ -83,6 +83,7 @@ export function ShootRow({shoot}: {shoot: Shoot}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
+  const isRunning = !!getDayNumber(shoot, today);
   const kitCount = shoot.kitIds.length;
   return (
     <ListRow
@@ -94,8 +95,8 @@ export function ShootRow({shoot}: {shoot: Shoot}) {
       ]}
       leading={
         <DateTile
-          day={shoot.start}
-          isHighlighted={!!getDayNumber(shoot, today)}
+          day={isRunning ? today : shoot.start}
+          isHighlighted={isRunning}
         />
       }
       trailing={<ShootPill shoot={shoot} />}

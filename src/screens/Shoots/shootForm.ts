@@ -1,5 +1,5 @@
-import type {TFunction} from 'i18next';
 import Big from 'big.js';
+import type {TFunction} from 'i18next';
 import {array, object, string} from 'yup';
 import {getIdListChange} from '../../domain/idLists';
 import type {Shoot} from '../../domain/shoots';

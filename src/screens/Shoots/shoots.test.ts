@@ -1,4 +1,4 @@
-import moment from 'moment';
+import moment from 'moment-timezone';
 import {Linking} from 'react-native';
 import {
   createKit,
@@ -6,6 +6,7 @@ import {
   getWorkspaceDate,
 } from '../../../test/factories/shootRequests';
 import {
+  addCleanup,
   createWorkspace,
   launchApp,
   openPath,
@@ -110,6 +111,21 @@ describe('shoots', () => {
     expect(screen.getByText('Late')).toBeOnTheScreen();
   });
 
+  test('a shoot on 1 March is shown on 1 March in Los Angeles', async () => {
+    moment.tz.setDefault('America/Los_Angeles');
+    addCleanup(() => moment.tz.setDefault());
+    const admin = await createWorkspace({timeZone: 'America/Los_Angeles'});
+    const shoot = await createShoot(admin, {
+      start: '2027-03-01',
+      end: '2027-03-01',
+    });
+    await launchApp(admin);
+
+    await openPath(`shoots/${shoot.id}`);
+
+    expect(await screen.findByText(/^(1 Mar|Mar 1)\b/)).toBeOnTheScreen();
+  });
+
   test('deleting a shoot leads back to the list', async () => {
     const admin = await createWorkspace();
     const shoot = await createShoot(admin);
@@ -141,6 +157,22 @@ describe('Home', () => {
     await launchApp(admin);
 
     expect(await screen.findByText('Today · day 2 of 3')).toBeOnTheScreen();
+  });
+
+  test('what I hold is returned in two taps', async () => {
+    const admin = await createWorkspace();
+    const checkout = await admin.checkOut([
+      await admin.createItem(),
+      await admin.createItem(),
+    ]);
+    await launchApp(admin);
+
+    await press('Return my gear');
+    await press('Return 2 items');
+
+    await waitForServer(() => admin.get(`/checkouts/${checkout.id}`), {
+      state: 'closed',
+    });
   });
 
   test('it counts what I hold, and the overdue checkouts of everyone', async () => {
