@@ -21,10 +21,10 @@ describe('mergeSteps', () => {
     expect(mergeSteps(base, edited, stored)).toEqual(expected);
   });
 
-  test('changes nothing when it is applied to its own result', () => {
+  test('changes nothing when it is applied to its own result', async () => {
     const steps = fc.uniqueArray(fc.constantFrom(...'ABCDEF'), {minLength: 1});
 
-    fc.assert(
+    await fc.assert(
       fc.property(steps, steps, steps, (base, edited, stored) => {
         const merged = mergeSteps(base, edited, stored);
 

@@ -147,12 +147,12 @@ describe('editDraft', () => {
     },
   );
 
-  test('leaves every remaining mention on its name, after any replacement', () => {
+  test('leaves every remaining mention on its name, after any replacement', async () => {
     const draft = writeDraft('Hi ', JON, RENE, 'and ', OTHER_JON);
     const index = fc.nat(draft.text.length);
     const insertedText = fc.string({unit: fc.constantFrom(...'@Jon K\n🎬')});
 
-    fc.assert(
+    await fc.assert(
       fc.property(index, index, index, insertedText, (a, b, caret, text) => {
         const prefix = draft.text.slice(0, Math.min(a, b));
         const suffix = draft.text.slice(Math.max(a, b));

@@ -26,7 +26,10 @@ export function ChecklistStartScreen({
   const {t} = useTranslation();
   const enqueue = useEnqueue();
   const templates = useTemplates();
-  const [target, setTarget] = useState(route.params);
+  // A link without a target gives an empty object.
+  const [target, setTarget] = useState(
+    route.params?.targetId ? route.params : undefined,
+  );
   const [templateId, setTemplateId] = useState<string>();
   const [isTargetMissing, setIsTargetMissing] = useState(false);
   const [isStarting, setIsStarting] = useState(false);

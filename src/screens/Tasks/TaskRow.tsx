@@ -20,12 +20,18 @@ import {
 } from '../../hooks';
 import {setTaskDone} from '../../sync/operations/tasks.operations';
 import {spacing} from '../../theme';
-import {formatRelativeDate} from '../../utils/dates';
+import {
+  formatRelativeDate,
+  formatTime,
+  toCalendarDate,
+} from '../../utils/dates';
 
 interface TaskRowProps {
   taskId: string;
   hasAssignee?: boolean;
   hasShoot?: boolean;
+  /** The row is under a title such as Overdue or Today, which it does not repeat. */
+  isInDueGroup?: boolean;
   /** Called with the task as it is before it is completed or reopened. */
   onToggle: (task: Task) => void;
 }
@@ -34,6 +40,7 @@ export const TaskRow = memo(function TaskRowContent({
   taskId,
   hasAssignee,
   hasShoot,
+  isInDueGroup,
   onToggle,
 }: TaskRowProps) {
   const navigation = useNavigation();
@@ -76,13 +83,19 @@ export const TaskRow = memo(function TaskRowContent({
             </Text>
           )}
         </View>
-        <TaskStatus task={task} />
+        <TaskStatus task={task} isInDueGroup={isInDueGroup} />
       </Touchable>
     </View>
   );
 });
 
-function TaskStatus({task}: {task: Task}) {
+function TaskStatus({
+  task,
+  isInDueGroup,
+}: {
+  task: Task;
+  isInDueGroup?: boolean;
+}) {
   const {t} = useTranslation();
   const now = useNow();
   const isPending = useIsPending(task.id);
@@ -90,15 +103,22 @@ function TaskStatus({task}: {task: Task}) {
   if (isPending) {
     return <PendingPill />;
   }
-  if (isTaskOverdue(task, now)) {
-    return <Pill tone="danger" label={t('tasks.groups.overdue')} />;
+  if (!date) {
+    return null;
   }
-  return (
-    date && (
-      <Text variant="caption" isMuted maxFontSizeMultiplier={1.4}>
-        {formatRelativeDate(date)}
-      </Text>
-    )
+
+  const isToday = toCalendarDate(date) === toCalendarDate(now);
+  const dateText =
+    isInDueGroup && isToday ? formatTime(date) : formatRelativeDate(date);
+  return isTaskOverdue(task, now) ? (
+    <Pill
+      tone="danger"
+      label={isInDueGroup ? dateText : t('tasks.groups.overdue')}
+    />
+  ) : (
+    <Text variant="caption" isMuted maxFontSizeMultiplier={1.4}>
+      {dateText}
+    </Text>
   );
 }
 

@@ -88,6 +88,7 @@ export function TasksScreen({navigation}: ScreenProps<'Tasks'>) {
         <TaskRow
           taskId={id}
           hasShoot
+          isInDueGroup={filter !== 'done'}
           hasAssignee={filter !== 'mine'}
           onToggle={keepInPlace}
         />
