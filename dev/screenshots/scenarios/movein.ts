@@ -70,10 +70,7 @@ export const scenarios: Scenario[] = [
         assigneeId,
         assigneeType: 'member',
       });
-      const {results} = await api.send<Page<Schemas['CheckoutPublic']>>(
-        'GET',
-        '/checkouts',
-      );
+      const checkout = await api.findRecord('checkouts');
       await open(`/manifest?checkoutId=${checkout.id}`);
       await capture('incomplete');
     },
