@@ -36,6 +36,10 @@ export function installAirplaneMode(): void {
     }
   };
 
+  const fetchOnline = window.fetch;
+  window.fetch = (input, options) =>
+    fetchOnline(input instanceof Request ? input : routeUrl(input), options);
+
   window.WebSocket = class extends WebSocket {
     constructor(url: string | URL, protocols?: string | string[]) {
       super(routeUrl(url), protocols);

@@ -1,9 +1,10 @@
 import Metro from 'metro';
 import {once} from 'node:events';
 import {readFileSync} from 'node:fs';
-import type {IncomingMessage, ServerResponse} from 'node:http';
+import {get, type IncomingMessage, type ServerResponse} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import path from 'node:path';
+import {text} from 'node:stream/consumers';
 
 export interface PreviewServerOptions {
   /** 0 chooses a free port. */
@@ -69,9 +70,10 @@ export async function startPreviewServer({
     await closed;
   }
 
-  const response = await fetch(url + bundlePath);
-  const body = await response.text();
-  if (!response.ok) {
+  // fetch() times out after five minutes, which a first build can exceed on a busy machine.
+  const [response] = await once(get(url + bundlePath), 'response');
+  const body = await text(response);
+  if (response.statusCode !== 200) {
     const message = `The preview did not build: ${JSON.parse(body).message}`;
     if (!isWatching) {
       await stop();
