@@ -47,7 +47,7 @@ test('a checkout appears without a reload, due in the time zone of the workspace
 
 test('changes made during an outage appear after it', async () => {
   const page = await harness.openPage('/app/', admin);
-  await page.getByText('No gear yet').waitFor();
+  await page.getByText('Live', {exact: true}).waitFor();
   await setFaults(harness.server.url, {isOffline: true});
   await page.getByText('Offline').waitFor();
 

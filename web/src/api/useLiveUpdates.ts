@@ -31,16 +31,18 @@ const refreshQueries = coalesceRuns(async () => {
   await new Promise(resolve => setTimeout(resolve, MIN_REFRESH_INTERVAL_MS));
 });
 
-/** Refetches the visible data when the workspace changes. Returns whether the socket is open. */
-export function useLiveUpdates(): boolean {
-  const [isLive, setIsLive] = useState(true);
+export type ConnectionState = 'connecting' | 'live' | 'offline';
+
+/** Refetches the visible data when the workspace changes. */
+export function useLiveUpdates(): ConnectionState {
+  const [state, setState] = useState<ConnectionState>('connecting');
   useEffect(() => {
     const connection = new RealtimeConnection(window.location.origin, getToken);
     connection.onEvent(
       name => LIVE_EVENT_PATTERN.test(name) && refreshQueries(),
     );
     connection.onConnectionChange(isConnected => {
-      setIsLive(isConnected);
+      setState(isConnected ? 'live' : 'offline');
       // The server also disconnects on a role change or a removal, which this refetch reveals.
       refreshQueries();
     });
@@ -51,5 +53,5 @@ export function useLiveUpdates(): boolean {
       connection.close();
     };
   }, []);
-  return isLive;
+  return state;
 }

@@ -10,6 +10,7 @@ import {
 import {Link, NavLink} from 'react-router';
 import type {Schemas} from '../../../src/services/types';
 import {endSession} from '../api/session';
+import type {ConnectionState} from '../api/useLiveUpdates';
 import {Avatar} from '../components/Identity';
 import styles from './Header.module.css';
 
@@ -22,12 +23,18 @@ const ADMIN_LINKS = [
   {to: '/workspace', label: 'Workspace', icon: Settings},
 ];
 
+const CONNECTION_LABELS: Record<ConnectionState, string> = {
+  connecting: 'Connecting',
+  live: 'Live',
+  offline: 'Offline',
+};
+
 interface HeaderProps {
   profile: Schemas['Profile'] | undefined;
-  isLive: boolean;
+  connectionState: ConnectionState;
 }
 
-export function Header({profile, isLive}: HeaderProps) {
+export function Header({profile, connectionState}: HeaderProps) {
   const links = profile?.role === 'admin' ? ADMIN_LINKS : MEMBER_LINKS;
   return (
     <header className={styles.header}>
@@ -50,8 +57,11 @@ export function Header({profile, isLive}: HeaderProps) {
           ))}
         </nav>
         <div className={styles.account}>
-          <span className={styles.connection} data-live={isLive} role="status">
-            {isLive ? 'Live' : 'Offline'}
+          <span
+            className={styles.connection}
+            data-live={connectionState === 'live'}
+            role="status">
+            {CONNECTION_LABELS[connectionState]}
           </span>
           {profile && (
             <span

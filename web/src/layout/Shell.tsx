@@ -22,14 +22,14 @@ export function Shell() {
 
 function SignedInShell() {
   const profile = useQuery(profileQuery);
-  const isLive = useLiveUpdates();
+  const connectionState = useLiveUpdates();
   useEffect(() => {
     renewSession();
   }, []);
 
   return (
     <div className={styles.shell}>
-      <Header profile={profile.data} isLive={isLive} />
+      <Header profile={profile.data} connectionState={connectionState} />
       <main>
         {profile.data ? (
           <Outlet />
