@@ -57,7 +57,7 @@ export function getExpectedItems(
 /** A case cannot be found inside itself, nor can a case around it. */
 export function isCountable(
   items: Collection<Item>,
-  {caseId}: StocktakeScope,
+  {caseId}: Pick<StocktakeScope, 'caseId'>,
   itemId: string,
 ): boolean {
   return !caseId || !wouldFormCycle(items, itemId, caseId);

@@ -45,7 +45,7 @@ function CountList({
   navigation,
 }: {draft: StocktakeDraft} & Pick<Props, 'navigation'>) {
   const {t} = useTranslation();
-  const {items, outcomes, groups, setCounted} = useCount(draft);
+  const {items, expectedItems, outcomes, groups, setCounted} = useCount(draft);
   const {finishDraft, discardDraft, isFinishing} = useDraftActions(
     draft,
     groups,
@@ -56,16 +56,22 @@ function CountList({
   const [filter, setFilter] = useState<Outcome | null>(null);
 
   // A search also finds gear from elsewhere, so that an item without a label can be counted.
-  const rows = useMemo(
-    () =>
-      searchItems(items, query, ({id, isCase}) =>
-        filter
-          ? outcomes.get(id) === filter
-          : outcomes.has(id) ||
-            (!!query && (!isCase || isCountable(items, draft, id))),
-      ),
-    [items, query, filter, outcomes, draft],
-  );
+  // It does not depend on the count, so a scan does not search the inventory again.
+  const {caseId} = draft;
+  const matches = useMemo(() => {
+    const expectedSet = new Set(expectedItems);
+    return searchItems(items, query, item =>
+      query
+        ? !item.isCase || isCountable(items, {caseId}, item.id)
+        : expectedSet.has(item),
+    );
+  }, [items, query, expectedItems, caseId]);
+  const allRows = query
+    ? matches
+    : [...items.getMany(groups.unexpectedItemIds), ...matches];
+  const rows = filter
+    ? allRows.filter(({id}) => outcomes.get(id) === filter)
+    : allRows;
 
   return (
     <ListScreen
