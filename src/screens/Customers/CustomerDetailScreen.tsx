@@ -104,12 +104,14 @@ export function CustomerDetailScreen({
             <Button
               variant="secondary"
               icon={Plus}
-              label={t('sales.new')}
+              label={t('sales.sale')}
+              accessibilityLabel={t('sales.new')}
               onPress={() => navigation.navigate('SaleEdit', {customerId})}
             />
             <Button
               icon={Plus}
-              label={t('quotes.new.quote')}
+              label={t('quotes.kind.quote')}
+              accessibilityLabel={t('quotes.new.quote')}
               onPress={() => setIsChoosingKind(true)}
             />
           </ButtonRow>

@@ -8,7 +8,7 @@ interface CustomerRowProps {
   onPress: (customerId: string) => void;
 }
 
-export const CustomerRow = memo(function CustomerRow({
+export const CustomerRow = memo(function CustomerRowView({
   customer,
   onPress,
 }: CustomerRowProps) {

@@ -17,7 +17,7 @@ interface LineRowProps {
   onPress?: (index: number) => void;
 }
 
-export const LineRow = memo(function LineRow({
+export const LineRow = memo(function LineRowView({
   line,
   index,
   currency,

@@ -6,6 +6,7 @@ import {
   Button,
   ButtonRow,
   Card,
+  DateRangeRow,
   FormField,
   getFieldError,
   IconButton,
@@ -15,7 +16,6 @@ import {
   Screen,
   SegmentedControl,
 } from '../../components';
-import {DateRangeRow} from '../../components/DateRangeRow';
 import {getTrackingUrl} from '../../domain/carriers';
 import {isParcelLate} from '../../domain/parcels';
 import {useRecord, useToday} from '../../hooks';

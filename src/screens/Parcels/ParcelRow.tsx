@@ -18,6 +18,7 @@ import {
 import {useIsPending} from '../../hooks';
 import type {Tone} from '../../theme';
 import {formatDateRange} from '../../utils/dates';
+import {useIsNarrow} from '../Office/useIsNarrow';
 
 const STATE_TONES: Record<ParcelState, Tone> = {
   created: 'neutral',
@@ -27,7 +28,7 @@ const STATE_TONES: Record<ParcelState, Tone> = {
   late: 'danger',
 };
 
-export const ParcelRow = memo(function ParcelRow({
+export const ParcelRow = memo(function ParcelRowView({
   parcel,
   today,
 }: {
@@ -36,6 +37,7 @@ export const ParcelRow = memo(function ParcelRow({
 }) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const isPending = useIsPending(parcel.id);
   const state = getParcelState(parcel, today);
   const route = joinDetails([
@@ -47,9 +49,11 @@ export const ParcelRow = memo(function ParcelRow({
       title={parcel.contents || parcel.trackingNo}
       subtitle={`${route}\n${formatDateRange(parcel.transitFrom, parcel.transitTo)}`}
       leading={
-        <IconTile
-          icon={parcel.direction === 'in' ? ArrowDownLeft : ArrowUpRight}
-        />
+        !isNarrow && (
+          <IconTile
+            icon={parcel.direction === 'in' ? ArrowDownLeft : ArrowUpRight}
+          />
+        )
       }
       trailing={
         isPending ? (

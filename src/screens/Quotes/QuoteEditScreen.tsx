@@ -4,13 +4,13 @@ import {
   Button,
   ButtonRow,
   Card,
+  DateRangeRow,
   FormField,
   getFieldError,
   MissingRecordScreen,
   RowCard,
   Screen,
 } from '../../components';
-import {DateRangeRow} from '../../components/DateRangeRow';
 import {expandCases} from '../../domain/kits';
 import {getLineItemIds} from '../../domain/quotes';
 import {useCollection, useRecord} from '../../hooks';
@@ -23,6 +23,7 @@ import {InvalidFormHint} from '../Office/InvalidFormHint';
 import {LineScanner} from '../Office/LineScanner';
 import {LinesCard} from '../Office/LinesCard';
 import {TotalsSummary} from '../Office/TotalsSummary';
+import {useIsNarrow} from '../Office/useIsNarrow';
 import {AcceptedQuoteCard} from './AcceptedQuoteCard';
 import {formatQuoteTitle} from './quoteDisplay';
 import {QuoteStatusButton} from './QuoteStatusButton';
@@ -62,8 +63,13 @@ function QuoteEditor(options: QuoteFormOptions) {
     () => expandCases(items, getLineItemIds(lines)).map(item => item.id),
     [items, lines],
   );
+  const isNarrow = useIsNarrow();
   const title = storedQuote
-    ? formatQuoteTitle(t, {kind, number: storedQuote.number})
+    ? formatQuoteTitle(
+        t,
+        {kind, number: storedQuote.number},
+        {omitsKind: isNarrow},
+      )
     : t(`quotes.new.${kind}`);
 
   if (isScanning) {

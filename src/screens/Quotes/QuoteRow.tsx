@@ -10,6 +10,7 @@ import {
 import {useRecord} from '../../hooks';
 import {formatDateRange, formatShortDate} from '../../utils/dates';
 import {AmountWithPill} from '../Office/AmountWithPill';
+import {useIsNarrow} from '../Office/useIsNarrow';
 import {
   formatQuoteTitle,
   QUOTE_KIND_ICONS,
@@ -21,12 +22,13 @@ interface QuoteRowProps {
   hidesCustomer?: boolean;
 }
 
-export const QuoteRow = memo(function QuoteRow({
+export const QuoteRow = memo(function QuoteRowView({
   quote,
   hidesCustomer,
 }: QuoteRowProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const customer = useRecord(
     'customers',
     hidesCustomer ? null : quote.customerId,
@@ -45,7 +47,7 @@ export const QuoteRow = memo(function QuoteRow({
           formatQuoteNumber(quote.number),
         dates,
       ]}
-      leading={<IconTile icon={QUOTE_KIND_ICONS[quote.kind]} />}
+      leading={!isNarrow && <IconTile icon={QUOTE_KIND_ICONS[quote.kind]} />}
       trailing={
         <AmountWithPill
           record={quote}

@@ -32,9 +32,12 @@ export const QUOTE_KIND_ICONS: Record<Quote['kind'], Icon> = {
 export function formatQuoteTitle(
   t: TFunction,
   quote: Pick<Quote, 'kind' | 'number'>,
+  {omitsKind = false} = {},
 ): string {
   const kind = t(`quotes.kind.${quote.kind}`);
-  return quote.number === UNASSIGNED_NUMBER
-    ? kind
-    : `${kind} ${formatQuoteNumber(quote.number)}`;
+  if (quote.number === UNASSIGNED_NUMBER) {
+    return kind;
+  }
+  const quoteNumber = formatQuoteNumber(quote.number);
+  return omitsKind ? quoteNumber : `${kind} ${quoteNumber}`;
 }

@@ -90,7 +90,7 @@ function SaleEditor(options: SaleFormOptions) {
           <SelectRow
             icon={FileText}
             label={t('sales.source')}
-            value={formatQuoteTitle(t, quote)}
+            value={formatQuoteTitle(t, quote, {omitsKind: true})}
             onPress={() =>
               navigation.navigate('QuoteEdit', {quoteId: quote.id}, {pop: true})
             }

@@ -7,18 +7,20 @@ import type {Sale} from '../../domain/quotes';
 import {useRecord} from '../../hooks';
 import {formatShortDate} from '../../utils/dates';
 import {AmountWithPill} from '../Office/AmountWithPill';
+import {useIsNarrow} from '../Office/useIsNarrow';
 
 interface SaleRowProps {
   sale: Sale;
   hidesCustomer?: boolean;
 }
 
-export const SaleRow = memo(function SaleRow({
+export const SaleRow = memo(function SaleRowView({
   sale,
   hidesCustomer,
 }: SaleRowProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const customer = useRecord(
     'customers',
     hidesCustomer ? null : sale.customerId,
@@ -31,7 +33,7 @@ export const SaleRow = memo(function SaleRow({
     <ListRow
       title={customer?.name ?? summary}
       subtitle={[formatShortDate(sale.soldAt), customer && summary]}
-      leading={<IconTile icon={Receipt} />}
+      leading={!isNarrow && <IconTile icon={Receipt} />}
       trailing={<AmountWithPill record={sale} />}
       onPress={() => navigation.navigate('SaleEdit', {saleId: sale.id})}
     />
