@@ -55,26 +55,29 @@ export function RunProgress({run, hasTarget, isHeading}: RunProgressProps) {
   });
   return (
     <View style={styles.progress}>
-      <View style={styles.heading}>
+      <Text
+        role={isHeading ? 'heading' : undefined}
+        variant={isHeading ? 'headline' : 'row'}
+        numberOfLines={isHeading ? undefined : 2}>
+        {run.name}
+      </Text>
+      <ProgressBar
+        progress={checkedCount / run.steps.length}
+        label={progressText}
+      />
+      <View style={styles.status}>
         <Text
-          role={isHeading ? 'heading' : undefined}
-          variant={isHeading ? 'headline' : 'row'}
-          numberOfLines={isHeading ? undefined : 2}
-          style={styles.name}>
-          {run.name}
+          variant="caption"
+          isMuted
+          numberOfLines={2}
+          style={styles.details}>
+          {joinDetails([progressText, targetName])}
         </Text>
         {isPending && <PendingPill />}
         {!isPending && isRunComplete(run) && (
           <Pill tone="success" label={t('checklists.complete')} />
         )}
       </View>
-      <ProgressBar
-        progress={checkedCount / run.steps.length}
-        label={progressText}
-      />
-      <Text variant="caption" isMuted numberOfLines={2}>
-        {joinDetails([progressText, targetName])}
-      </Text>
     </View>
   );
 }
@@ -82,11 +85,12 @@ export function RunProgress({run, hasTarget, isHeading}: RunProgressProps) {
 const styles = StyleSheet.create({
   row: {paddingVertical: spacing.md},
   progress: {gap: 6},
-  heading: {
+  // As tall as a pill, so that a tick does not move the steps below.
+  status: {
     minHeight: 24,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
   },
-  name: {flex: 1},
+  details: {flex: 1},
 });
