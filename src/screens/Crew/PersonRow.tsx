@@ -27,10 +27,19 @@ export function PersonRow({
     data => itemsByHolder.find(data.items, person.id).length,
   );
   const company = isMember(person) ? null : person.company;
+  // The usual role is left out beside a job title, to keep the row short.
+  const isRoleImplied =
+    isMember(person) &&
+    person.isActive &&
+    person.role === 'member' &&
+    !!person.jobTitle;
   return (
     <ListRow
       title={person.name}
-      subtitle={[person.jobTitle, company || getRoleLabel(t, person)]}
+      subtitle={[
+        person.jobTitle,
+        company || (!isRoleImplied && getRoleLabel(t, person)),
+      ]}
       leading={<Avatar name={person.name} size={48} />}
       trailing={
         isPending ? (

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Checkbox, ItemRow} from '../../components';
 import type {Item} from '../../domain/records';
-import {useDataSelector, usePersonName} from '../../hooks';
+import {useCurrentMember, useDataSelector, usePersonName} from '../../hooks';
 import type {KitChecklist} from './useKitChecklist';
 
 export function KitChecklistRow({
@@ -37,13 +37,14 @@ export function KitChecklistRow({
 export function UnlistedItemRow({item}: {item: Item}) {
   const {t} = useTranslation();
   const holderName = usePersonName(item.holderId);
+  const isMine = item.holderId === useCurrentMember().id;
+  const holder = isMine
+    ? t('kits.heldByYou')
+    : t('kits.heldBy', {name: holderName});
   return (
     <ItemRow
       item={item}
-      subtitle={[
-        item.assetTag,
-        holderName ? t('kits.heldBy', {name: holderName}) : item.location,
-      ]}
+      subtitle={[item.assetTag, holderName ? holder : item.location]}
     />
   );
 }
