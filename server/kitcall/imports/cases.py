@@ -8,6 +8,7 @@ from kitcall.imports.fields import ImportField
 from kitcall.imports.inventory import Inventory
 from kitcall.imports.planned import Plan, PlannedItem, build_planned_item
 from kitcall.imports.problems import Problem, ProblemCode
+from kitcall.imports.values import ItemValues
 from kitcall.items.code_keys import normalize_code
 
 # A chain of cases that is deeper than this counts as a cycle, which bounds the work for a row.
@@ -25,8 +26,8 @@ class CasePlanner:
             if stored.is_case and stored.id not in plan.items:
                 self.case_ids_by_name[fold_text(stored.name)].add(stored.id)
         for item in plan.items.values():
-            ids_by_name = self.case_ids_by_name if item.values["is_case"] else self.item_ids_by_name
-            ids_by_name[fold_text(item.values["name"])].add(item.id)
+            ids_by_name = self.case_ids_by_name if item.values.is_case else self.item_ids_by_name
+            ids_by_name[fold_text(item.values.name)].add(item.id)
 
     def plan_cases(self, references: dict[UUID, str]) -> None:
         """`references` holds the tag, code or name of each item's case, or an empty string."""
@@ -35,19 +36,19 @@ class CasePlanner:
             item = self.plan.items[item_id]
             if reference and (case_id := self.find_case_id(item, reference)):
                 # Unpacking everything first lets two cases swap places.
-                item.values["parent_case_id"] = None
+                item.values.parent_case_id = None
                 moves.append((item, case_id, reference))
 
         for item, case_id, reference in moves:
             if self.is_inside(case_id, item.id):
                 self.report_problem(item, ProblemCode.CASE_CYCLE, reference)
                 continue
-            item.values["parent_case_id"] = case_id
+            item.values.parent_case_id = case_id
             if case_id not in self.plan.items and not self.inventory.items[case_id].is_case:
                 stored = self.inventory.items[case_id]
                 self.plan.items[case_id] = build_planned_item(case_id, item.row_number, stored)
             if case_id in self.plan.items:
-                self.plan.items[case_id].values["is_case"] = True
+                self.plan.items[case_id].values.is_case = True
 
     def find_case_id(self, item: PlannedItem, reference: str) -> UUID | None:
         """Return the case, which is created if no item fits. None if there is none to use."""
@@ -66,7 +67,7 @@ class CasePlanner:
 
     def add_case(self, first_item: PlannedItem, name: str) -> UUID:
         case = build_planned_item(uuid4(), first_item.row_number, None)
-        case.values.update(name=name, is_case=True, location=first_item.values["location"])
+        case.values = ItemValues(name=name, is_case=True, location=first_item.values.location)
         self.plan.items[case.id] = case
         self.case_ids_by_name[fold_text(name)].add(case.id)
         return case.id
@@ -77,7 +78,7 @@ class CasePlanner:
             if ancestor_id is None or ancestor_id == item_id:
                 return ancestor_id is not None
             if ancestor_id in self.plan.items:
-                ancestor_id = self.plan.items[ancestor_id].values["parent_case_id"]
+                ancestor_id = self.plan.items[ancestor_id].values.parent_case_id
             else:
                 ancestor_id = self.inventory.items[ancestor_id].parent_case_id
         return True

@@ -1,5 +1,6 @@
 """Loads the part of a workspace's inventory that a sheet's rows can refer to."""
 
+from asyncio import to_thread
 from collections.abc import AsyncIterator, Sequence
 from dataclasses import dataclass, field
 from typing import Any
@@ -9,40 +10,25 @@ from sqlalchemy import ColumnElement, Row, Select, inspect, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kitcall.accounts.models import Member
-from kitcall.core.records import split_into_batches
 from kitcall.core.text import fold_text
 from kitcall.crew.models import OutsideCrew
 from kitcall.imports.rows import ImportRow
+from kitcall.imports.values import COLUMN_NAMES
 from kitcall.items.code_keys import normalize_code, normalize_nfc_uid
 from kitcall.items.models import Item, ItemCode
 from kitcall.kits.models import Kit
 from kitcall.notes.models import GearNote
 
 GENERATED_TAG_PREFIX = "KC-"
-SCAN_SIZE = 5000
-# The Item columns that an import writes, with their values for a new item.
-DEFAULT_VALUES: dict[str, Any] = {
-    "name": "",
-    "asset_tag": "",
-    "serial": None,
-    "category": "",
-    "location": "",
-    "codes": [],
-    "nfc_uid": None,
-    "is_case": False,
-    "parent_case_id": None,
-    "day_rate": None,
-    "replacement_value": None,
-    "weight_grams": None,
-    "origin_country": None,
-}
+# Small batches keep the event loop responsive, and memory low.
+BATCH_SIZE = 2000
 ITEM = inspect(Item, raiseerr=True).columns
 CODE = inspect(ItemCode, raiseerr=True).columns
 NOTE = inspect(GearNote, raiseerr=True).columns
 KIT = inspect(Kit, raiseerr=True).columns
 CREW = inspect(OutsideCrew, raiseerr=True).columns
 MEMBER = inspect(Member, raiseerr=True).columns
-LOADED_COLUMNS = [ITEM[name] for name in ("id", "status", "holder_id", *DEFAULT_VALUES)]
+LOADED_COLUMNS = [ITEM[name] for name in ("id", "status", "holder_id", *COLUMN_NAMES)]
 
 # A row with LOADED_COLUMNS.
 StoredItem = Row[*tuple[Any, ...]]
@@ -86,9 +72,10 @@ def collect_references(rows: Sequence[ImportRow]) -> References:
 
 
 async def load_inventory(
-    session: AsyncSession, workspace_id: UUID, references: References
+    session: AsyncSession, workspace_id: UUID, import_rows: Sequence[ImportRow]
 ) -> Inventory:
     """Scan the identifiers and filter them here, which is faster than sending long IN lists."""
+    references = await to_thread(collect_references, import_rows)
     connection = await session.connection()
     inventory = Inventory()
 
@@ -99,7 +86,7 @@ async def load_inventory(
         *columns: ColumnElement[Any],
     ) -> AsyncIterator[Sequence[Row[*tuple[Any, ...]]]]:
         async for rows in (await connection.stream(select_in_workspace(*columns))).partitions(
-            SCAN_SIZE
+            BATCH_SIZE
         ):
             yield rows
 
@@ -121,7 +108,9 @@ async def load_inventory(
             or (serial and serial.upper() in references.serials)
         )
 
-    for batch in split_into_batches(list(item_ids)):
+    ordered_ids = list(item_ids)
+    for start_index in range(0, len(ordered_ids), BATCH_SIZE):
+        batch = ordered_ids[start_index : start_index + BATCH_SIZE]
         items = select_in_workspace(*LOADED_COLUMNS).where(ITEM.id.in_(batch))
         inventory.items.update((item.id, item) for item in await connection.execute(items))
         if references.has_notes:

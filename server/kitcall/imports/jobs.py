@@ -11,7 +11,7 @@ from kitcall.core.clock import get_now
 from kitcall.core.context import AppContext
 from kitcall.core.errors import ApiError
 from kitcall.imports import storage
-from kitcall.imports.inventory import collect_references, load_inventory
+from kitcall.imports.inventory import load_inventory
 from kitcall.imports.models import ImportState, InventoryImport
 from kitcall.imports.planner import Planner
 from kitcall.imports.saving import save_plan
@@ -66,12 +66,11 @@ async def run_import(context: AppContext, session: AsyncSession, record: Invento
     actor = await session.get_one(Member, record.created_by)
     options = ImportOptions.model_validate(record.options)
     parsed = await to_thread(load_answered_sheet, context.settings, workspace, record, options)
-    references = await to_thread(collect_references, parsed.rows)
     await to_thread(storage.write_progress, directory, PARSED_PERCENT)
 
     # The plan is made again under the lock, because items can have changed since the preview.
     transaction = await begin_write(session, workspace, actor=actor)
-    inventory = await load_inventory(session, workspace.id, references)
+    inventory = await load_inventory(session, workspace.id, parsed.rows)
     plan = await to_thread(Planner(parsed, inventory).build_plan)
     await report_saved_fraction(0)
     await save_plan(transaction, plan, report_saved_fraction)

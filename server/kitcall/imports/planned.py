@@ -2,13 +2,14 @@
 
 from dataclasses import dataclass, field
 from datetime import datetime
-from typing import Any, NamedTuple
+from typing import NamedTuple
 from uuid import UUID
 
 from kitcall.crew.models import PersonType
-from kitcall.imports.inventory import DEFAULT_VALUES, StoredItem
+from kitcall.imports.inventory import StoredItem
 from kitcall.imports.problems import Problem
 from kitcall.imports.schemas import ImportAction, ImportCounts
+from kitcall.imports.values import COLUMN_NAMES, ItemValues
 from kitcall.items.models import ItemStatus
 
 
@@ -24,8 +25,8 @@ class PlannedItem:
     row_number: int
     # None if the item is new.
     stored: StoredItem | None
-    # Every column of DEFAULT_VALUES, as it will be after the import.
-    values: dict[str, Any]
+    # As they will be after the import.
+    values: ItemValues
     new_code_keys: list[str] = field(default_factory=list)
     is_tag_generated: bool = False
     new_note: str = ""
@@ -38,7 +39,11 @@ class PlannedItem:
     def get_changed_columns(self) -> list[str]:
         if self.stored is None:
             return []
-        return [name for name, value in self.values.items() if getattr(self.stored, name) != value]
+        return [
+            name
+            for name in COLUMN_NAMES
+            if getattr(self.stored, name) != getattr(self.values, name)
+        ]
 
     def get_action(self) -> ImportAction:
         if self.stored is None:
@@ -49,8 +54,8 @@ class PlannedItem:
 
 def build_planned_item(item_id: UUID, row_number: int, stored: StoredItem | None) -> PlannedItem:
     if stored is None:
-        return PlannedItem(item_id, row_number, None, dict(DEFAULT_VALUES))
-    values = {name: getattr(stored, name) for name in DEFAULT_VALUES}
+        return PlannedItem(item_id, row_number, None, ItemValues())
+    values = ItemValues(*(getattr(stored, name) for name in COLUMN_NAMES))
     return PlannedItem(item_id, row_number, stored, values)
 
 

@@ -40,7 +40,8 @@ class Planner:
         for row, item_id in matches:
             item = build_planned_item(item_id, row.number, self.inventory.items.get(item_id))
             self.plan.items[item_id] = item
-            item.values.update(row.values)
+            for name, value in row.values.items():
+                setattr(item.values, name, value)
             if row.kit_name:
                 membership = (str(item_id), fold_text(row.kit_name))
                 item.new_kit_name = (
@@ -70,13 +71,13 @@ class Planner:
         key = normalize_code(tag)
         if not key or key in self.item_ids_by_key:
             return
-        if old_tag := item.values["asset_tag"]:
-            if len(item.values["codes"]) >= MAX_CODE_COUNT:
+        if old_tag := item.values.asset_tag:
+            if len(item.values.codes) >= MAX_CODE_COUNT:
                 self.report_problem(item, ImportField.ASSET_TAG, ProblemCode.TOO_MANY_CODES, tag)
                 return
-            item.values["codes"] = list(dict.fromkeys([*item.values["codes"], old_tag]))
+            item.values.codes = list(dict.fromkeys([*item.values.codes, old_tag]))
             self.report_problem(item, ImportField.ASSET_TAG, ProblemCode.TAG_CHANGED, old_tag)
-        item.values["asset_tag"] = tag
+        item.values.asset_tag = tag
         self.claim_code(item, key)
 
     def plan_codes(self, item: PlannedItem, codes: list[str], key_counts: Counter[str]) -> None:
@@ -89,10 +90,10 @@ class Planner:
                 self.report_problem(item, ImportField.CODES, ProblemCode.CODE_USED, code)
             elif key_counts[key] > 1:
                 self.report_problem(item, ImportField.CODES, ProblemCode.SHARED_CODE, code)
-            elif len(item.values["codes"]) >= MAX_CODE_COUNT:
+            elif len(item.values.codes) >= MAX_CODE_COUNT:
                 self.report_problem(item, ImportField.CODES, ProblemCode.TOO_MANY_CODES, code)
             else:
-                item.values["codes"] = [*item.values["codes"], code]
+                item.values.codes = [*item.values.codes, code]
                 self.claim_code(item, key)
 
     def plan_nfc_uid(self, item: PlannedItem, text: str) -> None:
@@ -104,9 +105,9 @@ class Planner:
             self.report_problem(item, ImportField.NFC_UID, ProblemCode.INVALID_NFC_UID, text)
             return
         if uid not in self.nfc_uids:
-            item.values["nfc_uid"] = uid
+            item.values.nfc_uid = uid
             self.nfc_uids.add(uid)
-        elif uid != item.values["nfc_uid"]:
+        elif uid != item.values.nfc_uid:
             self.report_problem(item, ImportField.NFC_UID, ProblemCode.CODE_USED, text)
 
     def plan_status(self, item: PlannedItem, row: ImportRow) -> None:
@@ -141,10 +142,10 @@ class Planner:
         tag_matches = filter(None, map(GENERATED_TAG.fullmatch, used_keys))
         tag_number = max((int(match[1]) for match in tag_matches), default=0)
         for item in self.plan.items.values():
-            while not item.values["asset_tag"]:
+            while not item.values.asset_tag:
                 tag_number += 1
                 if (tag := f"{GENERATED_TAG_PREFIX}{tag_number:05}") not in used_keys:
-                    item.values["asset_tag"] = tag
+                    item.values.asset_tag = tag
                     item.is_tag_generated = True
                     self.claim_code(item, tag)
 
@@ -153,5 +154,5 @@ def get_case_name(plan: Plan, inventory: Inventory, case_id: UUID | None) -> str
     if case_id is None:
         return None
     if case_id in plan.items:
-        return str(plan.items[case_id].values["name"])
+        return plan.items[case_id].values.name
     return str(inventory.items[case_id].name)

@@ -85,17 +85,17 @@ def build_items(plan: Plan, inventory: Inventory) -> list[ImportedItem]:
         action_counts[action] += 1
         if action_counts[action] > MAX_ITEM_COUNT_PER_ACTION:
             continue
-        value = item.values["replacement_value"]
+        value = item.values.replacement_value
         items.append(
             ImportedItem(
                 row_number=item.row_number,
                 action=action,
-                name=item.values["name"],
-                asset_tag=item.values["asset_tag"],
+                name=item.values.name,
+                asset_tag=item.values.asset_tag,
                 is_tag_generated=item.is_tag_generated,
-                serial=item.values["serial"],
-                location=item.values["location"],
-                case_name=get_case_name(plan, inventory, item.values["parent_case_id"]),
+                serial=item.values.serial,
+                location=item.values.location,
+                case_name=get_case_name(plan, inventory, item.values.parent_case_id),
                 holder_name=item.assignee.name if item.assignee else None,
                 replacement_value=None if value is None else str(value),
                 changes=build_changes(plan, inventory, item),
@@ -123,7 +123,7 @@ def build_changes(plan: Plan, inventory: Inventory, item: PlannedItem) -> list[I
         ImportChange(
             field=FIELDS_BY_RENAMED_COLUMN.get(name) or ImportField(name),
             old_value=format_value(name, getattr(item.stored, name)),
-            new_value=format_value(name, item.values[name]),
+            new_value=format_value(name, getattr(item.values, name)),
         )
         for name in item.get_changed_columns()
     ]

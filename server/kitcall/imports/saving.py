@@ -12,6 +12,7 @@ from kitcall.core.clock import get_now
 from kitcall.core.models import WorkspaceRecord
 from kitcall.imports.assignments import save_checkouts, save_kits
 from kitcall.imports.planned import Plan, PlannedItem
+from kitcall.imports.values import COLUMN_NAMES
 from kitcall.items.history import record_item_events
 from kitcall.items.models import Item, ItemCode, ItemEventKind, ItemStatus
 from kitcall.items.search import build_search_fields
@@ -62,8 +63,9 @@ async def insert_records(
 
 def build_item_columns(item: PlannedItem) -> dict[str, Any]:
     values = item.values
-    search_fields = build_search_fields(values["name"], values["asset_tag"], values["serial"])
-    return {**values, **search_fields, "updated_at": get_now()}
+    search_fields = build_search_fields(values.name, values.asset_tag, values.serial)
+    columns = {name: getattr(values, name) for name in COLUMN_NAMES}
+    return {**columns, **search_fields, "updated_at": get_now()}
 
 
 async def insert_items(transaction: Transaction, items: Sequence[PlannedItem]) -> None:
@@ -114,7 +116,7 @@ async def update_stored_items(transaction: Transaction, items: Sequence[PlannedI
     moved_ids_by_location: dict[str, list[UUID]] = defaultdict(list)
     for item in items:
         if "location" in item.get_changed_columns():
-            moved_ids_by_location[item.values["location"]].append(item.id)
+            moved_ids_by_location[item.values.location].append(item.id)
     for location, item_ids in moved_ids_by_location.items():
         await record_item_events(transaction, item_ids, ItemEventKind.MOVED, detail=location)
 

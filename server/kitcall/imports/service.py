@@ -13,7 +13,7 @@ from kitcall.core.clock import get_now
 from kitcall.core.errors import ConflictError, InvalidInputError, TooLargeError
 from kitcall.core.settings import Settings
 from kitcall.imports import storage
-from kitcall.imports.inventory import collect_references, load_inventory
+from kitcall.imports.inventory import load_inventory
 from kitcall.imports.models import ImportState, InventoryImport
 from kitcall.imports.preview import build_preview
 from kitcall.imports.readers import read_table
@@ -88,8 +88,7 @@ async def preview_table(
 ) -> ImportPreview:
     sheet = await to_thread(build_sheet, table, options.header_row_number)
     parsed = await to_thread(parse_sheet, sheet, options, workspace)
-    references = await to_thread(collect_references, parsed.rows)
-    inventory = await load_inventory(session, workspace.id, references)
+    inventory = await load_inventory(session, workspace.id, parsed.rows)
     await release_connection(session)
     return await to_thread(build_preview, record, table, sheet, parsed, inventory)
 
