@@ -48,3 +48,15 @@ async def test_deleted_item_keeps_its_history(admin):
     await admin.delete(f"/items/{item['id']}")
 
     assert await get_event_kinds(admin, item) == ["deleted", "moved", "created"]
+
+
+async def test_history_continues_from_its_cursor(admin):
+    item = await create_item(admin)
+    for location in ("Bay 1", "Bay 2"):
+        await admin.put_json(f"/items/{item['id']}", {"location": location})
+    path = f"/items/{item['id']}/history"
+    first_page = await admin.get_json(path, limit=1)
+
+    second_page = await admin.get_json(path, cursor=first_page["nextCursor"])
+
+    assert [event["detail"] for event in second_page["results"]] == ["Bay 1", None]

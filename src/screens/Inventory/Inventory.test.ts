@@ -1,5 +1,6 @@
 import {
   createWorkspace,
+  fireEvent,
   launchApp,
   openPath,
   press,
@@ -172,6 +173,26 @@ describe('the item screen', () => {
     expect(
       await screen.findByText('Checked out to Mara Okafor'),
     ).toBeOnTheScreen();
+  });
+
+  test('loads older history at the end of the list', async () => {
+    const item = await admin.createItem();
+    for (let index = 1; index <= 50; index++) {
+      await admin.put(`/items/${item.id}`, {location: `Bay ${index}`});
+    }
+    const phone = await launchApp(admin);
+    await openPath(`items/${item.id}/history`);
+
+    await fireEvent(await screen.findByText('Moved to Bay 50'), 'endReached');
+
+    await waitFor(() =>
+      expect(phone.link.requests).toContainEqual(
+        expect.objectContaining({
+          path: expect.stringContaining('/history?cursor='),
+          status: 200,
+        }),
+      ),
+    );
   });
 
   test('says that history needs signal', async () => {

@@ -4,7 +4,12 @@ import Nfc from 'lucide-react-native/icons/nfc';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {type Icon, Text} from '../../components';
 import {radii, spacing, type Tone, useColors} from '../../theme';
 import type {NfcWriteState} from './useNfcWrite';
@@ -15,6 +20,9 @@ interface Appearance {
   icon: Icon;
   tone: Tone;
 }
+
+// Below this height, the rings shrink to keep the instructions above the buttons.
+const SHORT_SCREEN_HEIGHT = 720;
 
 const FAILURE_APPEARANCE: Appearance = {icon: CircleAlert, tone: 'danger'};
 const APPEARANCES: Partial<Record<Step, Appearance>> = {
@@ -38,6 +46,11 @@ export function NfcStatus({
   const colors = useColors();
   const {icon: IconComponent, tone} = APPEARANCES[step] ?? FAILURE_APPEARANCE;
   const {text, background} = colors.tones[tone];
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const ringShape = {
+    padding: isShortScreen ? spacing.sm : 22,
+    borderRadius: radii.round,
+  };
   const isWaiting = step === 'waiting';
   const title = t(`nfc.steps.${step}.title`, {name: previousItemName});
 
@@ -47,19 +60,19 @@ export function NfcStatus({
     <View style={styles.container}>
       <View
         style={[
-          styles.ring,
           styles.outerRing,
+          ringShape,
           {borderColor: isWaiting ? colors.accent : background},
         ]}>
-        <View style={[styles.ring, {backgroundColor: background}]}>
+        <View style={[ringShape, {backgroundColor: background}]}>
           <View
             style={[
-              styles.ring,
+              ringShape,
               {backgroundColor: isWaiting ? colors.accent : colors.card},
             ]}>
             <IconComponent
               color={isWaiting ? colors.onAccent : text}
-              size={52}
+              size={isShortScreen ? 32 : 52}
               strokeWidth={1.7}
             />
           </View>
@@ -78,12 +91,10 @@ export function NfcStatus({
 const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
-    paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.lg,
+    paddingHorizontal: spacing.lg,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
   },
-  ring: {padding: spacing.xl, borderRadius: radii.round},
-  outerRing: {padding: spacing.lg, marginBottom: spacing.lg, borderWidth: 2},
+  outerRing: {marginBottom: spacing.md, borderWidth: 2},
 });
