@@ -9,16 +9,33 @@ from uuid import uuid4
 from limits.aio.storage import MemoryStorage
 from sqlalchemy import AsyncAdaptedQueuePool, event
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.ext.compiler import compiles
+from sqlalchemy.sql.compiler import SQLCompiler
 from sqlmodel import SQLModel
 
 # Importing the routes registers every table.
 import kitcall.routers  # noqa: F401
 from dev.jobs import InProcessJobQueue, run_jobs_in_process
 from kitcall.core.context import AppContext
+from kitcall.core.id_arrays import IsAnyOf, UnnestIds
 from kitcall.core.rate_limit import RateLimiter
 from kitcall.core.settings import Settings
 from kitcall.realtime.managers import LocalManager
 from kitcall.realtime.publisher import EventPublisher
+
+
+@compiles(UnnestIds, "sqlite")
+def compile_unnest_ids(element: UnnestIds, compiler: SQLCompiler, **options: Any) -> str:
+    """Rewrite the array text `{a,b}` as the JSON `["a","b"]`, which SQLite can iterate."""
+    ids = compiler.process(element.clauses, **options)
+    return f"""json_each('["' || replace(trim({ids}, '{{}}'), ',', '","') || '"]')"""
+
+
+@compiles(IsAnyOf, "sqlite")
+def compile_is_any_of(element: IsAnyOf, compiler: SQLCompiler, **options: Any) -> str:
+    column, ids = element.clauses
+    rows = compiler.process(UnnestIds(ids), **options)
+    return f"{compiler.process(column, **options)} IN (SELECT value FROM {rows})"
 
 
 def copy_partial_index_conditions() -> None:

@@ -2,16 +2,20 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import lru_cache
+from typing import Any
 from uuid import UUID
 
 import jwt
 from fastapi_users.jwt import decode_jwt, generate_jwt
+from pydantic import SecretStr
 from sqlalchemy import bindparam
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kitcall.accounts.models import Member, Workspace
 from kitcall.accounts.schemas import AccessToken
+from kitcall.core.clock import get_now
 from kitcall.core.errors import UnauthorizedError
 from kitcall.core.settings import Settings
 
@@ -33,12 +37,20 @@ def issue_access_token(settings: Settings, member: Member) -> AccessToken:
     return AccessToken(access_token=generate_jwt(claims, settings.secret_key, lifetime_seconds))
 
 
+@lru_cache(maxsize=4096)
+def verify_signature(token: str, secret_key: SecretStr) -> dict[str, Any]:
+    """Return the token's claims. Only this is cached: expiry and access are checked each time."""
+    return decode_jwt(token, secret_key, [TOKEN_AUDIENCE])
+
+
 async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Caller:
     """Return the token's member and workspace as they are stored now."""
     try:
-        claims = decode_jwt(token, settings.secret_key, [TOKEN_AUDIENCE])
+        claims = verify_signature(token, settings.secret_key)
     except (jwt.PyJWTError, UnicodeError) as error:
         raise UnauthorizedError("invalid_token", "the token is invalid or expired") from error
+    if claims["exp"] <= get_now().timestamp():
+        raise UnauthorizedError("invalid_token", "the token is expired")
 
     row = (await session.exec(SELECT_CALLER, params={"member_id": UUID(claims["sub"])})).first()
     # An unknown member is not reported as removed: that would make the phone erase its data,

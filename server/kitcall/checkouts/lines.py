@@ -3,8 +3,8 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import inspect, literal
-from sqlmodel import col, insert, select, update
+from sqlalchemy import Uuid, bindparam, literal
+from sqlmodel import insert, select, update
 
 from kitcall.checkouts.models import (
     OPEN_LINE_STATUSES,
@@ -14,23 +14,34 @@ from kitcall.checkouts.models import (
     LineStatus,
 )
 from kitcall.checkouts.queries import LineStatuses, load_line_statuses
-from kitcall.items.models import Item
+from kitcall.core.id_arrays import IsAnyOf, bind_ids
+from kitcall.core.rows import (
+    get_table,
+)
+from kitcall.items.bulk import IS_LISTED_ITEM, ITEMS
 from kitcall.shoots.kit_state import refresh_kit_state
-from kitcall.writes.transaction import Transaction
+from kitcall.writes.transaction import WORKSPACE_ID, Transaction
 
-LINE_COLUMNS = inspect(CheckoutLine, raiseerr=True).columns
+LINES = get_table(CheckoutLine)
+INSERT_LINES = insert(LINES).from_select(
+    ["workspace_id", "item_id", "item_name", "asset_tag", "checkout_id", "status"],
+    select(ITEMS.c.workspace_id, ITEMS.c.id, ITEMS.c.name, ITEMS.c.asset_tag)
+    .add_columns(
+        bindparam("new_checkout_id", type_=Uuid), literal(LineStatus.OUT, LINES.c.status.type)
+    )
+    .where(IS_LISTED_ITEM),
+)
+UPDATE_LINES = update(LINES).where(
+    LINES.c.workspace_id == WORKSPACE_ID,
+    LINES.c.checkout_id == bindparam("open_checkout_id"),
+    IsAnyOf(LINES.c.item_id, bind_ids("item_ids")),
+)
 
 
 async def insert_lines(
     transaction: Transaction, checkout: Checkout, item_ids: Sequence[UUID]
 ) -> None:
-    rows = (
-        select(Item.workspace_id, Item.id, Item.name, Item.asset_tag)
-        .add_columns(literal(checkout.id), literal(LineStatus.OUT, LINE_COLUMNS.status.type))
-        .where(col(Item.workspace_id) == checkout.workspace_id, col(Item.id).in_(item_ids))
-    )
-    column_names = ["workspace_id", "item_id", "item_name", "asset_tag", "checkout_id", "status"]
-    await transaction.session.exec(insert(CheckoutLine).from_select(column_names, rows))
+    await transaction.execute(INSERT_LINES, new_checkout_id=checkout.id, item_ids=item_ids)
 
 
 async def get_line_statuses(transaction: Transaction, checkout: Checkout) -> LineStatuses:
@@ -43,14 +54,12 @@ async def set_line_status(
 ) -> None:
     """Set the status of open lines. Call refresh_checkout_state afterwards."""
     closed_at = None if status in OPEN_LINE_STATUSES else transaction.occurred_at
-    await transaction.session.exec(
-        update(CheckoutLine)
-        .where(
-            col(CheckoutLine.workspace_id) == checkout.workspace_id,
-            col(CheckoutLine.checkout_id) == checkout.id,
-            col(CheckoutLine.item_id).in_(item_ids),
-        )
-        .values(status=status, closed_at=closed_at)
+    await transaction.execute(
+        UPDATE_LINES,
+        open_checkout_id=checkout.id,
+        item_ids=item_ids,
+        status=status,
+        closed_at=closed_at,
     )
 
 

@@ -1,8 +1,9 @@
 from collections import defaultdict
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlalchemy import Text, and_, bindparam, cast, func
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kitcall.checkouts.models import (
@@ -13,10 +14,39 @@ from kitcall.checkouts.models import (
     LineStatus,
 )
 from kitcall.checkouts.schemas import CheckoutLinePublic, CheckoutPublic, CheckoutWithLines
+from kitcall.core.id_arrays import IsAnyOf, bind_ids
 from kitcall.core.pagination import Page, PageRequest, fetch_rows
 from kitcall.core.records import get_record_or_raise
+from kitcall.core.rows import (
+    RowValues,
+    convert_rows,
+    fetch_row_values,
+    get_table,
+)
 
 LineStatuses = dict[UUID, LineStatus]
+
+LINE = get_table(CheckoutLine).c
+IS_REQUESTED_LINE = and_(
+    LINE.workspace_id == bindparam("workspace_id"),
+    IsAnyOf(LINE.checkout_id, bind_ids("checkout_ids")),
+)
+SELECT_LINE_STATUSES = (
+    select(LINE.checkout_id, LINE.item_id, LINE.status)
+    .where(IS_REQUESTED_LINE)
+    .order_by(LINE.checkout_id, LINE.item_id)
+)
+JOINED_ITEM_IDS = func.aggregate_strings(cast(LINE.item_id, Text), ",")
+SELECT_ID_LISTS = (
+    select(
+        LINE.checkout_id,
+        JOINED_ITEM_IDS.label("item_ids"),
+        JOINED_ITEM_IDS.filter(LINE.closed_at.is_not(None)).label("returned_item_ids"),
+        JOINED_ITEM_IDS.filter(LINE.status == LineStatus.MISSING).label("missing_item_ids"),
+    )
+    .where(IS_REQUESTED_LINE)
+    .group_by(LINE.checkout_id)
+)
 
 
 def build_public_checkout(checkout: Checkout, line_statuses: LineStatuses) -> CheckoutPublic:
@@ -33,26 +63,26 @@ async def load_line_statuses(
     session: AsyncSession, workspace_id: UUID, checkout_ids: Iterable[UUID]
 ) -> dict[UUID, LineStatuses]:
     """Return the status of each line, by checkout id and item id."""
-    statement = (
-        select(CheckoutLine.checkout_id, CheckoutLine.item_id, col(CheckoutLine.status))
-        .where(
-            CheckoutLine.workspace_id == workspace_id,
-            col(CheckoutLine.checkout_id).in_(checkout_ids),
-        )
-        .order_by(col(CheckoutLine.checkout_id), col(CheckoutLine.item_id))
-    )
+    parameters = {"workspace_id": workspace_id, "checkout_ids": checkout_ids}
+    rows = await (await session.connection()).execute(SELECT_LINE_STATUSES, parameters)
     line_statuses: dict[UUID, LineStatuses] = defaultdict(dict)
-    for checkout_id, item_id, status in await session.exec(statement):
+    for checkout_id, item_id, status in rows.all():
         line_statuses[checkout_id][item_id] = status
     return line_statuses
 
 
-async def load_public_checkouts(
-    session: AsyncSession, workspace_id: UUID, checkouts: Sequence[Checkout]
-) -> list[CheckoutPublic]:
-    checkout_ids = [checkout.id for checkout in checkouts]
-    line_statuses = await load_line_statuses(session, workspace_id, checkout_ids)
-    return [build_public_checkout(checkout, line_statuses[checkout.id]) for checkout in checkouts]
+async def add_line_ids(
+    session: AsyncSession, workspace_id: UUID, checkouts: list[RowValues]
+) -> list[RowValues]:
+    """Add the item id lists of CheckoutPublic to each checkout."""
+    parameters = {"workspace_id": workspace_id, "checkout_ids": [row["id"] for row in checkouts]}
+    id_lists = {
+        row.pop("checkout_id"): {
+            name: sorted(ids.split(",")) if ids else [] for name, ids in row.items()
+        }
+        for row in await fetch_row_values(session, SELECT_ID_LISTS, parameters)
+    }
+    return [{**checkout, **id_lists[checkout["id"]]} for checkout in checkouts]
 
 
 async def list_checkouts(
@@ -71,7 +101,7 @@ async def list_checkouts(
     checkouts, next_cursor = await fetch_rows(
         session, statement, page_request, sort_fields=("created_at", "id"), descending=True
     )
-    results = await load_public_checkouts(session, workspace_id, checkouts)
+    results = convert_rows(CheckoutPublic, await add_line_ids(session, workspace_id, checkouts))
     return Page(results=results, next_cursor=next_cursor)
 
 

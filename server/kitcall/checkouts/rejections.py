@@ -2,10 +2,12 @@ from collections.abc import Collection, Mapping
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import select
 
 from kitcall.checkouts.schemas import RejectedLine, RejectionReason
+from kitcall.core.rows import get_table
 from kitcall.crew.people import get_person_names
+from kitcall.items.bulk import IS_LISTED_ITEM
 from kitcall.items.models import Item, ItemStatus
 from kitcall.writes.transaction import Transaction
 
@@ -18,6 +20,12 @@ REASONS_BY_STATUS = {
 }
 
 
+ITEM = get_table(Item).c
+SELECT_ITEM_STATES = select(ITEM.id, ITEM.status, ITEM.holder_id, ITEM.checkout_id).where(
+    IS_LISTED_ITEM
+)
+
+
 class ItemState(NamedTuple):
     status: ItemStatus
     holder_id: UUID | None
@@ -27,10 +35,7 @@ class ItemState(NamedTuple):
 async def load_item_states(
     transaction: Transaction, item_ids: Collection[UUID]
 ) -> dict[UUID, ItemState]:
-    statement = select(Item.id, Item.status, Item.holder_id, Item.checkout_id).where(
-        Item.workspace_id == transaction.workspace.id, col(Item.id).in_(item_ids)
-    )
-    rows = await transaction.session.exec(statement)
+    rows = (await transaction.execute(SELECT_ITEM_STATES, item_ids=item_ids)).all()
     return {row[0]: ItemState(*row[1:]) for row in rows}
 
 

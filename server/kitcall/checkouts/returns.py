@@ -1,13 +1,14 @@
 from collections.abc import Sequence
 from uuid import UUID
 
+from kitcall.accounts.models import Member
 from kitcall.checkouts.lines import get_line_statuses, refresh_checkout_state, set_line_status
 from kitcall.checkouts.models import OPEN_LINE_STATUSES, Checkout, LineStatus
 from kitcall.checkouts.queries import LineStatuses, build_public_checkout
 from kitcall.checkouts.rejections import build_rejected_lines, load_item_states
 from kitcall.checkouts.schemas import CheckoutResult, RejectedLine, ReturnRequest
 from kitcall.core.records import get_existing_ids
-from kitcall.crew.people import get_person_names
+from kitcall.crew.models import OutsideCrew, PersonType
 from kitcall.items.bulk import update_items
 from kitcall.items.history import record_item_events
 from kitcall.items.models import Item, ItemEventKind, ItemStatus
@@ -68,7 +69,12 @@ async def apply_line_statuses(
     transaction: Transaction, checkout: Checkout, new_statuses: LineStatuses
 ) -> None:
     holder_id = checkout.assignee_id
-    names = await get_person_names(transaction.session, checkout.workspace_id, [holder_id])
+    # The acting member is already loaded, so returning one's own gear needs no query here.
+    holder = await (
+        transaction.get_record(OutsideCrew, holder_id)
+        if checkout.assignee_type is PersonType.CREW
+        else transaction.session.get(Member, holder_id)
+    )
     for status, event_kind in EVENT_KINDS_BY_LINE_STATUS.items():
         item_ids = [id_ for id_, new_status in new_statuses.items() if new_status is status]
         if not item_ids:
@@ -79,7 +85,7 @@ async def apply_line_statuses(
             item_ids,
             event_kind,
             person_id=holder_id,
-            person_name=names.get(holder_id),
+            person_name=holder.name if holder else None,
             checkout_id=checkout.id,
         )
         if status not in OPEN_LINE_STATUSES:

@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cache
 from typing import Annotated, Any, Generic, TypeVar
@@ -12,10 +11,10 @@ from sqlmodel.sql.expression import SelectOfScalar
 
 from kitcall.core.cursors import MAX_CURSOR_LENGTH, decode_cursor, encode_cursor
 from kitcall.core.fields import NO_NUL_PATTERN, Timestamp
+from kitcall.core.rows import RowValues, SchemaT, convert_rows, fetch_row_values
 from kitcall.core.schemas import ApiModel
 
 RowT = TypeVar("RowT", bound=SQLModel)
-SchemaT = TypeVar("SchemaT", bound=ApiModel)
 
 # A cursor comes from the client, so its values get the checks that a request body gets.
 CURSOR_VALUE_TYPES: dict[str, Any] = {
@@ -60,7 +59,7 @@ async def fetch_rows(
     *,
     sort_fields: tuple[str, ...],
     descending: bool = False,
-) -> tuple[Sequence[RowT], str | None]:
+) -> tuple[list[RowValues], str | None]:
     """Return one keyset page of `statement` and the next cursor.
 
     `sort_fields` name non-null fields of the selected model that together are unique.
@@ -76,11 +75,11 @@ async def fetch_rows(
         statement = statement.where(sort_key < last_key if descending else sort_key > last_key)
 
     statement = statement.order_by(*(column.desc() if descending else column for column in columns))
-    rows = (await session.exec(statement.limit(page_request.limit + 1))).all()
+    rows = await fetch_row_values(session, statement.limit(page_request.limit + 1))
     if len(rows) <= page_request.limit:
         return rows, None
     rows = rows[:-1]
-    return rows, encode_cursor(adapter, tuple(getattr(rows[-1], name) for name in sort_fields))
+    return rows, encode_cursor(adapter, tuple(rows[-1][name] for name in sort_fields))
 
 
 async def fetch_page(
@@ -96,4 +95,4 @@ async def fetch_page(
     rows, next_cursor = await fetch_rows(
         session, statement, page_request, sort_fields=sort_fields, descending=descending
     )
-    return Page(results=[schema.model_validate(row) for row in rows], next_cursor=next_cursor)
+    return Page(results=convert_rows(schema, rows), next_cursor=next_cursor)

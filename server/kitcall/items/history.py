@@ -1,18 +1,27 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import inspect, literal
-from sqlmodel import col, insert, select
+from sqlmodel import insert, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kitcall.core.errors import NotFoundError
 from kitcall.core.pagination import Page, PageRequest, fetch_page
-from kitcall.core.records import split_into_batches
-from kitcall.items.models import Item, ItemEvent, ItemEventKind
+from kitcall.core.rows import bind_columns, get_table
+from kitcall.items.bulk import IS_LISTED_ITEM, ITEMS
+from kitcall.items.models import ItemEvent, ItemEventKind
 from kitcall.items.schemas import ItemEventPublic
 from kitcall.writes.transaction import Transaction
 
-EVENT_COLUMNS = inspect(ItemEvent, raiseerr=True).columns
+EVENTS = get_table(ItemEvent)
+SHARED_COLUMN_NAMES = [
+    name for name in ItemEvent.model_fields if name not in ("workspace_id", "item_id")
+]
+INSERT_EVENTS = insert(EVENTS).from_select(
+    ["workspace_id", "item_id", *SHARED_COLUMN_NAMES],
+    select(ITEMS.c.workspace_id, ITEMS.c.id)
+    .add_columns(*bind_columns(EVENTS, SHARED_COLUMN_NAMES))
+    .where(IS_LISTED_ITEM),
+)
 
 
 async def record_item_events(
@@ -26,26 +35,21 @@ async def record_item_events(
     detail: str | None = None,
 ) -> None:
     """Add the same history entry to each existing item of `item_ids`."""
-    shared_values = {
-        "version": transaction.version,
-        "position": transaction.get_next_position(),
-        "kind": kind,
-        "occurred_at": transaction.occurred_at,
-        "actor_id": transaction.actor.id if transaction.actor else None,
-        "person_id": person_id,
-        "person_name": person_name,
-        "checkout_id": checkout_id,
-        "detail": detail,
-    }
-    literals = [literal(value, EVENT_COLUMNS[name].type) for name, value in shared_values.items()]
-    for batch in split_into_batches(item_ids):
-        rows = (
-            select(Item.workspace_id, Item.id)
-            .add_columns(*literals)
-            .where(col(Item.workspace_id) == transaction.workspace.id, col(Item.id).in_(batch))
-        )
-        statement = insert(ItemEvent).from_select(["workspace_id", "item_id", *shared_values], rows)
-        await transaction.session.exec(statement)
+    if not item_ids:
+        return
+    await transaction.execute(
+        INSERT_EVENTS,
+        item_ids=item_ids,
+        version=transaction.version,
+        position=transaction.get_next_position(),
+        kind=kind,
+        occurred_at=transaction.occurred_at,
+        actor_id=transaction.actor.id if transaction.actor else None,
+        person_id=person_id,
+        person_name=person_name,
+        checkout_id=checkout_id,
+        detail=detail,
+    )
 
 
 async def list_item_events(

@@ -1,14 +1,26 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlalchemy import or_
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from kitcall.core.id_arrays import IsAnyOf, bind_ids
 from kitcall.core.pagination import Page, PageRequest, fetch_page
+from kitcall.core.rows import (
+    get_table,
+)
 from kitcall.items.models import ItemStatus
 from kitcall.repairs.models import UNRESOLVED_TICKET_STATUSES, RepairTicket, TicketStatus
 from kitcall.repairs.schemas import TicketPublic
-from kitcall.writes.transaction import Transaction
+from kitcall.writes.transaction import WORKSPACE_ID, Transaction
+
+TICKET = get_table(RepairTicket).c
+SELECT_ITEMS_NEEDING_REPAIR = select(TICKET.item_id).where(
+    TICKET.workspace_id == WORKSPACE_ID,
+    IsAnyOf(TICKET.item_id, bind_ids("item_ids")),
+    or_(*(TICKET.status == status for status in UNRESOLVED_TICKET_STATUSES)),
+)
 
 
 async def list_tickets(
@@ -37,12 +49,9 @@ async def list_tickets(
 async def get_item_ids_needing_repair(
     transaction: Transaction, item_ids: Collection[UUID]
 ) -> set[UUID]:
-    statement = select(RepairTicket.item_id).where(
-        RepairTicket.workspace_id == transaction.workspace.id,
-        col(RepairTicket.item_id).in_(item_ids),
-        col(RepairTicket.status).in_(UNRESOLVED_TICKET_STATUSES),
+    return set(
+        (await transaction.execute(SELECT_ITEMS_NEEDING_REPAIR, item_ids=item_ids)).scalars()
     )
-    return set(await transaction.session.exec(statement))
 
 
 async def get_unheld_status(transaction: Transaction, item_id: UUID) -> ItemStatus:

@@ -1,40 +1,56 @@
 from collections import defaultdict
-from collections.abc import Collection, Sequence
+from collections.abc import Collection
 from datetime import date
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlalchemy import bindparam
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from kitcall.core.id_arrays import IsAnyOf, bind_ids
 from kitcall.core.pagination import Page, PageRequest, fetch_rows
+from kitcall.core.rows import (
+    RowValues,
+    convert_rows,
+    fetch_row_values,
+    get_table,
+)
 from kitcall.shoots.models import Shoot, ShootKit
 from kitcall.shoots.schemas import ShootPublic
+
+ASSIGNMENT = get_table(ShootKit).c
+SELECT_KIT_IDS = (
+    select(ASSIGNMENT.shoot_id, ASSIGNMENT.kit_id)
+    .where(
+        ASSIGNMENT.workspace_id == bindparam("workspace_id"),
+        IsAnyOf(ASSIGNMENT.shoot_id, bind_ids("shoot_ids")),
+    )
+    .order_by(ASSIGNMENT.shoot_id, ASSIGNMENT.kit_id)
+)
 
 
 async def load_kit_ids(
     session: AsyncSession, workspace_id: UUID, shoot_ids: Collection[UUID]
 ) -> dict[UUID, list[UUID]]:
     """Return the ids of the assigned kits, by shoot id."""
-    statement = (
-        select(ShootKit.shoot_id, ShootKit.kit_id)
-        .where(ShootKit.workspace_id == workspace_id, col(ShootKit.shoot_id).in_(shoot_ids))
-        .order_by(col(ShootKit.shoot_id), col(ShootKit.kit_id))
-    )
+    parameters = {"workspace_id": workspace_id, "shoot_ids": shoot_ids}
+    await session.flush()
     kit_ids: dict[UUID, list[UUID]] = defaultdict(list)
-    for shoot_id, kit_id in await session.exec(statement):
-        kit_ids[shoot_id].append(kit_id)
+    for row in await fetch_row_values(session, SELECT_KIT_IDS, parameters):
+        kit_ids[row["shoot_id"]].append(row["kit_id"])
     return kit_ids
 
 
-async def load_public_shoots(
-    session: AsyncSession, workspace_id: UUID, shoots: Sequence[Shoot]
-) -> list[ShootPublic]:
-    kit_ids = await load_kit_ids(session, workspace_id, [shoot.id for shoot in shoots])
-    return [ShootPublic(**shoot.model_dump(), kit_ids=kit_ids[shoot.id]) for shoot in shoots]
+async def add_kit_ids(
+    session: AsyncSession, workspace_id: UUID, shoots: list[RowValues]
+) -> list[RowValues]:
+    kit_ids = await load_kit_ids(session, workspace_id, [shoot["id"] for shoot in shoots])
+    return [{**shoot, "kit_ids": kit_ids[shoot["id"]]} for shoot in shoots]
 
 
 async def load_public_shoot(session: AsyncSession, shoot: Shoot) -> ShootPublic:
-    return (await load_public_shoots(session, shoot.workspace_id, [shoot]))[0]
+    [values] = await add_kit_ids(session, shoot.workspace_id, [shoot.model_dump()])
+    return ShootPublic(**values)
 
 
 async def list_shoots(
@@ -54,5 +70,5 @@ async def list_shoots(
     shoots, next_cursor = await fetch_rows(
         session, statement, page_request, sort_fields=("start", "id")
     )
-    results = await load_public_shoots(session, workspace_id, shoots)
+    results = convert_rows(ShootPublic, await add_kit_ids(session, workspace_id, shoots))
     return Page(results=results, next_cursor=next_cursor)

@@ -1,52 +1,74 @@
 """Turns a transaction's changes into change rows and Socket.IO events."""
 
 from collections import defaultdict
+from collections.abc import Iterator
 from uuid import UUID
 
+from sqlalchemy import select, true
 from sqlalchemy.dialects.postgresql import insert
 
+from kitcall.core.id_arrays import UnnestIds, bind_ids
+from kitcall.core.rows import (
+    bind_columns,
+    get_table,
+)
 from kitcall.realtime.publisher import Event
 from kitcall.realtime.rooms import get_admin_room, get_member_room, get_workspace_room
 from kitcall.sync.models import Change
 from kitcall.sync.registry import SYNCED_TYPES_BY_MODEL
 from kitcall.sync.types import SyncedType
-from kitcall.writes.transaction import Transaction
+from kitcall.writes.transaction import WORKSPACE_ID, ChangeMark, Transaction
 
 MAX_EVENT_ID_COUNT = 100
 
-INSERT_CHANGE = insert(Change)
-UPSERT_CHANGE = INSERT_CHANGE.on_conflict_do_update(
-    index_elements=["workspace_id", "collection", "record_id"],
-    set_={name: INSERT_CHANGE.excluded[name] for name in ("version", "is_deleted", "recipient_id")},
+CHANGES = get_table(Change)
+SHARED_COLUMN_NAMES = ["collection", "version", "is_deleted", "recipient_id"]
+
+INSERT_CHANGES = insert(CHANGES).from_select(
+    ["workspace_id", "record_id", *SHARED_COLUMN_NAMES],
+    # The WHERE clause keeps the grammar unambiguous before ON CONFLICT.
+    select(
+        WORKSPACE_ID,
+        UnnestIds(bind_ids("record_ids")).column_valued("value"),
+        *bind_columns(CHANGES, SHARED_COLUMN_NAMES),
+    ).where(true()),
+)
+UPSERT_CHANGES = INSERT_CHANGES.on_conflict_do_update(
+    index_elements=list(CHANGES.primary_key),
+    set_={
+        name: INSERT_CHANGES.excluded[name] for name in ("version", "is_deleted", "recipient_id")
+    },
 )
 
 
+def group_changes(transaction: Transaction) -> Iterator[tuple[SyncedType, ChangeMark, list[UUID]]]:
+    for model, marks in transaction.changes.items():
+        ids_by_mark: dict[ChangeMark, list[UUID]] = defaultdict(list)
+        for record_id, mark in marks.items():
+            ids_by_mark[mark].append(record_id)
+        for mark, record_ids in ids_by_mark.items():
+            yield SYNCED_TYPES_BY_MODEL[model], mark, record_ids
+
+
 async def store_changes(transaction: Transaction) -> None:
-    rows = [
-        {
-            "workspace_id": transaction.workspace.id,
-            "collection": SYNCED_TYPES_BY_MODEL[model].collection,
-            "record_id": record_id,
-            "version": transaction.version,
-            "is_deleted": mark.is_deleted,
-            "recipient_id": mark.recipient_id,
-        }
-        for model, marks in transaction.changes.items()
-        for record_id, mark in marks.items()
-    ]
-    if rows:
-        await (await transaction.session.connection()).execute(UPSERT_CHANGE, rows)
+    for synced_type, mark, record_ids in group_changes(transaction):
+        await transaction.execute(
+            UPSERT_CHANGES,
+            record_ids=record_ids,
+            collection=synced_type.collection,
+            version=transaction.version,
+            is_deleted=mark.is_deleted,
+            recipient_id=mark.recipient_id,
+        )
 
 
 def build_events(transaction: Transaction) -> list[Event]:
     """Return one event for each changed type and room. It names ids, and holds no record."""
     ids_by_target: dict[tuple[str, str], list[UUID]] = defaultdict(list)
-    for model, marks in transaction.changes.items():
-        synced_type = SYNCED_TYPES_BY_MODEL[model]
+    for synced_type, mark, record_ids in group_changes(transaction):
         shared_room = get_shared_room(synced_type, transaction.workspace.id)
-        for record_id, mark in marks.items():
-            room = get_member_room(mark.recipient_id) if mark.recipient_id else shared_room
-            ids_by_target[synced_type.event_name, room].append(record_id)
+        room = get_member_room(mark.recipient_id) if mark.recipient_id else shared_room
+        ids_by_target[synced_type.event_name, room] += record_ids
 
     return [
         Event(

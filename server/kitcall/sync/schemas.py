@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field, create_model
 
-from kitcall.core.pagination import SchemaT
+from kitcall.core.rows import SchemaT
 from kitcall.core.schemas import ApiModel
 from kitcall.sync.registry import SYNCED_TYPES
 

@@ -1,17 +1,17 @@
-from collections.abc import Awaitable, Callable, Sequence
+from collections.abc import Awaitable, Callable
 from dataclasses import KW_ONLY, dataclass
+from functools import cached_property
 from uuid import UUID
 
-from sqlalchemy import inspect, select
+from sqlalchemy import Executable, bindparam, select
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import SelectOfScalar
 
+from kitcall.core.id_arrays import IsAnyOf, bind_ids
+from kitcall.core.rows import RowValues, fetch_row_values, get_table
 from kitcall.core.schemas import ApiModel
 
-# A subquery that selects record ids, for use in `column.in_(...)`.
-IdQuery = SelectOfScalar[UUID]
-RecordLoader = Callable[[AsyncSession, UUID, IdQuery], Awaitable[Sequence[ApiModel]]]
+RowExtender = Callable[[AsyncSession, UUID, list[RowValues]], Awaitable[list[RowValues]]]
 
 
 @dataclass(frozen=True)
@@ -25,20 +25,23 @@ class SyncedType:
     schema: type[ApiModel]
     _: KW_ONLY
     is_admin_only: bool = False
-    # Needed only if `schema` has a field that is not a column of `model`.
-    load: RecordLoader | None = None
+    # Adds the fields of `schema` that are not columns of `model`.
+    extend_rows: RowExtender | None = None
 
-    async def load_records(
-        self, session: AsyncSession, workspace_id: UUID, record_ids: IdQuery
-    ) -> Sequence[ApiModel]:
-        if self.load:
-            return await self.load(session, workspace_id, record_ids)
+    async def load_rows(
+        self, session: AsyncSession, workspace_id: UUID, record_ids: list[UUID]
+    ) -> list[RowValues]:
+        parameters = {"workspace_id": workspace_id, "record_ids": record_ids}
+        rows = await fetch_row_values(session, self._select_rows, parameters)
+        return await self.extend_rows(session, workspace_id, rows) if self.extend_rows else rows
 
-        # Selecting columns is several times faster than building ORM instances.
-        columns = inspect(self.model, raiseerr=True).columns
-        field_names = list(self.schema.model_fields)
-        statement = select(*(columns[name] for name in field_names)).where(
-            columns.workspace_id == workspace_id, columns.id.in_(record_ids)
+    @cached_property
+    def _select_rows(self) -> Executable:
+        columns = get_table(self.model).c
+        workspace_column = columns.get("workspace_id", columns.id)
+        return select(
+            *(column for column in columns if column.name in self.schema.model_fields)
+        ).where(
+            workspace_column == bindparam("workspace_id"),
+            IsAnyOf(columns.id, bind_ids("record_ids")),
         )
-        rows = await (await session.connection()).execute(statement)
-        return [self.schema(**dict(zip(field_names, row, strict=True))) for row in rows]

@@ -24,14 +24,13 @@ async def list_members(
         .where(
             IS_OPEN_LINE,
             Checkout.workspace_id == workspace_id,
-            col(Checkout.assignee_id).in_([member.id for member in members]),
+            col(Checkout.assignee_id).in_([member["id"] for member in members]),
         )
         .group_by(col(Checkout.assignee_id))
     )
     counts = dict((await session.exec(count_statement)).all())
     results = [
-        TeamMember(**member.model_dump(), held_item_count=counts.get(member.id, 0))
-        for member in members
+        TeamMember(**member, held_item_count=counts.get(member["id"], 0)) for member in members
     ]
     return Page(results=results, next_cursor=next_cursor)
 

@@ -18,7 +18,6 @@ INCREMENT_VERSION = (
     .where(col(Workspace.id) == bindparam("workspace_id"))
     .values(version=Workspace.version + 1)
     .returning(col(Workspace.version))
-    .execution_options(synchronize_session=False)
 )
 
 
@@ -35,7 +34,9 @@ async def begin_write(
     Do hashing, file I/O and SMTP before this call. A row that was loaded before it may be stale.
     Closing `session` without commit_write rolls the write back.
     """
-    result = await session.exec(INCREMENT_VERSION, params={"workspace_id": workspace.id})
+    result = await (await session.connection()).execute(
+        INCREMENT_VERSION, {"workspace_id": workspace.id}
+    )
     version = result.scalar_one_or_none()
     if version is None:
         raise UnauthorizedError("invalid_token", f"workspace {workspace.id} was deleted")

@@ -1,9 +1,11 @@
 from collections.abc import Iterable
 from dataclasses import dataclass, field
 from datetime import datetime
-from typing import NamedTuple
+from functools import cache
+from typing import Any, NamedTuple
 from uuid import UUID
 
+from sqlalchemy import CursorResult, Executable, Uuid, bindparam, select
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -11,11 +13,22 @@ from kitcall.accounts.models import Member, Workspace
 from kitcall.core.errors import ConflictError
 from kitcall.core.models import WorkspaceRecord
 from kitcall.core.records import RecordT, get_record, get_record_or_raise
+from kitcall.core.rows import get_table
+
+WORKSPACE_ID = bindparam("current_workspace_id", type_=Uuid)
 
 
 class ChangeMark(NamedTuple):
     is_deleted: bool
     recipient_id: UUID | None
+
+
+@cache
+def build_id_lookup(model: type[WorkspaceRecord]) -> Executable:
+    columns = get_table(model).c
+    return select(columns.id).where(
+        columns.workspace_id == WORKSPACE_ID, columns.id == bindparam("id")
+    )
 
 
 @dataclass
@@ -42,6 +55,19 @@ class Transaction:
             raise RuntimeError("the transaction has no acting member")
         return self.actor
 
+    async def execute(
+        self, statement: Executable, **parameters: Any
+    ) -> CursorResult[*tuple[Any, ...]]:
+        """Run a Core statement that was built once, with WORKSPACE_ID bound to this workspace.
+
+        It sees the pending ORM changes, but it does not update ORM instances that are loaded.
+        """
+        await self.session.flush()
+        connection = await self.session.connection()
+        return await connection.execute(
+            statement, {WORKSPACE_ID.key: self.workspace.id, **parameters}
+        )
+
     async def get_record(self, model: type[RecordT], record_id: UUID | None) -> RecordT | None:
         if record_id is None:
             return None
@@ -56,7 +82,7 @@ class Transaction:
 
     async def insert_record(self, record: WorkspaceRecord) -> None:
         """Add a synced record whose id the client may have chosen."""
-        if await self.get_record(type(record), record.id) is not None:
+        if (await self.execute(build_id_lookup(type(record)), id=record.id)).first():
             raise ConflictError("id_already_used", f"id {record.id} is already used", field="id")
         self.save_record(record)
 

@@ -8,19 +8,30 @@ from datetime import datetime
 from typing import Annotated, TypeVar
 
 from fastapi import Depends, Header, Request, Response
+from sqlalchemy import bindparam, insert, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kitcall.accounts.access import Caller
 from kitcall.accounts.dependencies import CallerDep
+from kitcall.core.clock import get_now
 from kitcall.core.dependencies import SessionDep, get_context
 from kitcall.core.errors import ConflictError, InvalidInputError
 from kitcall.core.fields import Timestamp
+from kitcall.core.rows import get_table
 from kitcall.core.schemas import ApiModel
 from kitcall.writes.lifecycle import begin_write, commit_write
 from kitcall.writes.models import AppliedOperation
-from kitcall.writes.transaction import Transaction
+from kitcall.writes.transaction import WORKSPACE_ID, Transaction
 
 ResultT = TypeVar("ResultT", bound=ApiModel | None)
+
+
+OPERATIONS = get_table(AppliedOperation)
+INSERT_OPERATION = insert(OPERATIONS).values(workspace_id=WORKSPACE_ID)
+SELECT_OPERATION = select(OPERATIONS).where(
+    OPERATIONS.c.workspace_id == WORKSPACE_ID,
+    OPERATIONS.c.client_op_id == bindparam("client_op_id"),
+)
 
 
 @dataclass(frozen=True)
@@ -52,7 +63,7 @@ class Writer:
             occurred_at=self.occurred_at,
             client_op_id=self.client_op_id,
         )
-        if applied_operation := await self._get_applied_operation():
+        if applied_operation := await self._get_applied_operation(transaction):
             return self._replay_response(applied_operation, request_hash)
 
         result = await operation(transaction)
@@ -61,15 +72,14 @@ class Writer:
         status_code = 409 if is_conflict and is_conflict(result) else route_status_code
 
         if self.client_op_id is not None:
-            self.session.add(
-                AppliedOperation(
-                    workspace_id=self.caller.workspace.id,
-                    client_op_id=self.client_op_id,
-                    member_id=self.caller.member.id,
-                    request_hash=request_hash,
-                    status_code=status_code,
-                    response_body=None if has_secret_response else body,
-                )
+            await transaction.execute(
+                INSERT_OPERATION,
+                client_op_id=self.client_op_id,
+                member_id=self.caller.member.id,
+                request_hash=request_hash,
+                status_code=status_code,
+                response_body=None if has_secret_response else body,
+                created_at=get_now(),
             )
         await commit_write(await get_context(self.request), transaction)
         return build_response(status_code, body)
@@ -83,11 +93,11 @@ class Writer:
         target = f"{self.request.method} {self.request.url.path}?{self.request.url.query} "
         return hashlib.sha256(target.encode() + payload).digest()
 
-    async def _get_applied_operation(self) -> AppliedOperation | None:
+    async def _get_applied_operation(self, transaction: Transaction) -> AppliedOperation | None:
         if self.client_op_id is None:
             return None
-        key = {"workspace_id": self.caller.workspace.id, "client_op_id": self.client_op_id}
-        return await self.session.get(AppliedOperation, key)
+        row = (await transaction.execute(SELECT_OPERATION, client_op_id=self.client_op_id)).first()
+        return AppliedOperation(**row._asdict()) if row else None
 
     def _replay_response(self, operation: AppliedOperation, request_hash: bytes) -> Response:
         if operation.member_id != self.caller.member.id or operation.request_hash != request_hash:
