@@ -4,13 +4,14 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
-  FieldError,
   MissingRecordScreen,
   Notice,
   Screen,
+  Text,
 } from '../../components';
 import {useRecord} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
+import {useColors} from '../../theme';
 import {PhotoField} from '../Photos/PhotoField';
 import {ItemCaseFields} from './ItemCaseFields';
 import {ItemIdentityFields, ItemValueFields} from './ItemFields';
@@ -29,6 +30,7 @@ export function ItemEditScreen({route}: ScreenProps<'ItemEdit'>) {
 
 function ItemEditor(props: ItemFormOptions) {
   const {t} = useTranslation();
+  const colors = useColors();
   const navigation = useNavigation<ScreenProps<'ItemEdit'>['navigation']>();
   const {form, itemId, photo, extraCodes, leave} = useItemForm(props);
 
@@ -44,7 +46,12 @@ function ItemEditor(props: ItemFormOptions) {
       footer={
         <>
           {form.submitCount > 0 && !form.isValid && (
-            <FieldError message={t('inventory.fixErrors')} />
+            <Text
+              variant="caption"
+              align="center"
+              color={colors.tones.danger.text}>
+              {t('inventory.fixErrors')}
+            </Text>
           )}
           <Button
             label={t('common.save')}
