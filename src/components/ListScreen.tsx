@@ -1,6 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import type {ReactElement, ReactNode} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useIsReplicaComplete} from '../hooks/useData';
 import {createStyles, radii, sizes, spacing} from '../theme';
 import {Divider} from './Card';
@@ -27,6 +27,7 @@ export interface ListScreenProps<Row> extends Omit<
   onEndReached?: () => void;
 }
 
+const SMALL_SCREEN_HEIGHT = 640;
 const NO_SCROLL_ANCHOR = {disabled: true};
 
 /** A screen with a virtualized list of any length, drawn as one card for each section. */
@@ -41,6 +42,8 @@ export function ListScreen<Row extends {id: string}>({
 }: ListScreenProps<Row>) {
   const styles = useStyles();
   const padding = useContentPadding(!!frameProps.footer);
+  const emptyStateOffset =
+    Math.max(useWindowDimensions().height - SMALL_SCREEN_HEIGHT, 0) / 3;
   const isReplicaComplete = useIsReplicaComplete();
 
   const renderEntry = ({
@@ -92,7 +95,9 @@ export function ListScreen<Row extends {id: string}>({
         }
         ListEmptyComponent={
           isReplicaComplete || !emptyState ? (
-            <View style={!listHeader && styles.emptyState}>{emptyState}</View>
+            <View style={!listHeader && {paddingTop: emptyStateOffset}}>
+              {emptyState}
+            </View>
           ) : (
             <Skeleton />
           )
@@ -113,7 +118,6 @@ export function ListScreen<Row extends {id: string}>({
 const useStyles = createStyles(colors => ({
   listHeader: {gap: spacing.md, paddingBottom: spacing.md},
   listFooter: {gap: spacing.md, paddingTop: spacing.md},
-  emptyState: {paddingTop: '18%'},
   sectionTitle: {paddingBottom: spacing.md},
   laterSectionTitle: {paddingTop: spacing.md},
   row: {paddingHorizontal: spacing.lg, backgroundColor: colors.card},

@@ -32,14 +32,16 @@ export function Pill({
         {backgroundColor: background, borderColor},
       ]}>
       {IconComponent && <IconComponent color={text} size={14} />}
-      <Text
-        variant="badge"
-        color={text}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
-        style={styles.label}>
-        {label}
-      </Text>
+      {label !== '' && (
+        <Text
+          variant="badge"
+          color={text}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.label}>
+          {label}
+        </Text>
+      )}
     </View>
   );
 }
@@ -60,6 +62,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     borderWidth: 1,
   },
-  header: {paddingHorizontal: 11, paddingVertical: spacing.xs},
+  header: {minHeight: 28, paddingHorizontal: 11, paddingVertical: spacing.xs},
   label: {flexShrink: 1},
 });

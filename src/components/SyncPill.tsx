@@ -4,7 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useAppSelector} from '../hooks/useSession';
 import {useSyncCounts} from '../hooks/useSyncCounts';
 import {sizes} from '../theme';
@@ -12,7 +12,9 @@ import {joinDetails} from './ListRow';
 import {Pill, type PillProps} from './Pill';
 import {Touchable} from './Touchable';
 
-export function useSyncPillProps(): PillProps {
+const MIN_WIDTH_FOR_LABEL = 360;
+
+function useSyncPillProps(): PillProps {
   const {t} = useTranslation();
   const {connection, fullPullProgress, isStorageFull} = useAppSelector(
     state => state.syncStatus,
@@ -66,6 +68,9 @@ export function SyncPill({isHiddenWhenSynced}: {isHiddenWhenSynced?: boolean}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const pillProps = useSyncPillProps();
+  // Beside a list's title and buttons, a narrow header has room for the icon only.
+  const isIconOnly =
+    useWindowDimensions().width < MIN_WIDTH_FOR_LABEL && isHiddenWhenSynced;
   if (isHiddenWhenSynced && pillProps.icon === Check) {
     return null;
   }
@@ -74,7 +79,7 @@ export function SyncPill({isHiddenWhenSynced}: {isHiddenWhenSynced?: boolean}) {
       aria-label={`${t('sync.title')}: ${pillProps.label}`}
       onPress={() => navigation.navigate('Sync')}
       style={styles.target}>
-      <Pill {...pillProps} />
+      <Pill {...pillProps} label={isIconOnly ? '' : pillProps.label} />
     </Touchable>
   );
 }

@@ -93,9 +93,10 @@ export function AppNavigator() {
       <RootStack.Screen name="Main" component={DrawerNavigator} />
       {SCREENS.filter(
         ({name, isAdminOnly}) => !findTab(name) && (isAdmin || !isAdminOnly),
-      ).map(({name, component}) => (
+      ).map(({name, component, getId}) => (
         <RootStack.Screen
           key={name}
+          getId={getId}
           name={name}
           component={component as ComponentType}
         />

@@ -97,7 +97,7 @@ const useStyles = createStyles(colors => ({
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
     backgroundColor: colors.card,
-    boxShadow: shadows.bar,
+    boxShadow: `${shadows.bar}, 0 -1px 0 ${colors.border}`,
   },
   tab: {
     flex: 1,

@@ -24,6 +24,8 @@ export type ScreenDefinition = {
     path?: string;
     /** A member's navigator does not have this screen. */
     isAdminOnly?: boolean;
+    /** Opening it with another id adds a screen, in place of changing the one on top. */
+    getId?(route: {params?: object}): string;
     /** For an editor: the parameters that reopen a rejected `operation`, if it edits that kind. */
     getParamsToReopen?(operation: PendingOp): AppRoutes[Name] | undefined;
   };

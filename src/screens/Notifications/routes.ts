@@ -18,6 +18,7 @@ export const NOTIFICATIONS_SCREENS: ScreenDefinition[] = [
   },
   {
     name: 'CommentThread',
+    getId: ({params}) => JSON.stringify(params),
     component: CommentThreadScreen,
     path: 'comments/:parentType/:parentId',
   },
