@@ -16,11 +16,26 @@ export interface Derivation<T, Value> {
 
 type Bucket<T> = Map<string, T>;
 type DerivationCache = Map<object, {source: unknown; value: unknown}>;
+type CachedValue<T extends Identified, Value> = {
+  source: Collection<T>;
+  value: Value;
+};
 
 const BUCKET_COUNT = 16 ** 3;
 
 function getBucketIndex(id: string): number {
   return parseInt(id.slice(-3), 16) || 0;
+}
+
+/** Appends to `result` the records of `bucket` that `other` lacks. */
+function collectAbsent<T>(
+  bucket: Bucket<T> | undefined,
+  other: Bucket<T> | undefined,
+  result: T[],
+): void {
+  bucket?.forEach(
+    (record, id) => other?.get(id) !== record && result.push(record),
+  );
 }
 
 /**
@@ -58,9 +73,8 @@ export class Collection<T extends Identified> {
   getAll(): readonly T[] {
     if (!this.allRecords) {
       const records: T[] = [];
-      this.buckets.forEach(
-        bucket => bucket && records.push(...bucket.values()),
-      );
+      const addRecord = (record: T) => records.push(record);
+      this.buckets.forEach(bucket => bucket?.forEach(addRecord));
       this.allRecords = records;
     }
     return this.allRecords;
@@ -86,8 +100,8 @@ export class Collection<T extends Identified> {
     let size = this.size;
     for (const record of records) {
       const bucket = getWritableBucket(record.id);
-      size += bucket.has(record.id) ? 0 : 1;
-      bucket.set(record.id, record);
+      const previousSize = bucket.size;
+      size += bucket.set(record.id, record).size - previousSize;
     }
     for (const id of deletedIds) {
       size -= getWritableBucket(id).delete(id) ? 1 : 0;
@@ -97,8 +111,7 @@ export class Collection<T extends Identified> {
 
   /** Returns the value of `derivation`. Read it at once: a later call may update it in place. */
   derive<Value>(derivation: Derivation<T, Value>): Value {
-    const cached = this.derivationCache.get(derivation) as
-      {source: Collection<T>; value: Value} | undefined;
+    const cached = this.getCachedValue(derivation);
     if (cached?.source === this) {
       return cached.value;
     }
@@ -109,21 +122,59 @@ export class Collection<T extends Identified> {
     return value;
   }
 
-  private getDifference(previous: Collection<T>): Difference<T> {
-    const removed: T[] = [];
-    const added: T[] = [];
+  /**
+   * Does the work of `derive` for about `recordCount` records, and returns whether none is left.
+   * It derives from a version that has only some of this one's buckets.
+   */
+  deriveInPart<Value>(
+    derivation: Derivation<T, Value>,
+    recordCount: number,
+  ): boolean {
+    const source = this.getCachedValue(derivation)?.source;
+    if (source === this) {
+      return true;
+    }
+    const buckets = source?.buckets.slice() ?? new Array(BUCKET_COUNT);
+    let size = source?.size ?? 0;
+    let addedCount = 0;
     for (let index = 0; index < BUCKET_COUNT; index++) {
-      const before = previous.buckets[index];
-      const after = this.buckets[index];
-      if (before !== after) {
-        before?.forEach(
-          (record, id) => after?.get(id) !== record && removed.push(record),
+      const bucket = this.buckets[index];
+      if (bucket === buckets[index]) {
+        continue;
+      }
+      if (addedCount >= recordCount) {
+        new Collection<T>(buckets, size, this.derivationCache).derive(
+          derivation,
         );
-        after?.forEach(
-          (record, id) => before?.get(id) !== record && added.push(record),
+        return false;
+      }
+      addedCount += bucket?.size ?? 0;
+      size += (bucket?.size ?? 0) - (buckets[index]?.size ?? 0);
+      buckets[index] = bucket;
+    }
+    this.derive(derivation);
+    return true;
+  }
+
+  getDifference(previous: Collection<T>): Difference<T> {
+    const difference: Difference<T> = {removed: [], added: []};
+    const {buckets} = this;
+    const previousBuckets = previous.buckets;
+    for (let index = 0; index < BUCKET_COUNT; index++) {
+      if (previousBuckets[index] !== buckets[index]) {
+        collectAbsent(
+          previousBuckets[index],
+          buckets[index],
+          difference.removed,
         );
+        collectAbsent(buckets[index], previousBuckets[index], difference.added);
       }
     }
-    return {removed, added};
+    return difference;
+  }
+
+  private getCachedValue<Value>(derivation: Derivation<T, Value>) {
+    return this.derivationCache.get(derivation) as
+      CachedValue<T, Value> | undefined;
   }
 }

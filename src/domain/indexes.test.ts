@@ -62,3 +62,54 @@ test.each(['etagere', 'étagère', 'GERE eta'])(
     expect(search(collection, query)).toEqual([{id: 'a001', name: 'Étagère'}]);
   },
 );
+
+function buildRecords(count) {
+  return Array.from({length: count}, (_, index) => ({
+    id: `${index}-${(index % 97).toString(16).padStart(3, '0')}`,
+    name: NAMES[index % NAMES.length],
+  }));
+}
+
+test('a search index that is built in steps equals one built at once', () => {
+  const records = buildRecords(300);
+  const collection = Collection.from(records);
+
+  let stepCount = 1;
+  while (!collection.deriveInPart(search.derivation, 50)) {
+    stepCount += 1;
+  }
+
+  expect(stepCount).toBe(6);
+  expect(search(collection)).toEqual(search(Collection.from(records)));
+});
+
+test('a search between two steps finds every record', () => {
+  const collection = Collection.from(buildRecords(300));
+  collection.deriveInPart(search.derivation, 50);
+
+  expect(search(collection, 'tripod')).toHaveLength(60);
+});
+
+test('a search index follows a change of thousands of records', () => {
+  const records = buildRecords(6000);
+  const before = Collection.from(records.slice(0, 10));
+  search(before);
+
+  const after = before.applyChanges(records.slice(5), [records[0].id]);
+
+  expect(search(after)).toEqual(search(Collection.from(records.slice(1))));
+});
+
+test('sortRecords gives the order of the search results', () => {
+  const records = buildRecords(20);
+
+  expect(search.sortRecords(records)).toEqual(search(Collection.from(records)));
+});
+
+test('a matcher accepts the records that the search finds', () => {
+  const collection = Collection.from(buildRecords(20));
+
+  expect(search(collection).filter(search.createMatcher('GERE éta'))).toEqual(
+    search(collection, 'GERE éta'),
+  );
+});

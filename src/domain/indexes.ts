@@ -1,15 +1,29 @@
 import type {Collection, Derivation, Identified} from './Collection';
-import {foldText, splitSearchTerms} from './text';
+import {type SearchEntry, SearchTable} from './SearchTable';
+import {foldText, hasTerms, splitSearchTerms} from './text';
 
 const NO_RECORDS: readonly never[] = [];
 
-// Above this many changes, sorting again is faster than inserting one at a time.
-const MAX_INCREMENTAL_CHANGE_COUNT = 1000;
+// Above this many changes, a search index is built again.
+const MAX_INCREMENTAL_CHANGE_COUNT = 5000;
 
-export interface GroupIndex<T extends Identified> {
+export interface Index<T extends Identified> {
+  derivation: Derivation<T, unknown>;
+}
+
+export interface GroupIndex<T extends Identified> extends Index<T> {
   getKeys(record: T): readonly string[];
   /** The result keeps its identity until a record of that key changes. */
   find(collection: Collection<T>, key: string | null | undefined): readonly T[];
+}
+
+function addToGroup<T>(groups: Map<string, T[]>, key: string, record: T): void {
+  const group = groups.get(key);
+  if (!group) {
+    groups.set(key, [record]);
+  } else if (group[group.length - 1] !== record) {
+    group.push(record);
+  }
 }
 
 /** Groups records by the key, or keys, that `getKey` returns. Call it at module level. */
@@ -24,13 +38,11 @@ export function createGroupIndex<T extends Identified>(
   const groupRecords = (records: readonly T[]): Map<string, T[]> => {
     const groups = new Map<string, T[]>();
     for (const record of records) {
-      for (const key of getKeys(record)) {
-        const group = groups.get(key);
-        if (!group) {
-          groups.set(key, [record]);
-        } else if (group[group.length - 1] !== record) {
-          group.push(record);
-        }
+      const keys = getKey(record);
+      if (typeof keys === 'string') {
+        addToGroup(groups, keys, record);
+      } else {
+        keys?.forEach(key => addToGroup(groups, key, record));
       }
     }
     return groups;
@@ -54,6 +66,7 @@ export function createGroupIndex<T extends Identified>(
   };
 
   return {
+    derivation,
     getKeys,
     find: (collection, key) =>
       (key ? collection.derive(derivation).get(key) : null) ?? NO_RECORDS,
@@ -89,46 +102,17 @@ export function createCountIndex<T extends Identified>(
   return collection => collection.derive(derivation);
 }
 
-interface SearchEntry<T> {
-  record: T;
-  sortKey: string;
-  searchText: string;
+export interface Search<T extends Identified> extends Index<T> {
+  (
+    collection: Collection<T>,
+    query?: string,
+    isIncluded?: (record: T) => boolean,
+  ): T[];
+  /** Returns `records` in the order of the results. For a few records, it beats `isIncluded`. */
+  sortRecords(records: readonly T[]): T[];
+  /** Returns a test of whether one record is among the results for `query`. */
+  createMatcher(query: string): (record: T) => boolean;
 }
-
-function compareEntries<T extends Identified>(
-  first: SearchEntry<T>,
-  second: SearchEntry<T>,
-): number {
-  if (first.sortKey === second.sortKey) {
-    return first.record.id < second.record.id
-      ? -1
-      : Number(first.record.id > second.record.id);
-  }
-  return first.sortKey < second.sortKey ? -1 : 1;
-}
-
-function findEntryIndex<T extends Identified>(
-  entries: SearchEntry<T>[],
-  entry: SearchEntry<T>,
-): number {
-  let low = 0;
-  let high = entries.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (compareEntries(entries[middle]!, entry) < 0) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return low;
-}
-
-export type Search<T extends Identified> = (
-  collection: Collection<T>,
-  query?: string,
-  isIncluded?: (record: T) => boolean,
-) => T[];
 
 /**
  * Keeps records sorted, and finds those whose search text has every term of a query.
@@ -148,43 +132,39 @@ export function createSearchIndex<T extends Identified>(options: {
     };
   };
 
-  const derivation: Derivation<T, SearchEntry<T>[]> = {
-    build: records => records.map(buildEntry).sort(compareEntries),
-    update(entries, {removed, added}) {
-      if (removed.length + added.length > MAX_INCREMENTAL_CHANGE_COUNT) {
-        const removedRecords = new Set(removed);
-        const keptEntries = entries.filter(
-          entry => !removedRecords.has(entry.record),
-        );
-        return keptEntries.concat(added.map(buildEntry)).sort(compareEntries);
+  const derivation: Derivation<T, SearchTable<T>> = {
+    build: records => new SearchTable(records.map(buildEntry)),
+    update(table, {removed, added}) {
+      if (removed.length + added.length <= MAX_INCREMENTAL_CHANGE_COUNT) {
+        table.applyChanges(removed.map(buildEntry), added.map(buildEntry));
+        return table;
       }
-      // Most changes keep a record's sort key, and so replace its entry without moving others.
-      const newEntries = new Map(
-        added.map(record => [record.id, buildEntry(record)]),
-      );
-      for (const oldEntry of removed.map(buildEntry)) {
-        const index = findEntryIndex(entries, oldEntry);
-        const newEntry = newEntries.get(oldEntry.record.id);
-        if (newEntry?.sortKey === oldEntry.sortKey) {
-          entries[index] = newEntry;
-          newEntries.delete(newEntry.record.id);
-        } else {
-          entries.splice(index, 1);
-        }
-      }
-      newEntries.forEach(entry =>
-        entries.splice(findEntryIndex(entries, entry), 0, entry),
-      );
-      return entries;
+      const removedRecords = new Set(removed);
+      const keptRecords = table
+        .findRecords([])
+        .filter(record => !removedRecords.has(record));
+      return derivation.build(keptRecords.concat(added));
     },
   };
 
-  return (collection, query = '', isIncluded) => {
-    let entries = collection.derive(derivation);
-    for (const term of splitSearchTerms(query)) {
-      entries = entries.filter(entry => entry.searchText.includes(term));
-    }
-    const records = entries.map(entry => entry.record);
+  const search = (
+    collection: Collection<T>,
+    query = '',
+    isIncluded?: (record: T) => boolean,
+  ) => {
+    const records = collection
+      .derive(derivation)
+      .findRecords(splitSearchTerms(query));
     return isIncluded ? records.filter(isIncluded) : records;
   };
+
+  return Object.assign(search, {
+    derivation,
+    sortRecords: (records: readonly T[]) =>
+      derivation.build(records).findRecords([]),
+    createMatcher(query: string) {
+      const terms = splitSearchTerms(query);
+      return (record: T) => hasTerms(buildEntry(record).searchText, terms);
+    },
+  });
 }

@@ -21,3 +21,16 @@ export function foldText(text: string): string {
 export function splitSearchTerms(query: string): string[] {
   return foldText(query).split(/\s+/).filter(Boolean);
 }
+
+/** `foldedText` is a result of foldText, and `terms` of splitSearchTerms. */
+export function hasTerms(
+  foldedText: string,
+  terms: readonly string[],
+): boolean {
+  for (let index = 0; index < terms.length; index++) {
+    if (!foldedText.includes(terms[index]!)) {
+      return false;
+    }
+  }
+  return true;
+}

@@ -9,7 +9,15 @@ export type Overlay<T = Identified> = Map<string, T | null>;
 export class Draft {
   readonly overlays = new Map<CollectionName, Overlay>();
 
-  constructor(private readonly replica: Collections) {}
+  /** With `overlays`, it continues from a copy of an earlier draft's changes. */
+  constructor(
+    private readonly replica: Collections,
+    overlays?: ReadonlyMap<CollectionName, Overlay>,
+  ) {
+    overlays?.forEach((overlay, name) =>
+      this.overlays.set(name, new Map(overlay)),
+    );
+  }
 
   getRecord<Name extends CollectionName>(
     name: Name,

@@ -1,10 +1,9 @@
-import {replaceEqualDeep} from '@tanstack/react-query';
-import type {Collection, Identified} from '../../domain/Collection';
 import type {CollectionName, Collections} from '../../domain/records';
 import {getOperationDefinition} from '../operations/registry';
 import {isUnsynced, type PendingOp} from '../queue/PendingOp';
 import {buildCollections} from '../replica/collections';
 import type {Replica} from '../replica/ReplicaSlot';
+import {applyOverlay} from './applyOverlay';
 import {Draft, type Overlay} from './Draft';
 
 /** What the screens show: the replica with the pending operations applied. */
@@ -18,6 +17,8 @@ export type WorkspaceData = Collections & {
 export interface View {
   replica: Replica;
   queue: readonly PendingOp[];
+  /** Those of `queue` that are applied. */
+  operations: readonly PendingOp[];
   overlays: ReadonlyMap<CollectionName, Overlay>;
   data: WorkspaceData;
 }
@@ -31,8 +32,17 @@ export function applyPendingOps(
   memberId: string,
   previous?: View,
 ): View {
-  const draft = new Draft(replica.collections);
-  for (const operation of queue.filter(isUnsynced)) {
+  const operations = queue.filter(isUnsynced);
+  const base =
+    previous && canContinue(previous, replica, operations)
+      ? previous
+      : undefined;
+  if (base?.operations.length === operations.length) {
+    return {...base, queue};
+  }
+
+  const draft = new Draft(replica.collections, base?.overlays);
+  for (const operation of operations.slice(base?.operations.length)) {
     getOperationDefinition(operation).apply(draft, operation.payload, {
       memberId,
       occurredAt: operation.createdAt,
@@ -47,52 +57,33 @@ export function applyPendingOps(
   const collections = buildCollections(name => {
     const overlay = draft.overlays.get(name) ?? NO_OVERLAY;
     overlay.forEach((_, id) => pendingIds.add(id));
-    const isSameOverlay = reuseEqualRecords(
+    return applyOverlay(
+      replica.collections[name],
       overlay,
-      previous?.overlays.get(name) ?? NO_OVERLAY,
+      previous && {
+        base: previous.replica.collections[name],
+        overlay: previous.overlays.get(name) ?? NO_OVERLAY,
+        result: previous.data[name],
+      },
     );
-    const base = replica.collections[name];
-    return isSameOverlay && base === previous?.replica.collections[name]
-      ? previous.data[name]
-      : applyOverlay(base, overlay);
   });
 
   const data = {...collections, pendingIds, isComplete: replica.isComplete};
-  return {replica, queue, overlays: draft.overlays, data};
+  return {replica, queue, operations, overlays: draft.overlays, data};
 }
 
-/** Replaces each record of `overlay` by its equal in `previous`. Returns whether all had one. */
-function reuseEqualRecords(overlay: Overlay, previous: Overlay): boolean {
-  let isSame = overlay.size === previous.size;
-  overlay.forEach((record, id) => {
-    const previousRecord = previous.get(id);
-    if (record && previousRecord && isSameRecord(record, previousRecord)) {
-      overlay.set(id, previousRecord);
-    } else if (record !== previousRecord) {
-      isSame = false;
-    }
-  });
-  return isSame;
-}
-
-function isSameRecord(first: object, second: object): boolean {
-  const secondValues = Object.values(second);
-  return Object.values(first).every((value, index) => {
-    const secondValue = secondValues[index];
-    return (
-      value === secondValue || replaceEqualDeep(value, secondValue) === value
-    );
-  });
-}
-
-function applyOverlay(
-  base: Collection<Identified>,
-  overlay: Overlay,
-): Collection<Identified> {
-  const records: Identified[] = [];
-  const deletedIds: string[] = [];
-  overlay.forEach((record, id) =>
-    record ? records.push(record) : deletedIds.push(id),
+/** Returns whether `view` holds the effects of the first `operations`, and of nothing else. */
+function canContinue(
+  view: View,
+  replica: Replica,
+  operations: readonly PendingOp[],
+): boolean {
+  return (
+    view.replica === replica &&
+    view.operations.every(
+      ({clientOpId, rejection}, index) =>
+        clientOpId === operations[index]?.clientOpId &&
+        rejection === operations[index].rejection,
+    )
   );
-  return base.applyChanges(records, deletedIds);
 }
