@@ -8,6 +8,8 @@ export interface Options {
   schemes: ColorScheme[];
   width: number;
   language: string;
+  /** Enlarges all text, as the phone's text size setting does. */
+  textScale: number;
 }
 
 export const DEFAULT_WIDTH = 390;
@@ -20,6 +22,7 @@ export function parseOptions(): Options {
       scheme: {type: 'string'},
       width: {type: 'string', default: String(DEFAULT_WIDTH)},
       language: {type: 'string', default: DEFAULT_LANGUAGE},
+      'text-scale': {type: 'string', default: '1'},
     },
   });
   const {scheme, language} = values;
@@ -35,17 +38,19 @@ export function parseOptions(): Options {
     schemes: scheme ? [scheme] : ['light', 'dark'],
     width,
     language,
+    textScale: Number(values['text-scale']),
   };
 }
 
 /** Returns the part of a file name that tells this variant from others, such as `dark-320-de`. */
 export function getVariantName(
-  {width, language}: Options,
+  {width, language, textScale}: Options,
   scheme: ColorScheme,
 ): string {
   return [
     scheme,
     ...(width === DEFAULT_WIDTH ? [] : [width]),
     ...(language === DEFAULT_LANGUAGE ? [] : [language]),
+    ...(textScale === 1 ? [] : [`x${textScale}`]),
   ].join('-');
 }

@@ -4,6 +4,7 @@ import {setFaults} from '../serverControls';
 import type {Accounts} from './accounts';
 import {type ColorScheme, DEFAULT_LANGUAGE, type Options} from './options';
 import {PhonePage} from './phonePage';
+import {scaleText} from './scaleText';
 import type {Scenario, ScenarioContext} from './scenario';
 
 export interface Environment {
@@ -47,6 +48,10 @@ export async function runScenario(
   async function capture(name: string) {
     await page.mouse.move(0, 0);
     await setLanguage(options.language);
+    if (options.textScale !== 1) {
+      await phone.waitUntilSettled();
+      await page.evaluate(scaleText, options.textScale);
+    }
     for (const colorScheme of options.schemes) {
       await page.emulateMedia({colorScheme});
       await phone.waitUntilSettled();

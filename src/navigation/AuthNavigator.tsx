@@ -11,19 +11,21 @@ const Stack = createNativeStackNavigator<AuthRoutes>();
 
 interface AuthNavigatorProps {
   initialServerUrl: string;
+  allowsHttp: boolean;
   lastEmail: string;
   signOutReason: SignOutReason | undefined;
 }
 
 export function AuthNavigator({
   initialServerUrl,
+  allowsHttp,
   lastEmail,
   signOutReason,
 }: AuthNavigatorProps) {
   const [serverUrl, setServerUrl] = useState(initialServerUrl);
   const value = useMemo(
-    () => ({serverUrl, setServerUrl, lastEmail, signOutReason}),
-    [serverUrl, lastEmail, signOutReason],
+    () => ({serverUrl, setServerUrl, allowsHttp, lastEmail, signOutReason}),
+    [serverUrl, allowsHttp, lastEmail, signOutReason],
   );
   return (
     <AuthContext value={value}>

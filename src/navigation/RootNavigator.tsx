@@ -57,6 +57,7 @@ export function RootNavigator({defaultServerUrl}: {defaultServerUrl: string}) {
         <NavigationContainer theme={theme}>
           <AuthNavigator
             initialServerUrl={state.lastAccount?.serverUrl ?? defaultServerUrl}
+            allowsHttp={defaultServerUrl.startsWith('http:')}
             lastEmail={state.lastAccount?.profile.email ?? ''}
             signOutReason={state.reason}
           />

@@ -7,6 +7,8 @@ interface AuthContextValue {
   /** Empty until the user has set one, in a build without a default server. */
   serverUrl: string;
   setServerUrl(serverUrl: string): void;
+  /** Only a development build, whose default server is plain HTTP, accepts such an address. */
+  allowsHttp: boolean;
   lastEmail: string;
   signOutReason: SignOutReason | undefined;
 }

@@ -7,15 +7,22 @@ import {parseServerUrl} from './serverUrl';
 
 export function ServerSheet({onClose}: {onClose: () => void}) {
   const {t} = useTranslation();
-  const {serverUrl, setServerUrl} = useAuthContext();
+  const {serverUrl, setServerUrl, allowsHttp} = useAuthContext();
   const form = useFormik({
     initialValues: {address: serverUrl},
     validationSchema: object({
-      address: string().test(
-        'address',
-        t('auth.server.invalid'),
-        (text = '') => parseServerUrl(text) !== null,
-      ),
+      address: string()
+        .test(
+          'address',
+          t('auth.server.invalid'),
+          (text = '') => parseServerUrl(text) !== null,
+        )
+        .test(
+          'https',
+          t('auth.server.httpsOnly'),
+          (text = '') =>
+            allowsHttp || !parseServerUrl(text)?.startsWith('http:'),
+        ),
     }),
     onSubmit({address}) {
       setServerUrl(parseServerUrl(address) ?? serverUrl);

@@ -1,3 +1,6 @@
+import {render} from '@testing-library/react-native';
+import {createElement} from 'react';
+import {App} from '../../../App';
 import {
   checkOutByScanning,
   createWorkspace,
@@ -47,6 +50,17 @@ test('signing in without a connection says so', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(
     /needs a connection/,
   );
+});
+
+test('a release build refuses a plain HTTP server address', async () => {
+  const {device} = await Phone.create();
+  await render(createElement(App, {device, defaultServerUrl: ''}));
+
+  await press('Set the server address');
+  await typeInto('Server address', 'http://gear.example.com');
+  await press('Save');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/needs an https/);
 });
 
 test('a cold start with no network opens the workspace', async () => {

@@ -131,6 +131,21 @@ describe('scanner', () => {
     expect(await screen.findByText('Sony FX6 added')).toBeOnTheScreen();
   });
 
+  test('an item created for an unknown NFC sticker goes into the cart', async () => {
+    const phone = await launchAndScan();
+    await press('Tap a tag');
+    await act(async () => phone.device.nfc.tapSticker({uid: '04A1B2C3D4E580'}));
+
+    await press('Create item with this tag');
+    await typeInto('Name', 'Slate');
+    await typeInto('Asset tag', 'S-1');
+    await press('Save');
+
+    expect(
+      await screen.findByRole('button', {name: 'Review 1 item'}),
+    ).toBeOnTheScreen();
+  });
+
   test('the torch can be switched on', async () => {
     const phone = await launchAndScan();
 

@@ -14,7 +14,9 @@ import {
   ScanScreen,
 } from '../../components';
 import type {CartEntry} from '../../domain/cart';
-import {findItemByCode} from '../../domain/inventory';
+import type {Collection} from '../../domain/Collection';
+import {findItemByCode, findItemByNfcTag} from '../../domain/inventory';
+import type {Item} from '../../domain/records';
 import {useDataSelector, useIsReplicaComplete, useSession} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {spacing} from '../../theme';
@@ -29,6 +31,15 @@ import {useScanToCart} from './useScanToCart';
 // The sheet shows the latest scans; the Cart screen lists everything.
 const MAX_ROW_COUNT = 12;
 
+function findScannedItem(
+  items: Collection<Item>,
+  {code, source}: Scan,
+): Item | undefined {
+  return source === 'nfc'
+    ? findItemByNfcTag(items, {uid: code, url: null})
+    : findItemByCode(items, code);
+}
+
 export function ScannerScreen({navigation, route}: ScreenProps<'Scanner'>) {
   const {t} = useTranslation();
   const {store} = useSession();
@@ -38,7 +49,7 @@ export function ScannerScreen({navigation, route}: ScreenProps<'Scanner'>) {
   const [unknownScan, setUnknownScan] = useState<Scan | null>(null);
   // An unknown code becomes known when its item is created, linked or synced.
   const resolvedItem = useDataSelector(data =>
-    unknownScan ? findItemByCode(data.items, unknownScan.code) : undefined,
+    unknownScan ? findScannedItem(data.items, unknownScan) : undefined,
   );
   const initialMode = route.params?.mode ?? 'checkout';
 

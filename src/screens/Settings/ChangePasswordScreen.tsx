@@ -12,8 +12,9 @@ import {
 import {useDiscardGuard, useSession} from '../../hooks';
 import {changePassword} from '../../services/account.api';
 import type {Schemas} from '../../services/types';
+import {withFormErrors} from '../../utils/forms';
 import {buildNewPassword} from '../../utils/validation';
-import {runWithRealtimeClosed, withFormErrors} from './accountRequests';
+import {runWithRealtimeClosed} from './runWithRealtimeClosed';
 
 export function ChangePasswordScreen() {
   const {t} = useTranslation();

@@ -11,9 +11,8 @@ import {
 } from '../../components';
 import {useCurrentMember, useDiscardGuard, useSession} from '../../hooks';
 import {updateProfile} from '../../services/account.api';
-import {pickChanges, trimToNull} from '../../utils/forms';
+import {pickChanges, trimToNull, withFormErrors} from '../../utils/forms';
 import {buildOptionalText, buildRequiredText} from '../../utils/validation';
-import {withFormErrors} from './accountRequests';
 
 interface ProfileValues {
   name: string;

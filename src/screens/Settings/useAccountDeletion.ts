@@ -10,7 +10,8 @@ import {
   useSessionManager,
 } from '../../hooks';
 import {deleteAccount} from '../../services/account.api';
-import {runWithRealtimeClosed, withFormErrors} from './accountRequests';
+import {withFormErrors} from '../../utils/forms';
+import {runWithRealtimeClosed} from './runWithRealtimeClosed';
 
 /** What a deletion covers. It is `blocked` for the last admin of a team. */
 export type DeletionScope = 'account' | 'workspace' | 'blocked';
