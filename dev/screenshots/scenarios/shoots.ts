@@ -34,6 +34,33 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'first-steps',
+    account: 'newWorkspace',
+    async run({open, press, fill, scanCode, capture}) {
+      await open('/edit-item');
+      await capture('first item');
+      await fill('Name', LONG_NAME);
+      await fill('Asset tag', 'A-001');
+      await press('Save');
+      await capture('first item saved');
+      await open('/');
+      await capture('home with one item');
+      await open('/kits');
+      await press('New kit');
+      await press('Scan gear');
+      await capture('filling a kit');
+      await scanCode('A-001');
+      await capture('kit filled');
+      await open('/inventory');
+      await press(/^Behind the scenes/);
+      await press('Add to cart');
+      await press('Outside crew');
+      await capture('outside crew picker, empty');
+      await fill('Search, or type a new name', 'Tomas Lindqvist');
+      await capture('outside crew picker, new name');
+    },
+  },
+  {
     name: 'list',
     async run({open, press, fill, setOffline, capture}) {
       await open('/shoots');
@@ -64,6 +91,9 @@ export const scenarios: Scenario[] = [
       await press('Return all');
       await capture('return extra gear');
       await press('Cancel');
+      await press(/^Extra gear/);
+      await capture('extra gear');
+      await press('Back');
       await scroll(700);
       await capture('detail, scrolled');
       await press('Return kit');
