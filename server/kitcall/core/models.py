@@ -2,7 +2,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import JSON, Enum
+from sqlalchemy import JSON, Enum, String
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, SQLModel
 
@@ -16,6 +16,8 @@ SQLModel.metadata.naming_convention = {
 
 # In-place changes to a JSON column are not tracked: assign a new value to change it.
 JSON_TYPE: Any = JSON().with_variant(JSONB(), "postgresql")
+# Sorts by code point in any database locale, so that an index also serves `LIKE 'prefix%'`.
+SORT_TEXT_TYPE: Any = String().with_variant(String(collation="C"), "postgresql")
 
 
 def build_enum_type(enum_class: type[StrEnum]) -> Any:

@@ -11,10 +11,11 @@ from sqlmodel.sql.expression import SelectOfScalar
 
 from kitcall.core.cursors import MAX_CURSOR_LENGTH, decode_cursor, encode_cursor
 from kitcall.core.fields import NO_NUL_PATTERN, Timestamp
-from kitcall.core.rows import RowValues, SchemaT, convert_rows, fetch_row_values
+from kitcall.core.rows import RowValues, SchemaT, convert_rows, fetch_row_values, get_table
 from kitcall.core.schemas import ApiModel
 
 RowT = TypeVar("RowT", bound=SQLModel)
+SortKey = tuple[Any, ...]
 
 # A cursor comes from the client, so its values get the checks that a request body gets.
 CURSOR_VALUE_TYPES: dict[str, Any] = {
@@ -45,11 +46,47 @@ async def get_page_request(
 PageRequestDep = Annotated[PageRequest, Depends(get_page_request)]
 
 
-@cache
-def get_cursor_adapter(model: type[SQLModel], sort_fields: tuple[str, ...]) -> TypeAdapter[Any]:
-    field_types: list[Any] = [model.model_fields[name].annotation for name in sort_fields]
-    value_types = tuple(CURSOR_VALUE_TYPES.get(type_.__name__, type_) for type_ in field_types)
-    return TypeAdapter(tuple[value_types])  # type: ignore[valid-type]
+class Keyset:
+    """The order of a list. `sort_fields` name non-null fields that together are unique."""
+
+    def __init__(
+        self, model: type[SQLModel], sort_fields: tuple[str, ...], *, descending: bool = False
+    ) -> None:
+        self._sort_fields = sort_fields
+        self._descending = descending
+        self._columns = get_table(model).c[sort_fields]
+        self._order = [column.desc() if descending else column for column in self._columns]
+        field_types: list[Any] = [model.model_fields[name].annotation for name in sort_fields]
+        value_types = tuple(CURSOR_VALUE_TYPES.get(type_.__name__, type_) for type_ in field_types)
+        self._cursor_adapter: TypeAdapter[SortKey] = TypeAdapter(tuple[value_types])  # type: ignore[valid-type]
+
+    def decode_last_key(self, page_request: PageRequest) -> SortKey | None:
+        cursor = page_request.cursor
+        return decode_cursor(self._cursor_adapter, cursor) if cursor else None
+
+    async def fetch_rows_after(
+        self,
+        session: AsyncSession,
+        statement: SelectOfScalar[RowT],
+        last_key: SortKey | None,
+        row_count: int,
+    ) -> list[RowValues]:
+        if last_key:
+            pairs = zip(last_key, self._columns, strict=True)
+            bound = tuple_(*(literal(value, column.type) for value, column in pairs))
+            sort_key = tuple_(*self._columns)
+            statement = statement.where(sort_key < bound if self._descending else sort_key > bound)
+        return await fetch_row_values(session, statement.order_by(*self._order).limit(row_count))
+
+    def split_page(self, rows: list[RowValues], limit: int) -> tuple[list[RowValues], str | None]:
+        """Return the first `limit` rows, and a cursor if `rows` has more."""
+        if len(rows) <= limit:
+            return rows, None
+        last_key = tuple(rows[limit - 1][name] for name in self._sort_fields)
+        return rows[:limit], encode_cursor(self._cursor_adapter, last_key)
+
+
+get_keyset = cache(Keyset)
 
 
 async def fetch_rows(
@@ -60,26 +97,12 @@ async def fetch_rows(
     sort_fields: tuple[str, ...],
     descending: bool = False,
 ) -> tuple[list[RowValues], str | None]:
-    """Return one keyset page of `statement` and the next cursor.
-
-    `sort_fields` name non-null fields of the selected model that together are unique.
-    """
+    """Return one page of `statement` in the order of a Keyset, and the next cursor."""
     model = statement.column_descriptions[0]["entity"]
-    adapter = get_cursor_adapter(model, sort_fields)
-    columns = [getattr(model, name) for name in sort_fields]
-
-    if page_request.cursor:
-        values = decode_cursor(adapter, page_request.cursor)
-        last_key = tuple_(*(literal(v, c.type) for v, c in zip(values, columns, strict=True)))
-        sort_key = tuple_(*columns)
-        statement = statement.where(sort_key < last_key if descending else sort_key > last_key)
-
-    statement = statement.order_by(*(column.desc() if descending else column for column in columns))
-    rows = await fetch_row_values(session, statement.limit(page_request.limit + 1))
-    if len(rows) <= page_request.limit:
-        return rows, None
-    rows = rows[:-1]
-    return rows, encode_cursor(adapter, tuple(rows[-1][name] for name in sort_fields))
+    keyset = get_keyset(model, sort_fields, descending=descending)
+    last_key = keyset.decode_last_key(page_request)
+    rows = await keyset.fetch_rows_after(session, statement, last_key, page_request.limit + 1)
+    return keyset.split_page(rows, page_request.limit)
 
 
 async def fetch_page(

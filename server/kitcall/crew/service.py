@@ -4,11 +4,11 @@ from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kitcall.checkouts.models import Checkout
+from kitcall.checkouts.open_lines import IS_OPEN_CHECKOUT
 from kitcall.core.errors import ConflictError
 from kitcall.core.pagination import Page, PageRequest, fetch_page
 from kitcall.crew.models import OutsideCrew
 from kitcall.crew.schemas import OutsideCrewCreate, OutsideCrewPublic, OutsideCrewUpdate
-from kitcall.shoots.kit_state import IS_OPEN_CHECKOUT
 from kitcall.shoots.service import remove_person_from_shoots
 from kitcall.writes.transaction import Transaction
 

@@ -6,7 +6,13 @@ from uuid import UUID
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKeyConstraint, Index, text
 from sqlmodel import Field
 
-from kitcall.core.models import JSON_TYPE, WorkspaceRecord, WorkspaceTable, build_enum_type
+from kitcall.core.models import (
+    JSON_TYPE,
+    SORT_TEXT_TYPE,
+    WorkspaceRecord,
+    WorkspaceTable,
+    build_enum_type,
+)
 from kitcall.crew.models import PersonType
 
 
@@ -21,6 +27,8 @@ class Item(WorkspaceRecord, table=True):
     __table_args__ = (
         CheckConstraint("(status = 'checked_out') = (holder_id IS NOT NULL)", name="holder"),
         Index(None, "workspace_id", "sort_name", "id"),
+        Index(None, "workspace_id", "status", "sort_name", "id"),
+        Index(None, "workspace_id", "category", "sort_name", "id"),
         Index(
             None,
             "workspace_id",
@@ -63,7 +71,7 @@ class Item(WorkspaceRecord, table=True):
     checkout_id: UUID | None = None
     updated_at: datetime
     # Both are derived by search.build_search_fields.
-    sort_name: str = ""
+    sort_name: str = Field(default="", sa_type=SORT_TEXT_TYPE)
     search_text: str = ""
 
 

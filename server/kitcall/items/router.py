@@ -45,14 +45,13 @@ async def list_items(
     status: ItemStatus | Literal[""] = "",
     category: Annotated[SearchQuery, Query()] = "",
 ) -> Page[ItemPublic]:
-    """An empty parameter does not filter."""
+    """By name, with names that start with the first term first. An empty filter is ignored."""
     return await search.search_items(
         session,
         caller.workspace.id,
         page_request,
         query=query,
-        status=status or None,
-        category=category or None,
+        conditions=search.build_item_conditions(status or None, category),
     )
 
 

@@ -4,6 +4,7 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kitcall.checkouts.models import Checkout
+from kitcall.checkouts.open_lines import IS_OPEN_CHECKOUT
 from kitcall.core.pagination import Page, PageRequest, fetch_page
 from kitcall.core.records import get_existing_ids
 from kitcall.items.models import Item
@@ -17,7 +18,6 @@ from kitcall.kits.id_lists import (
 from kitcall.kits.models import Kit
 from kitcall.kits.schemas import MAX_KIT_ITEM_COUNT, KitCreate, KitPublic, KitUpdate
 from kitcall.shoots.assignments import delete_assignments
-from kitcall.shoots.kit_state import IS_OPEN_CHECKOUT
 from kitcall.shoots.models import ShootKit
 from kitcall.writes.transaction import Transaction
 

@@ -4,6 +4,7 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kitcall.checkouts.models import Checkout, LineStatus
+from kitcall.checkouts.open_lines import IS_OPEN_CHECKOUT
 from kitcall.checkouts.queries import load_line_statuses
 from kitcall.checkouts.rejections import build_rejected_lines, load_item_states
 from kitcall.checkouts.returns import return_items
@@ -13,7 +14,6 @@ from kitcall.core.records import split_into_batches
 from kitcall.items.models import Item
 from kitcall.kits.id_lists import parse_ids
 from kitcall.kits.models import Kit
-from kitcall.shoots.kit_state import IS_OPEN_CHECKOUT
 from kitcall.shoots.models import Shoot, ShootKit
 from kitcall.shoots.schemas import CheckoutItems, ExtraGear, ExtraGearReturn, ExtraGearReturnResult
 from kitcall.writes.transaction import Transaction

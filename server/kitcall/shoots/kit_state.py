@@ -7,11 +7,10 @@ from uuid import UUID
 from sqlmodel import col, select
 
 from kitcall.checkouts.models import Checkout, CheckoutState
+from kitcall.checkouts.open_lines import IS_OPEN_CHECKOUT
 from kitcall.kits.models import Kit, KitState
 from kitcall.shoots.models import ShootKit, derive_shoot_kit_id
 from kitcall.writes.transaction import Transaction
-
-IS_OPEN_CHECKOUT = col(Checkout.state).in_([CheckoutState.OPEN, CheckoutState.PARTIAL])
 
 
 async def refresh_kit_state(

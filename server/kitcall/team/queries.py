@@ -1,15 +1,21 @@
 from uuid import UUID
 
-from sqlalchemy import func
+from sqlalchemy import bindparam, func
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kitcall.accounts.models import Member
-from kitcall.checkouts.models import Checkout
-from kitcall.checkouts.open_lines import IS_OPEN_LINE
 from kitcall.core.pagination import Page, PageRequest, fetch_page, fetch_rows
+from kitcall.core.rows import convert_rows
+from kitcall.items.models import Item, ItemStatus
 from kitcall.team.models import Invitation
 from kitcall.team.schemas import InvitationPublic, TeamMember
+
+COUNT_HELD_ITEMS = (
+    select(Item.holder_id, func.count())
+    .where(Item.workspace_id == bindparam("workspace_id"), Item.status == ItemStatus.CHECKED_OUT)
+    .group_by(col(Item.holder_id))
+)
 
 
 async def list_members(
@@ -19,20 +25,10 @@ async def list_members(
     members, next_cursor = await fetch_rows(
         session, statement, page_request, sort_fields=("name", "id")
     )
-    count_statement = (
-        select(Checkout.assignee_id, func.count())
-        .where(
-            IS_OPEN_LINE,
-            Checkout.workspace_id == workspace_id,
-            col(Checkout.assignee_id).in_([member["id"] for member in members]),
-        )
-        .group_by(col(Checkout.assignee_id))
-    )
-    counts = dict((await session.exec(count_statement)).all())
-    results = [
-        TeamMember(**member, held_item_count=counts.get(member["id"], 0)) for member in members
-    ]
-    return Page(results=results, next_cursor=next_cursor)
+    count_rows = await session.exec(COUNT_HELD_ITEMS, params={"workspace_id": workspace_id})
+    counts = dict(count_rows.all())
+    rows = [{**member, "held_item_count": counts.get(member["id"], 0)} for member in members]
+    return Page(results=convert_rows(TeamMember, rows), next_cursor=next_cursor)
 
 
 async def list_invitations(

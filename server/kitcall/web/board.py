@@ -1,20 +1,44 @@
 """The queries of the gear board, which reads one page at a time and keeps no replica."""
 
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func
+from sqlalchemy import ColumnElement, bindparam, func
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from kitcall.accounts.models import Member
 from kitcall.checkouts.models import Checkout, CheckoutLine, LineStatus
 from kitcall.checkouts.open_lines import IS_OPEN_LINE, build_overdue_condition
 from kitcall.core.clock import get_now
-from kitcall.core.pagination import Page, PageRequest, fetch_page
-from kitcall.core.text import split_search_terms
-from kitcall.crew.people import get_person_names
+from kitcall.core.id_arrays import IsAnyOf, bind_ids
+from kitcall.core.pagination import Page, PageRequest
+from kitcall.core.rows import RowValues, fetch_row_values
+from kitcall.crew.models import OutsideCrew
 from kitcall.items.models import Item, ItemStatus
 from kitcall.items.schemas import ItemPublic
+from kitcall.items.search import search_items
 from kitcall.web.schemas import BoardCounts, BoardFilter, BoardRow
+
+SELECT_OPEN_LINES = (
+    select(
+        CheckoutLine.item_id,
+        col(CheckoutLine.status),
+        Checkout.due_at,
+        func.coalesce(
+            select(Member.name)
+            .where(Member.workspace_id == Checkout.workspace_id)
+            .where(Member.id == Checkout.assignee_id)
+            .scalar_subquery(),
+            select(OutsideCrew.name)
+            .where(OutsideCrew.workspace_id == Checkout.workspace_id)
+            .where(OutsideCrew.id == Checkout.assignee_id)
+            .scalar_subquery(),
+        ).label("holder_name"),
+    )
+    .where(IS_OPEN_LINE, CheckoutLine.workspace_id == bindparam("workspace_id"))
+    .where(IsAnyOf(col(CheckoutLine.item_id), bind_ids("item_ids")))
+)
 
 
 async def list_board_rows(
@@ -26,19 +50,17 @@ async def list_board_rows(
     status: BoardFilter | None,
     holder_id: UUID | None,
 ) -> Page[BoardRow]:
-    statement = select(Item).where(Item.workspace_id == workspace_id)
-    for term in split_search_terms(query):
-        statement = statement.where(col(Item.search_text).contains(term, autoescape=True))
+    conditions = []
     if status is BoardFilter.OVERDUE:
-        statement = statement.where(has_open_line(workspace_id, build_overdue_condition()))
+        conditions.append(has_open_line(workspace_id, build_overdue_condition()))
     elif status:
-        statement = statement.where(Item.status == ItemStatus(status))
+        conditions.append(col(Item.status) == ItemStatus(status))
     if holder_id:
         is_held_line = IS_OPEN_LINE & (col(Checkout.assignee_id) == holder_id)
-        statement = statement.where(has_open_line(workspace_id, is_held_line))
+        conditions.append(has_open_line(workspace_id, is_held_line))
 
-    page = await fetch_page(
-        session, statement, ItemPublic, page_request, sort_fields=("sort_name", "id")
+    page = await search_items(
+        session, workspace_id, page_request, query=query, conditions=conditions
     )
     rows = await build_rows(session, workspace_id, page.results)
     return Page(results=rows, next_cursor=page.next_cursor)
@@ -54,27 +76,23 @@ def has_open_line(workspace_id: UUID, line_condition: ColumnElement[bool]) -> Co
 async def build_rows(
     session: AsyncSession, workspace_id: UUID, items: list[ItemPublic]
 ) -> list[BoardRow]:
-    holder_ids = {item.id: item.holder_id for item in items if item.holder_id}
-    holder_names = await get_person_names(session, workspace_id, set(holder_ids.values()))
-    statement = select(CheckoutLine.item_id, Checkout.due_at, col(CheckoutLine.status)).where(
-        IS_OPEN_LINE,
-        CheckoutLine.workspace_id == workspace_id,
-        col(CheckoutLine.item_id).in_(holder_ids),
+    held_ids = [item.id for item in items if item.holder_id]
+    parameters = {"workspace_id": workspace_id, "item_ids": held_ids}
+    lines = await fetch_row_values(session, SELECT_OPEN_LINES, parameters) if held_ids else []
+    lines_by_item_id = {line["item_id"]: line for line in lines}
+    now = get_now()
+    return [build_row(item, lines_by_item_id.get(item.id, {}), now) for item in items]
+
+
+def build_row(item: ItemPublic, open_line: RowValues, now: datetime) -> BoardRow:
+    due_at = open_line.get("due_at")
+    return BoardRow(
+        item=item,
+        holder_name=open_line.get("holder_name"),
+        due_at=due_at,
+        is_overdue=due_at is not None and due_at < now,
+        is_missing=open_line.get("status") is LineStatus.MISSING,
     )
-    lines = (await session.exec(statement)).all()
-    due_times = {item_id: due_at for item_id, due_at, _ in lines}
-    overdue_ids = {item_id for item_id, due_at, _ in lines if due_at and due_at < get_now()}
-    missing_ids = {item_id for item_id, _, status in lines if status is LineStatus.MISSING}
-    return [
-        BoardRow(
-            item=item,
-            holder_name=holder_names.get(item.holder_id) if item.holder_id else None,
-            due_at=due_times.get(item.id),
-            is_overdue=item.id in overdue_ids,
-            is_missing=item.id in missing_ids,
-        )
-        for item in items
-    ]
 
 
 async def count_board_items(session: AsyncSession, workspace_id: UUID) -> BoardCounts:

@@ -60,3 +60,17 @@ async def test_history_continues_from_its_cursor(admin):
     second_page = await admin.get_json(path, cursor=first_page["nextCursor"])
 
     assert [event["detail"] for event in second_page["results"]] == ["Bay 1", None]
+
+
+@pytest.mark.parametrize("limit", [1, 2, 3, 50])
+async def test_search_pages_through_prefix_matches_before_other_matches(admin, limit):
+    for name in ("Zoom for Sony", "Sony FX6", "Cage for Sony", "Sony FX3", "Tripod"):
+        await create_item(admin, name=name)
+
+    names, cursor = [], ""
+    while cursor is not None:
+        page = await admin.get_json("/items", query="sony", limit=limit, cursor=cursor)
+        names += [item["name"] for item in page["results"]]
+        cursor = page["nextCursor"]
+
+    assert names == ["Sony FX3", "Sony FX6", "Cage for Sony", "Zoom for Sony"]
