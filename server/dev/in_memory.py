@@ -70,9 +70,11 @@ async def open_in_memory_context(settings: Settings) -> AsyncIterator[AppContext
     database_uri = f"file:{uuid4().hex}?mode=memory&cache=shared"
     # SQLite discards the data with its last connection, and the pool may replace its own.
     with closing(sqlite3.connect(database_uri, uri=True)):
+        engine = await create_sqlite_engine(database_uri)
         context = AppContext(
             settings=settings,
-            engine=await create_sqlite_engine(database_uri),
+            engine=engine,
+            read_engine=engine,
             events=EventPublisher(LocalManager()),
             jobs=InProcessJobQueue(),
             rate_limiter=RateLimiter(MemoryStorage()),

@@ -44,7 +44,7 @@ def create_app(context: AppContext) -> FastAPI:
     add_handshake_handler(context)
     app.mount("/socket.io", socketio.ASGIApp(context.events.socket_server))
 
-    app.add_middleware(GZipMiddleware, minimum_size=32 * 1024, compresslevel=4)
+    app.add_middleware(GZipMiddleware, minimum_size=32 * 1024, compresslevel=7)
     app.add_middleware(BodyLimitMiddleware)
     if context.settings.cors_origins:
         app.add_middleware(

@@ -8,7 +8,7 @@ from sqlalchemy import NullPool
 from kitcall.connections import create_context
 from kitcall.core.context import AppContext
 from kitcall.core.crash_reports import start_crash_reports
-from kitcall.core.database import create_database_engine
+from kitcall.core.garbage_collector import tune_garbage_collector
 from kitcall.core.settings import Settings, load_settings
 from kitcall.jobs.definition import Job
 from kitcall.jobs.queue import create_celery
@@ -27,9 +27,7 @@ def get_runner() -> asyncio.Runner:
 
 @cache
 def get_context() -> AppContext:
-    return create_context(
-        settings, create_database_engine(settings.database_url, poolclass=NullPool)
-    )
+    return create_context(settings, {"poolclass": NullPool})
 
 
 async def run_job(job: Job) -> None:
@@ -53,3 +51,4 @@ def register_job(job: Job) -> None:
 
 for registered_job in JOBS:
     register_job(registered_job)
+tune_garbage_collector()

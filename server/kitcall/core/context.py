@@ -15,6 +15,7 @@ class AppContext:
 
     settings: Settings
     engine: AsyncEngine
+    read_engine: AsyncEngine
     events: EventPublisher
     jobs: JobQueue
     rate_limiter: RateLimiter
@@ -22,6 +23,11 @@ class AppContext:
     def open_session(self) -> AsyncSession:
         return AsyncSession(self.engine, expire_on_commit=False)
 
+    def open_read_session(self) -> AsyncSession:
+        """Open a session that has no transaction, so it must not write and cannot stream rows."""
+        return AsyncSession(self.read_engine, expire_on_commit=False)
+
     async def close(self) -> None:
         await self.events.close()
         await self.engine.dispose()
+        await self.read_engine.dispose()

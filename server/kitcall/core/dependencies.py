@@ -13,7 +13,10 @@ async def get_context(request: Request) -> AppContext:
 
 
 async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
-    async with (await get_context(request)).open_session() as session:
+    """Yield the request's session. That of a GET request has no transaction."""
+    context = await get_context(request)
+    open_session = context.open_read_session if request.method == "GET" else context.open_session
+    async with open_session() as session:
         yield session
 
 

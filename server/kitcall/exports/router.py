@@ -3,8 +3,8 @@ from typing import Annotated
 from fastapi import APIRouter, Query, Response
 
 from kitcall.accounts.dependencies import ADMIN_ONLY, CallerDep
-from kitcall.core.dependencies import SessionDep
 from kitcall.exports import queries
+from kitcall.exports.session import StreamingSessionDep
 from kitcall.exports.spreadsheets import (
     SpreadsheetFormat,
     build_spreadsheet_response,
@@ -23,7 +23,9 @@ FormatQuery = Annotated[SpreadsheetFormat, Query(alias="format")]
 
 @router.get("/exports/inventory")
 async def export_inventory(
-    caller: CallerDep, session: SessionDep, spreadsheet_format: FormatQuery = SpreadsheetFormat.CSV
+    caller: CallerDep,
+    session: StreamingSessionDep,
+    spreadsheet_format: FormatQuery = SpreadsheetFormat.CSV,
 ) -> Response:
     """One row for each item. The file imports back unchanged."""
     return await build_spreadsheet_response(
@@ -36,7 +38,9 @@ async def export_inventory(
 
 @router.get("/exports/checkouts")
 async def export_checkout_history(
-    caller: CallerDep, session: SessionDep, spreadsheet_format: FormatQuery = SpreadsheetFormat.CSV
+    caller: CallerDep,
+    session: StreamingSessionDep,
+    spreadsheet_format: FormatQuery = SpreadsheetFormat.CSV,
 ) -> Response:
     """One row for each item of each checkout, newest first."""
     return await build_spreadsheet_response(

@@ -452,7 +452,11 @@ def upgrade() -> None:
         ),
         sa.Column("checkout_id", sa.Uuid(), nullable=True),
         sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
-        sa.Column("sort_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "sort_name",
+            sa.String().with_variant(sa.String(collation="C"), "postgresql"),
+            nullable=False,
+        ),
         sa.Column("search_text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.CheckConstraint(
             "(status = 'checked_out') = (holder_id IS NOT NULL)", name=op.f("ck_item_holder")
@@ -474,6 +478,12 @@ def upgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_index(
+        op.f("ix_item_workspace_id_category_sort_name_id"),
+        "item",
+        ["workspace_id", "category", "sort_name", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_item_workspace_id_nfc_uid"),
         "item",
         ["workspace_id", "nfc_uid"],
@@ -491,6 +501,12 @@ def upgrade() -> None:
         op.f("ix_item_workspace_id_sort_name_id"),
         "item",
         ["workspace_id", "sort_name", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_item_workspace_id_status_sort_name_id"),
+        "item",
+        ["workspace_id", "status", "sort_name", "id"],
         unique=False,
     )
     op.create_table(
@@ -1212,6 +1228,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_kit_workspace_id_name_id"), table_name="kit")
     op.drop_table("kit")
     op.drop_table("item_event")
+    op.drop_index(op.f("ix_item_workspace_id_status_sort_name_id"), table_name="item")
     op.drop_index(op.f("ix_item_workspace_id_sort_name_id"), table_name="item")
     op.drop_index(
         op.f("ix_item_workspace_id_parent_case_id"),
@@ -1223,6 +1240,7 @@ def downgrade() -> None:
         table_name="item",
         postgresql_where=sa.text("nfc_uid IS NOT NULL"),
     )
+    op.drop_index(op.f("ix_item_workspace_id_category_sort_name_id"), table_name="item")
     op.drop_index(
         op.f("ix_item_search_text"),
         table_name="item",
