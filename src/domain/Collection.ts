@@ -4,8 +4,8 @@ export interface Identified {
 
 /** A changed record is in both lists: its old value in `removed`, its new one in `added`. */
 export interface Difference<T> {
-  removed: T[];
-  added: T[];
+  removed: readonly T[];
+  added: readonly T[];
 }
 
 /** A value computed from a collection, and kept current from the differences alone. */
@@ -15,11 +15,13 @@ export interface Derivation<T, Value> {
 }
 
 type Bucket<T> = Map<string, T>;
-type DerivationCache = Map<object, {source: unknown; value: unknown}>;
-type CachedValue<T extends Identified, Value> = {
-  source: Collection<T>;
-  value: Value;
-};
+
+/** What all versions of one collection share. */
+interface Cache {
+  derivedValues: Map<object, {source: unknown; value: unknown}>;
+  /** Each index asks for the same difference in turn. */
+  lastDifference?: {from: unknown; to: unknown; difference: unknown};
+}
 
 const BUCKET_COUNT = 16 ** 3;
 
@@ -48,16 +50,13 @@ export class Collection<T extends Identified> {
   private constructor(
     private readonly buckets: (Bucket<T> | undefined)[],
     readonly size: number,
-    // Shared by all versions of this collection.
-    private readonly derivationCache: DerivationCache,
+    private readonly cache: Cache,
   ) {}
 
   static from<T extends Identified>(records: readonly T[] = []): Collection<T> {
-    return new Collection<T>(
-      new Array(BUCKET_COUNT),
-      0,
-      new Map(),
-    ).applyChanges(records);
+    return new Collection<T>(new Array(BUCKET_COUNT), 0, {
+      derivedValues: new Map(),
+    }).applyChanges(records);
   }
 
   get(id: string | null | undefined): T | undefined {
@@ -106,7 +105,7 @@ export class Collection<T extends Identified> {
     for (const id of deletedIds) {
       size -= getWritableBucket(id).delete(id) ? 1 : 0;
     }
-    return new Collection(buckets, size, this.derivationCache);
+    return new Collection(buckets, size, this.cache);
   }
 
   /** Returns the value of `derivation`. Read it at once: a later call may update it in place. */
@@ -118,7 +117,7 @@ export class Collection<T extends Identified> {
     const value = cached
       ? derivation.update(cached.value, this.getDifference(cached.source))
       : derivation.build(this.getAll());
-    this.derivationCache.set(derivation, {source: this, value});
+    this.cache.derivedValues.set(derivation, {source: this, value});
     return value;
   }
 
@@ -143,9 +142,7 @@ export class Collection<T extends Identified> {
         continue;
       }
       if (addedCount >= recordCount) {
-        new Collection<T>(buckets, size, this.derivationCache).derive(
-          derivation,
-        );
+        new Collection<T>(buckets, size, this.cache).derive(derivation);
         return false;
       }
       addedCount += bucket?.size ?? 0;
@@ -157,7 +154,11 @@ export class Collection<T extends Identified> {
   }
 
   getDifference(previous: Collection<T>): Difference<T> {
-    const difference: Difference<T> = {removed: [], added: []};
+    const {lastDifference} = this.cache;
+    if (lastDifference?.from === previous && lastDifference.to === this) {
+      return lastDifference.difference as Difference<T>;
+    }
+    const difference = {removed: [] as T[], added: [] as T[]};
     const {buckets} = this;
     const previousBuckets = previous.buckets;
     for (let index = 0; index < BUCKET_COUNT; index++) {
@@ -170,11 +171,12 @@ export class Collection<T extends Identified> {
         collectAbsent(buckets[index], previousBuckets[index], difference.added);
       }
     }
+    this.cache.lastDifference = {from: previous, to: this, difference};
     return difference;
   }
 
   private getCachedValue<Value>(derivation: Derivation<T, Value>) {
-    return this.derivationCache.get(derivation) as
-      CachedValue<T, Value> | undefined;
+    return this.cache.derivedValues.get(derivation) as
+      {source: Collection<T>; value: Value} | undefined;
   }
 }

@@ -1,5 +1,6 @@
 import {Collection} from '../../domain/Collection';
 import {findItemByCode, searchItems} from '../../domain/inventory';
+import {buildCollections} from '../replica/collections';
 import {keepIndexesWarm} from './warmIndexes';
 
 /** Returns an engine with 1,000 items, which counts the reads of their asset tags. */
@@ -15,7 +16,12 @@ function createEngine() {
       },
     })),
   );
-  const getData = () => ({items, isComplete: true});
+  const data = {
+    ...buildCollections(() => Collection.from()),
+    items,
+    isComplete: true,
+  };
+  const getData = () => data;
   return {items, readAssetTag, getData, subscribe: () => () => {}};
 }
 
