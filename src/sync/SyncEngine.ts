@@ -1,4 +1,4 @@
-import type {QueryClient} from '@tanstack/react-query';
+import {hashKey, type QueryClient} from '@tanstack/react-query';
 import type {PersistedStore} from '../core/store';
 import type {ApiClient} from '../services/apiClient';
 import {ApiError} from '../services/ApiError';
@@ -19,6 +19,8 @@ import {
 } from './view/applyPendingOps';
 
 export const REPLICA_QUERY_KEY = ['replica'];
+// Every mounted hook calls getData, and getQueryData would hash the key each time.
+const REPLICA_QUERY_HASH = hashKey(REPLICA_QUERY_KEY);
 
 export interface SyncEngineOptions {
   memberId: string;
@@ -65,8 +67,8 @@ export class SyncEngine {
   readonly getData = (): WorkspaceData => {
     const {memberId, persistedStore, queryClient, replicas} = this.options;
     const replica =
-      queryClient.getQueryData<Replica>(REPLICA_QUERY_KEY) ??
-      replicas.active.replica;
+      queryClient.getQueryCache().get<Replica>(REPLICA_QUERY_HASH)?.state
+        .data ?? replicas.active.replica;
     const {queue} = persistedStore.store.getState();
     if (this.view?.replica !== replica || this.view.queue !== queue) {
       this.view = applyPendingOps(replica, queue, memberId, this.view);

@@ -1,6 +1,6 @@
 import {useInfiniteQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
-import {isOverdue} from '../../domain/checkouts';
+import {isOverdue, sortByDueDate} from '../../domain/checkouts';
 import type {Checkout} from '../../domain/records';
 import {useCollection, useNow, useSession} from '../../hooks';
 import {fetchClosedCheckouts} from '../../services/checkouts.api';
@@ -8,17 +8,6 @@ import {fetchClosedCheckouts} from '../../services/checkouts.api';
 export const CHECKOUT_FILTERS = ['mine', 'all', 'overdue', 'closed'] as const;
 
 export type CheckoutFilter = (typeof CHECKOUT_FILTERS)[number];
-
-const NO_DUE_TIME = Number.MAX_SAFE_INTEGER;
-
-function compareByDueDate(first: Checkout, second: Checkout): number {
-  const getDueTime = ({dueAt}: Checkout) =>
-    dueAt ? Date.parse(dueAt) : NO_DUE_TIME;
-  return (
-    getDueTime(first) - getDueTime(second) ||
-    second.createdAt.localeCompare(first.createdAt)
-  );
-}
 
 /** Open checkouts come from the replica. Closed ones are paged from the server. */
 export function useCheckoutList(filter: CheckoutFilter) {
@@ -42,7 +31,7 @@ export function useCheckoutList(filter: CheckoutFilter) {
       all: () => true,
       overdue: (checkout: Checkout) => isOverdue(checkout, now),
     }[filter];
-    return openCheckouts.getAll().filter(isIncluded).sort(compareByDueDate);
+    return sortByDueDate(openCheckouts.getAll().filter(isIncluded));
   }, [account, closedQuery.data, filter, now, openCheckouts]);
 
   return {checkouts, closedQuery};

@@ -17,12 +17,10 @@ export function searchTickets(
   if (query.trim() === '') {
     return searchIssues(tickets).reverse();
   }
-  const issueMatches = new Set(searchIssues(tickets, query));
-  const itemMatches = new Set<Item | undefined>(searchItems(items, query));
-  return searchIssues(
-    tickets,
-    '',
-    ticket =>
-      issueMatches.has(ticket) || itemMatches.has(items.get(ticket.itemId)),
-  ).reverse();
+  const matchesIssue = searchIssues.createMatcher(query);
+  const matchesItem = searchItems.createMatcher(query);
+  return searchIssues(tickets, '', ticket => {
+    const item = items.get(ticket.itemId);
+    return matchesIssue(ticket) || (!!item && matchesItem(item));
+  }).reverse();
 }

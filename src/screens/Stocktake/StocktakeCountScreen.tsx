@@ -59,12 +59,13 @@ function CountList({
   // It does not depend on the count, so a scan does not search the inventory again.
   const {caseId} = draft;
   const matches = useMemo(() => {
-    const expectedSet = new Set(expectedItems);
-    return searchItems(items, query, item =>
-      query
-        ? !item.isCase || isCountable(items, {caseId}, item.id)
-        : expectedSet.has(item),
-    );
+    return query
+      ? searchItems(
+          items,
+          query,
+          item => !item.isCase || isCountable(items, {caseId}, item.id),
+        )
+      : searchItems.sortRecords(expectedItems);
   }, [items, query, expectedItems, caseId]);
   const allRows = query
     ? matches

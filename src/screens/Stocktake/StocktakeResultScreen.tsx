@@ -75,7 +75,9 @@ function ResultList({
 
   const outcomes = useMemo(() => listOutcomes(stocktake), [stocktake]);
   const rows = useMemo(() => {
-    const sortedItems = searchItems(items, '', ({id}) => outcomes.has(id));
+    const sortedItems = searchItems.sortRecords(
+      items.getMany([...outcomes.keys()]),
+    );
     return (filter ? [filter] : SECTION_ORDER).flatMap(outcome => {
       const section = sortedItems.filter(
         ({id}) => outcomes.get(id) === outcome,
