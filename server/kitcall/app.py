@@ -45,7 +45,7 @@ def create_app(context: AppContext) -> FastAPI:
     app.mount("/socket.io", socketio.ASGIApp(context.events.socket_server))
 
     app.add_middleware(GZipMiddleware, minimum_size=32 * 1024, compresslevel=7)
-    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(BodyLimitMiddleware, routes=app.routes)
     if context.settings.cors_origins:
         app.add_middleware(
             CORSMiddleware,

@@ -1,4 +1,6 @@
-from uuid import uuid4
+from uuid import UUID, uuid4
+
+import pytest
 
 from kitcall.core.body_limit import MAX_JSON_BODY_BYTES, MAX_MULTIPART_BODY_BYTES
 from tests.support.items import (
@@ -31,3 +33,24 @@ async def test_oversized_upload_is_refused_before_authentication(anonymous):
     response = await upload_photo(anonymous, f"/items/{uuid4()}", bytes(MAX_MULTIPART_BODY_BYTES))
 
     assert get_error(response) == (413, "body_too_large")
+
+
+async def test_multipart_content_type_does_not_raise_the_limit_of_a_json_route(anonymous):
+    response = await anonymous.post("/items", files={"file": bytes(MAX_JSON_BODY_BYTES + 1)})
+
+    assert get_error(response) == (413, "body_too_large")
+
+
+@pytest.mark.parametrize(
+    ("method", "path"),
+    [
+        ("PUT", f"/items/{UUID(int=1)}/photo"),
+        ("PUT", f"/tickets/{UUID(int=1)}/photo"),
+        ("POST", "/imports"),
+        ("POST", "/lockbox/docs"),
+    ],
+)
+async def test_upload_route_reads_a_body_above_the_json_limit(anonymous, method, path):
+    response = await anonymous.request(method, path, files={"file": bytes(MAX_JSON_BODY_BYTES + 1)})
+
+    assert get_error(response) == (401, "invalid_token")
