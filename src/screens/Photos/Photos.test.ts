@@ -162,3 +162,38 @@ test('a new repair ticket gets its photo', async () => {
 
   await waitForServer(() => admin.get('/tickets'), {results: [HAS_PHOTO]});
 });
+
+test('the photo of an item that was deleted meanwhile can go to another item', async () => {
+  const item = await admin.createItem();
+  const otherItem = await admin.createItem({name: 'Tripod'});
+  const phone = await launchApp(admin);
+  phone.goOffline();
+  await openPath(`edit-item/${item.id}`);
+  await saveWithPhoto(phone);
+  await waitForEditorToClose();
+  await admin.delete(`/items/${item.id}`);
+  await phone.goOnline();
+
+  await press('Sync: 1 to review');
+  await press('Choose item');
+  await press('Tripod');
+
+  await waitForServer(() => admin.get(`/items/${otherItem.id}`), HAS_PHOTO);
+});
+
+test('using the existing item in place of a duplicate keeps the photo', async () => {
+  const phone = await launchApp(admin);
+  phone.goOffline();
+  await openPath('edit-item');
+  await typeInto('Name', 'Tripod');
+  await typeInto('Asset tag', 'R-001');
+  await saveWithPhoto(phone);
+  await waitForEditorToClose();
+  const item = await admin.createItem({name: 'Sachtler', assetTag: 'R-001'});
+  await phone.goOnline();
+
+  await press(/^Sync: 1 to review/);
+  await press('Use the existing item: Sachtler');
+
+  await waitForServer(() => admin.get(`/items/${item.id}`), HAS_PHOTO);
+});

@@ -8,11 +8,14 @@ import {
   useConfirm,
 } from '../../components';
 import {findItemByCode} from '../../domain/inventory';
-import {useDataSelector, useIsAdmin, useSession} from '../../hooks';
+import type {Item} from '../../domain/records';
+import {useDataSelector, useDevice, useIsAdmin, useSession} from '../../hooks';
 import {SCREENS} from '../../navigation/screens';
 import {openScreen} from '../../navigation/tabs';
 import {isOperationOf} from '../../sync/operations/defineOperation';
 import {createItem} from '../../sync/operations/items.operations';
+import {redirectPhoto} from '../../sync/photos/photoQueue';
+import {selectPhotoUpload} from '../../sync/photos/photoUploads.slice';
 import type {PendingOp} from '../../sync/queue/PendingOp';
 import {getErrorText} from '../../utils/errors';
 
@@ -22,7 +25,12 @@ export function FailedOperationView({operation}: {operation: PendingOp}) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isAdmin = useIsAdmin();
-  const {queue} = useSession().engine;
+  const {files} = useDevice();
+  const {
+    engine: {queue},
+    persistedStore,
+    store,
+  } = useSession();
   const {id, rejection} = operation;
 
   const newItem =
@@ -39,6 +47,14 @@ export function FailedOperationView({operation}: {operation: PendingOp}) {
         (isAdmin || !screen.isAdminOnly) &&
         screen.getParamsToReopen?.(operation),
     );
+
+  const redirectToItem = async (newItemId: string, item: Item) => {
+    const upload = selectPhotoUpload(store.getState(), newItemId);
+    if (upload?.file) {
+      await redirectPhoto(persistedStore, files, upload, item);
+    }
+    await queue.redirectOperations(id, newItemId, item.id);
+  };
 
   const discardOperation = async () => {
     if (
@@ -68,9 +84,7 @@ export function FailedOperationView({operation}: {operation: PendingOp}) {
           isCompact
           label={t('sync.useExistingItem', {name: existingItem.name})}
           onPress={() =>
-            queue
-              .redirectOperations(id, newItem.id, existingItem.id)
-              .catch(showErrorToast)
+            redirectToItem(newItem.id, existingItem).catch(showErrorToast)
           }
         />
       )}

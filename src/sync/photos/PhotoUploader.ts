@@ -84,10 +84,10 @@ export class PhotoUploader {
     try {
       await sendPhoto(api, files, upload);
     } catch (error) {
-      // The photo of a record that was deleted has no further use.
-      const isRecordDeleted =
-        error instanceof ApiError && error.code === 'not_found';
-      if (!isRecordDeleted) {
+      // Deleting a record also removes its photo.
+      const isAlreadyRemoved =
+        !upload.file && error instanceof ApiError && error.code === 'not_found';
+      if (!isAlreadyRemoved) {
         return !this.isStopped && this.handleFailure(upload, error);
       }
     }

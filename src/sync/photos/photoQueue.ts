@@ -1,5 +1,6 @@
 import type {PersistedStore} from '../../core/store';
 import type {FileStore} from '../../device/files';
+import type {Item} from '../../domain/records';
 import {generateId} from '../../utils/ids';
 import {
   type PhotoUpload,
@@ -30,6 +31,23 @@ export async function enqueuePhoto(
   if (previousUpload?.file) {
     await files.removeFile(previousUpload.file);
   }
+}
+
+/** Makes `upload` the photo of `item`, in place of the record that it was queued for. */
+export function redirectPhoto(
+  persistedStore: PersistedStore,
+  files: FileStore,
+  upload: PhotoUpload,
+  item: Item,
+): Promise<void> {
+  // Both changes reach the storage in the write that enqueuePhoto waits for.
+  persistedStore.store.dispatch(photoUploadActions.removeUpload(upload.id));
+  return enqueuePhoto(persistedStore, files, {
+    collection: 'items',
+    recordId: item.id,
+    file: upload.file,
+    subject: item.name,
+  });
 }
 
 /** Removes `upload` from the queue, and deletes its file once that removal is stored. */

@@ -3,7 +3,7 @@ import {type ApiClient, REQUEST_TIMEOUT_MS} from '../../services/apiClient';
 import type {PhotoUpload} from './photoUploads.slice';
 
 // A photo can take minutes on a weak signal, so only a pause in its progress counts.
-const INACTIVITY_TIMEOUT_MS = 2 * REQUEST_TIMEOUT_MS;
+export const INACTIVITY_TIMEOUT_MS = 2 * REQUEST_TIMEOUT_MS;
 
 /** Rejects with ApiError, or with another error if the file cannot be read. */
 export async function sendPhoto(
