@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import Animated, {useAnimatedProps, withTiming} from 'react-native-reanimated';
 import Svg, {Circle} from 'react-native-svg';
 import {Text, Touchable} from '../../components';
 import {createStyles, radii, shadows, spacing, useColors} from '../../theme';
@@ -12,6 +13,27 @@ const RING_WIDTH = 11;
 const CENTER = RING_SIZE / 2;
 const RADIUS = CENTER - RING_WIDTH / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+
+const RING_PROPS = {cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: RING_WIDTH};
+
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+
+/** `fraction` runs from 0 to 1. A change is animated, unless the system reduces motion. */
+function Arc({color, fraction}: {color: string; fraction: number}) {
+  const animatedProps = useAnimatedProps(
+    () => ({strokeDashoffset: withTiming(CIRCUMFERENCE * (1 - fraction))}),
+    [fraction],
+  );
+  return (
+    <AnimatedCircle
+      {...RING_PROPS}
+      fill="none"
+      stroke={color}
+      strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
+      animatedProps={animatedProps}
+    />
+  );
+}
 
 interface RingDialProps {
   availableCount: number;
@@ -45,12 +67,6 @@ export function RingDial({
       count: availableCount,
     },
   ].filter(arc => arc.count > 0);
-  const ringProps = {
-    cx: CENTER,
-    cy: CENTER,
-    r: RADIUS,
-    strokeWidth: RING_WIDTH,
-  };
 
   return (
     <Touchable
@@ -64,21 +80,12 @@ export function RingDial({
       <View style={styles.ring}>
         <Svg width={RING_SIZE} height={RING_SIZE}>
           <Circle
-            {...ringProps}
+            {...RING_PROPS}
             fill={colors.header}
             stroke={totalCount === 0 ? colors.border : 'none'}
           />
           {arcs.map(({color, endCount}) => (
-            <Circle
-              key={color}
-              {...ringProps}
-              fill="none"
-              stroke={color}
-              strokeDasharray={[
-                (CIRCUMFERENCE * endCount) / totalCount,
-                CIRCUMFERENCE,
-              ]}
-            />
+            <Arc key={color} color={color} fraction={endCount / totalCount} />
           ))}
         </Svg>
       </View>
