@@ -18,18 +18,18 @@ import {
 
 export function OutsideCrewEditScreen({route}: ScreenProps<'OutsideCrewEdit'>) {
   const {t} = useTranslation();
-  const {crewId, operationId} = route.params ?? {};
+  const {crewId, ...options} = route.params ?? {};
   const person = useRecord('outsideCrew', crewId);
   if (crewId && !person) {
     return <MissingRecordScreen title={t('crew.editPerson')} />;
   }
-  return <OutsideCrewEditor person={person} operationId={operationId} />;
+  return <OutsideCrewEditor person={person} {...options} />;
 }
 
 function OutsideCrewEditor(options: OutsideCrewFormOptions) {
   const {t} = useTranslation();
   const {person} = options;
-  const {form, deletePerson} = useOutsideCrewForm(options);
+  const {form, confirmDeletion} = useOutsideCrewForm(options);
   const heldCount = useDataSelector(
     data => itemsByHolder.find(data.items, person?.id).length,
   );
@@ -93,7 +93,7 @@ function OutsideCrewEditor(options: OutsideCrewFormOptions) {
           icon={Trash2}
           label={t('crew.delete.action')}
           isDisabled={heldCount > 0}
-          onPress={deletePerson}
+          onPress={confirmDeletion}
         />
       )}
     </Screen>

@@ -6,9 +6,20 @@ import {
   openSection,
   press,
   screen,
+  type TestMember,
   typeInto,
+  waitFor,
   waitForServer,
 } from '../../../test/harness';
+
+async function openOutsideCrewSheet(admin: TestMember) {
+  const item = await admin.createItem();
+  const phone = await launchApp(admin);
+  await openPath(`items/${item.id}`);
+  await press('Add to cart');
+  await press('Outside crew', 'radio');
+  return phone;
+}
 
 test('outside crew are found by job title, and can be called', async () => {
   const admin = await createWorkspace();
@@ -56,4 +67,36 @@ test('outside crew who hold gear cannot be deleted', async () => {
   expect(
     await screen.findByRole('button', {name: 'Delete person'}),
   ).toBeDisabled();
+});
+
+test('a name that is typed into the picker offline becomes the holder', async () => {
+  const admin = await createWorkspace();
+  const phone = await openOutsideCrewSheet(admin);
+  phone.goOffline();
+
+  await typeInto('Search, or type a new name', ' Noor  Haddad ');
+  await press('Add “Noor Haddad”');
+  await screen.findByText('Noor Haddad');
+  await press('Check out 1 item');
+  await phone.goOnline();
+
+  await waitForServer(() => admin.get('/items'), {
+    results: [{holderType: 'crew'}],
+  });
+  expect(await admin.get('/outside-crew')).toMatchObject({
+    results: [{name: 'Noor Haddad'}],
+  });
+});
+
+test('the picker does not offer to add a name that exists', async () => {
+  const admin = await createWorkspace();
+  await admin.post('/outside-crew', {name: 'José Núñez'});
+  await openOutsideCrewSheet(admin);
+  await typeInto('Search, or type a new name', 'jose');
+  await screen.findByText('Add “jose”');
+
+  await typeInto('Search, or type a new name', 'jose nunez');
+
+  await waitFor(() => expect(screen.queryByText(/^Add “/)).toBeNull());
+  expect(screen.getByText('José Núñez')).toBeOnTheScreen();
 });

@@ -7,7 +7,9 @@ import {PersonDetailScreen} from './PersonDetailScreen';
 export type CrewRoutes = {
   Crew: undefined;
   PersonDetail: {personId: string};
-  OutsideCrewEdit: {crewId?: string; operationId?: string} | undefined;
+  /** `newId` is the id that a new person gets. */
+  OutsideCrewEdit:
+    {crewId?: string; newId?: string; operationId?: string} | undefined;
 };
 
 export const CREW_SCREENS: ScreenDefinition[] = [

@@ -23,11 +23,13 @@ import {
 
 export interface OutsideCrewFormOptions {
   person: OutsideCrew | undefined;
+  newId?: string;
   operationId?: string;
 }
 
 export function useOutsideCrewForm({
   person,
+  newId,
   operationId,
 }: OutsideCrewFormOptions) {
   const {t} = useTranslation();
@@ -37,7 +39,7 @@ export function useOutsideCrewForm({
   const rejectedInput = getRejectedInput(usePendingOp(operationId));
   const [original] = useState(person);
   const [crewId] = useState(
-    () => person?.id ?? rejectedInput.id ?? generateId(),
+    () => person?.id ?? rejectedInput.id ?? newId ?? generateId(),
   );
 
   const buildRequests = (values: OutsideCrewFormValues) => {
@@ -63,7 +65,7 @@ export function useOutsideCrewForm({
   });
   const leave = useDiscardGuard(form.dirty);
 
-  const deletePerson = async () => {
+  const confirmDeletion = async () => {
     const isConfirmed = await confirm({
       title: t('crew.delete.title', {name: original?.name}),
       message: t('crew.delete.message'),
@@ -75,5 +77,5 @@ export function useOutsideCrewForm({
     }
   };
 
-  return {form, deletePerson};
+  return {form, confirmDeletion};
 }

@@ -13,6 +13,7 @@ import {useRecord} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {useColors} from '../../theme';
 import {PhotoField} from '../Photos/PhotoField';
+import {closeRecordScreens} from './closeRecordScreens';
 import {ItemCaseFields} from './ItemCaseFields';
 import {ItemIdentityFields, ItemValueFields} from './ItemFields';
 import {ItemManagement} from './ItemManagement';
@@ -31,14 +32,11 @@ export function ItemEditScreen({route}: ScreenProps<'ItemEdit'>) {
 function ItemEditor(props: ItemFormOptions) {
   const {t} = useTranslation();
   const colors = useColors();
-  const navigation = useNavigation<ScreenProps<'ItemEdit'>['navigation']>();
+  const navigation = useNavigation();
   const {form, itemId, photo, extraCodes, leave} = useItemForm(props);
 
-  const closeItemScreens = () => {
-    const isDetailBelow =
-      navigation.getState().routes.at(-2)?.name === 'ItemDetail';
-    leave(() => navigation.pop(isDetailBelow ? 2 : 1));
-  };
+  const closeItemScreens = () =>
+    leave(() => closeRecordScreens(navigation, 'ItemDetail'));
 
   return (
     <Screen

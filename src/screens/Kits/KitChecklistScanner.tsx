@@ -10,12 +10,12 @@ import {
   Rows,
   type Scan,
   type ScanFeedback,
-  ScanScreen,
   Text,
 } from '../../components';
 import type {KitAction, KitProgress} from '../../domain/kitProgress';
 import type {Item} from '../../domain/records';
 import {spacing} from '../../theme';
+import {InlineScanner} from '../Office/InlineScanner';
 import type {KitChecklist} from './useKitChecklist';
 
 const MAX_ROW_COUNT = 30;
@@ -44,17 +44,17 @@ export function KitChecklistScanner({
   });
 
   const explainSkippedScan = ({id, name, status}: Item): ScanFeedback => {
-    const isIn = (items: Item[]) => items.some(item => item.id === id);
-    if (isIn(listedItems)) {
+    const isInList = (items: Item[]) => items.some(item => item.id === id);
+    if (isInList(listedItems)) {
       return {tone: 'warning', label: t('kits.scan.alreadyScanned', {name})};
     }
-    if (isIn(progress.unavailableItems)) {
+    if (isInList(progress.unavailableItems)) {
       return {
         tone: 'danger',
         label: `${name}: ${t(`common.itemStatus.${status}`)}`,
       };
     }
-    return isIn(progress.outItems) || isIn(progress.availableItems)
+    return isInList(progress.outItems) || isInList(progress.availableItems)
       ? {tone: 'warning', label: t(`kits.${action}.alreadyDone`, {name})}
       : {tone: 'danger', label: t('kits.scan.notInKit', {name})};
   };
@@ -69,7 +69,7 @@ export function KitChecklistScanner({
   };
 
   return (
-    <ScanScreen
+    <InlineScanner
       title={t(`kits.${action}.named`, {name: progress.kit.name})}
       onScan={checkScannedItem}
       onClose={onClose}
@@ -99,7 +99,7 @@ export function KitChecklistScanner({
           <ItemRow key={item.id} item={item} onPress={null} trailing={null} />
         ))}
       </Rows>
-    </ScanScreen>
+    </InlineScanner>
   );
 }
 

@@ -32,12 +32,12 @@ import {type KitFormOptions, useKitForm} from './useKitForm';
 
 export function KitEditScreen({route}: ScreenProps<'KitEdit'>) {
   const {t} = useTranslation();
-  const {kitId, operationId} = route.params ?? {};
+  const {kitId, ...options} = route.params ?? {};
   const kit = useRecord('kits', kitId);
   if (kitId && !kit) {
     return <MissingRecordScreen title={t('kits.kit')} />;
   }
-  return <KitEditor kit={kit} operationId={operationId} />;
+  return <KitEditor kit={kit} {...options} />;
 }
 
 function KitEditor(options: KitFormOptions) {

@@ -6,10 +6,10 @@ import {
   type Scan,
   type ScanFeedback,
   ScanHint,
-  ScanScreen,
 } from '../../components';
 import {expandCases} from '../../domain/kits';
 import {useCollection} from '../../hooks';
+import {InlineScanner} from '../Office/InlineScanner';
 
 const RECENT_ITEM_COUNT = 10;
 
@@ -40,7 +40,7 @@ export function KitItemScanner({itemIds, onAdd, onClose}: KitItemScannerProps) {
   };
 
   return (
-    <ScanScreen
+    <InlineScanner
       title={t('kits.scan.title')}
       onScan={addScannedItem}
       onClose={onClose}
@@ -60,6 +60,6 @@ export function KitItemScanner({itemIds, onAdd, onClose}: KitItemScannerProps) {
             <ItemRow key={item.id} item={item} onPress={null} />
           ))}
       </Rows>
-    </ScanScreen>
+    </InlineScanner>
   );
 }

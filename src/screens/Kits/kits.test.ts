@@ -1,5 +1,7 @@
+import {BackHandler} from 'react-native';
 import {createKit, createShoot} from '../../../test/factories/shootRequests';
 import {
+  act,
   createWorkspace,
   launchApp,
   openPath,
@@ -151,4 +153,33 @@ test('an edit keeps an item that a teammate added to the kit meanwhile', async (
   await waitForServer(() => admin.get(`/kits/${kit.id}`), {
     itemIds: [recorder.id, lamp.id],
   });
+});
+
+test("Android's Back leads from the scanner to the kit's list", async () => {
+  const {admin, kitPath} = await createProduction();
+  await launchApp(admin);
+  await openPath(kitPath);
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await press('Scan');
+  await screen.findByText('0 of 2 scanned');
+
+  const [, backListener] = addListener.mock.calls.at(-1)!;
+  await act(async () =>
+    backListener({type: 'hardwareBackPress', timeStamp: 0}),
+  );
+
+  expect(await screen.findByText('To pick up')).toBeOnTheScreen();
+});
+
+test('deleting a kit from its pickup list leads back to the shoot', async () => {
+  const {admin, shoot} = await createProduction();
+  await launchApp(admin);
+  await openPath(`shoots/${shoot.id}`);
+  await press('Pick up kit');
+  await press('Edit kit');
+
+  await press('Delete kit');
+  await press('Delete');
+
+  expect(await screen.findByText('Assign kits')).toBeOnTheScreen();
 });

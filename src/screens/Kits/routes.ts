@@ -7,7 +7,8 @@ import {getKitEditParams} from './useKitForm';
 
 export type KitsRoutes = {
   Kits: undefined;
-  KitEdit: {kitId?: string; operationId?: string} | undefined;
+  /** `newId` is the id that a new kit gets. */
+  KitEdit: {kitId?: string; newId?: string; operationId?: string} | undefined;
   ShootKit: {shootId: string; kitId: string; action?: KitAction};
 };
 

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useFormik} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -16,11 +17,13 @@ import {
 import type {PendingOp} from '../../sync/queue/PendingOp';
 import {generateId} from '../../utils/ids';
 import {buildRequiredText} from '../../utils/validation';
+import {closeRecordScreens} from '../Inventory/closeRecordScreens';
 
 type KitFormValues = Pick<Kit, 'name' | 'itemIds'>;
 
 export interface KitFormOptions {
   kit: Kit | undefined;
+  newId?: string;
   operationId?: string;
 }
 
@@ -30,8 +33,9 @@ export function getKitEditParams(operation: PendingOp) {
     : undefined;
 }
 
-export function useKitForm({kit, operationId}: KitFormOptions) {
+export function useKitForm({kit, newId, operationId}: KitFormOptions) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const confirm = useConfirm();
   const enqueue = useEnqueue(operationId);
   const operation = usePendingOp(operationId);
@@ -40,7 +44,9 @@ export function useKitForm({kit, operationId}: KitFormOptions) {
     : undefined;
   // Changes are measured against the kit as the user saw it, so a teammate's edit survives.
   const [original] = useState(kit);
-  const [kitId] = useState(() => (kit ?? rejectedKit)?.id ?? generateId());
+  const [kitId] = useState(
+    () => (kit ?? rejectedKit)?.id ?? newId ?? generateId(),
+  );
   const initialKit = original ?? rejectedKit;
 
   const buildRequests = ({name: typedName, itemIds}: KitFormValues) => {
@@ -83,7 +89,7 @@ export function useKitForm({kit, operationId}: KitFormOptions) {
       isDestructive: true,
     });
     if (isConfirmed && (await enqueue(deleteKit({kitId})))) {
-      leave();
+      leave(() => closeRecordScreens(navigation, 'ShootKit'));
     }
   };
 

@@ -19,6 +19,7 @@ import {
 import {useEnqueue, useRecord} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {deleteTicket} from '../../sync/operations/repairs.operations';
+import {closeRecordScreens} from '../Inventory/closeRecordScreens';
 import {PhotoField} from '../Photos/PhotoField';
 import {TicketStatusField} from './TicketStatusField';
 import {type TicketFormOptions, useTicketForm} from './useTicketForm';
@@ -35,7 +36,7 @@ export function RepairEditScreen({route}: ScreenProps<'RepairEdit'>) {
 
 function TicketEditor(props: TicketFormOptions) {
   const {t} = useTranslation();
-  const navigation = useNavigation<ScreenProps<'RepairEdit'>['navigation']>();
+  const navigation = useNavigation();
   const confirm = useConfirm();
   const enqueue = useEnqueue();
   const {form, item, photo, leave} = useTicketForm(props);
@@ -50,9 +51,7 @@ function TicketEditor(props: TicketFormOptions) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      const isDetailBelow =
-        navigation.getState().routes.at(-2)?.name === 'RepairDetail';
-      leave(() => navigation.pop(isDetailBelow ? 2 : 1));
+      leave(() => closeRecordScreens(navigation, 'RepairDetail'));
       await enqueue(deleteTicket({ticketId}));
     }
   };

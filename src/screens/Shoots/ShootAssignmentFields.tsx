@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {FormikProps} from 'formik';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Plus from 'lucide-react-native/icons/plus';
@@ -20,6 +19,7 @@ import {useCollection} from '../../hooks';
 import {ShootClashWarning} from '../Bookings/ShootClashWarning';
 import {usePeople} from '../Crew/usePeople';
 import type {ShootFormValues} from './shootForm';
+import {useRecordCreation} from './useRecordCreation';
 
 function joinNames(records: {name: string}[]): string {
   return records.map(({name}) => name).join(', ');
@@ -32,7 +32,6 @@ export function ShootAssignmentFields({
   form: FormikProps<ShootFormValues>;
 }) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const kits = useCollection('kits');
   const {values} = form;
   const crew = usePeople(values.crewIds);
@@ -42,11 +41,14 @@ export function ShootAssignmentFields({
     [kits],
   );
   const closeSheet = () => setOpenSheet(null);
+  const togglePerson = (personId: string) =>
+    form.setFieldValue('crewIds', toggleId(values.crewIds, personId));
+  const toggleKit = (kitId: string) =>
+    form.setFieldValue('kitIds', toggleId(values.kitIds, kitId));
+  const openCrewEditor = useRecordCreation('outsideCrew', togglePerson);
+  const openKitEditor = useRecordCreation('kits', toggleKit);
 
-  const renderSheetButtons = (
-    createLabel: string,
-    editor: 'OutsideCrewEdit' | 'KitEdit',
-  ) => (
+  const renderSheetButtons = (createLabel: string, openEditor: () => void) => (
     <ButtonRow>
       <Button
         variant="secondary"
@@ -54,7 +56,7 @@ export function ShootAssignmentFields({
         label={createLabel}
         onPress={() => {
           closeSheet();
-          navigation.navigate(editor);
+          openEditor();
         }}
       />
       <Button label={t('common.done')} onPress={closeSheet} />
@@ -86,14 +88,9 @@ export function ShootAssignmentFields({
         <PersonPickerSheet
           title={t('shoots.crew')}
           values={values.crewIds}
-          onSelect={personId =>
-            form.setFieldValue('crewIds', toggleId(values.crewIds, personId))
-          }
+          onSelect={togglePerson}
           onClose={closeSheet}
-          footer={renderSheetButtons(
-            t('common.outsideCrew'),
-            'OutsideCrewEdit',
-          )}
+          footer={renderSheetButtons(t('common.outsideCrew'), openCrewEditor)}
         />
       )}
       {openSheet === 'kits' && (
@@ -102,14 +99,12 @@ export function ShootAssignmentFields({
           options={kitOptions}
           values={values.kitIds}
           emptyText={t('kits.empty.title')}
-          onSelect={kitId =>
-            form.setFieldValue('kitIds', toggleId(values.kitIds, kitId))
-          }
+          onSelect={toggleKit}
           onClose={closeSheet}
           footer={
             <>
               <ShootClashWarning {...values} />
-              {renderSheetButtons(t('kits.newKit'), 'KitEdit')}
+              {renderSheetButtons(t('kits.newKit'), openKitEditor)}
             </>
           }
         />

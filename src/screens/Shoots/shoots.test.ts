@@ -154,3 +154,43 @@ test('item detail lists the shoots that book the item', async () => {
   expect(await screen.findByText('Booked')).toBeOnTheScreen();
   expect(screen.getByText('Studio promo')).toBeOnTheScreen();
 });
+
+test('a kit that is created from the shoot editor is assigned to the shoot', async () => {
+  const admin = await createWorkspace();
+  const shoot = await createShoot(admin);
+  await launchApp(admin);
+  await openPath(`edit-shoot/${shoot.id}`);
+  await press('Kits');
+  await press('New kit');
+  await screen.findByText('Find gear');
+  await typeInto('Name', 'Drone kit');
+  await press('Save');
+  await screen.findByText('Drone kit');
+
+  await press('Save');
+
+  await waitForServer(() => admin.get(`/shoots/${shoot.id}`), {
+    kitIds: [expect.any(String)],
+  });
+});
+
+test('a rejected edit reopens with its input, and can be saved again', async () => {
+  const admin = await createWorkspace();
+  const shoot = await createShoot(admin);
+  const phone = await launchApp(admin);
+  const faults = [422];
+  phone.link.getFault = ({method}) =>
+    method === 'PUT' ? faults.pop() : undefined;
+  await openPath(`edit-shoot/${shoot.id}`);
+  await typeInto('Location', 'Pier 12');
+  await press('Save');
+  await press('Sync: 1 to review');
+
+  await press('Edit');
+  await screen.findByDisplayValue('Pier 12');
+  await press('Save');
+
+  await waitForServer(() => admin.get(`/shoots/${shoot.id}`), {
+    location: 'Pier 12',
+  });
+});
