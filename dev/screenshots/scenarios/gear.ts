@@ -92,6 +92,25 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'photo-of-deleted-item',
+    account: 'newWorkspace',
+    async run(context) {
+      const {api, open, press, capture, setOffline} = context;
+      const item = await api.send('POST', '/items', {
+        name: 'Laowa 24 f/14 Probe',
+        assetTag: 'L-0001',
+      });
+      await open(`/edit-item/${item.id}`);
+      await addPhoto(context);
+      await setOffline(true);
+      await press('Save');
+      await api.send('DELETE', `/items/${item.id}`);
+      await setOffline(false);
+      await press('Sync: 1 to review');
+      await capture('needs-attention');
+    },
+  },
+  {
     name: 'case',
     async run(context) {
       const {open, press, scanCode, capture} = context;

@@ -43,8 +43,6 @@ export const scenarios: Scenario[] = [
       await fill('Asset tag', 'A-001');
       await press('Save');
       await capture('first item saved');
-      await open('/');
-      await capture('home with one item');
       await open('/kits');
       await press('New kit');
       await press('Scan gear');

@@ -11,6 +11,7 @@ import {
 import {itemsByHolder} from '../../domain/inventory';
 import {useDataSelector, useRecord} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
+import {InvalidFormHint} from '../Office/InvalidFormHint';
 import {
   type OutsideCrewFormOptions,
   useOutsideCrewForm,
@@ -38,11 +39,14 @@ function OutsideCrewEditor(options: OutsideCrewFormOptions) {
     <Screen
       title={t(person ? 'crew.editPerson' : 'crew.newPerson')}
       footer={
-        <Button
-          label={t('common.save')}
-          isDisabled={form.isSubmitting}
-          onPress={form.submitForm}
-        />
+        <>
+          <InvalidFormHint form={form} />
+          <Button
+            label={t('common.save')}
+            isDisabled={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        </>
       }>
       <Card>
         <FormField

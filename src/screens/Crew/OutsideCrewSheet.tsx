@@ -6,11 +6,11 @@ import {useTranslation} from 'react-i18next';
 import {
   Avatar,
   Divider,
+  EmptyState,
   IconTile,
   ListRow,
   SearchField,
   Sheet,
-  Text,
 } from '../../components';
 import {searchOutsideCrew} from '../../domain/crew';
 import {foldText} from '../../domain/text';
@@ -100,9 +100,11 @@ export function OutsideCrewSheet({
         }
         ListEmptyComponent={
           isNewName ? null : (
-            <Text isMuted align="center">
-              {t('crew.picker.empty')}
-            </Text>
+            <EmptyState
+              icon={UserPlus}
+              title={t('crew.picker.emptyTitle')}
+              hint={t('crew.picker.emptyHint')}
+            />
           )
         }
         ItemSeparatorComponent={Divider}

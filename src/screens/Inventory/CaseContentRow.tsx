@@ -3,6 +3,7 @@ import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ItemRow} from '../../components';
 import {usePersonName, useRecord} from '../../hooks';
+import {useIsNarrow} from '../Office/useIsNarrow';
 
 interface CaseContentRowProps extends ComponentProps<typeof ItemRow> {
   caseId: string;
@@ -21,14 +22,18 @@ export function CaseContentRow({
     'items',
     item.parentCaseId === caseId ? null : item.parentCaseId,
   );
+  // A pill and an action together would leave a narrow row no room for the name.
+  const isStatusInline = useIsNarrow() && !!rowProps.action;
   return (
     <ItemRow
       item={item}
       subtitle={[
         item.assetTag,
+        isStatusInline && t(`common.itemStatus.${item.status}`),
         innerCase && t('inventory.case.inside', {name: innerCase.name}),
         holderName,
       ]}
+      trailing={isStatusInline ? null : undefined}
       // On the case's own screen, `navigate` would replace the case instead of covering it.
       onPress={() =>
         navigation.dispatch(StackActions.push('ItemDetail', {itemId: item.id}))

@@ -55,11 +55,13 @@ export function InventoryScreen({navigation}: ScreenProps<'Inventory'>) {
         </>
       }
       accessory={
-        <SearchField
-          value={query}
-          onChange={setQuery}
-          placeholder={t('common.searchItems')}
-        />
+        items.size > 0 && (
+          <SearchField
+            value={query}
+            onChange={setQuery}
+            placeholder={t('common.searchItems')}
+          />
+        )
       }
       listHeader={
         items.size > 0 && (

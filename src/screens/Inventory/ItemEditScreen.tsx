@@ -2,16 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import Nfc from 'lucide-react-native/icons/nfc';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import {useTranslation} from 'react-i18next';
-import {
-  Button,
-  MissingRecordScreen,
-  Notice,
-  Screen,
-  Text,
-} from '../../components';
+import {Button, MissingRecordScreen, Notice, Screen} from '../../components';
 import {useRecord} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
-import {useColors} from '../../theme';
+import {InvalidFormHint} from '../Office/InvalidFormHint';
 import {PhotoField} from '../Photos/PhotoField';
 import {closeRecordScreens} from './closeRecordScreens';
 import {ItemCaseFields} from './ItemCaseFields';
@@ -31,7 +25,6 @@ export function ItemEditScreen({route}: ScreenProps<'ItemEdit'>) {
 
 function ItemEditor(props: ItemFormOptions) {
   const {t} = useTranslation();
-  const colors = useColors();
   const navigation = useNavigation();
   const {form, itemId, photo, extraCodes, leave} = useItemForm(props);
 
@@ -43,14 +36,7 @@ function ItemEditor(props: ItemFormOptions) {
       title={t(props.item ? 'inventory.editItem' : 'inventory.newItem')}
       footer={
         <>
-          {form.submitCount > 0 && !form.isValid && (
-            <Text
-              variant="caption"
-              align="center"
-              color={colors.tones.danger.text}>
-              {t('inventory.fixErrors')}
-            </Text>
-          )}
+          <InvalidFormHint form={form} />
           <Button
             label={t('common.save')}
             isDisabled={form.isSubmitting}

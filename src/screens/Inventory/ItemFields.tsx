@@ -24,23 +24,32 @@ export function ItemIdentityFields({
   const items = useCollection('items');
   return (
     <Card>
-      <FormField form={form} name="name" label={t('inventory.fields.name')} />
+      <FormField
+        form={form}
+        name="name"
+        label={t('inventory.fields.name')}
+        placeholder={t('inventory.examples.name')}
+      />
       <FormField
         form={form}
         name="assetTag"
         label={t('common.assetTag')}
+        placeholder={t('inventory.examples.assetTag')}
+        hint={t('inventory.fields.assetTagHint')}
         {...CODE_INPUT_PROPS}
       />
       <FormField
         form={form}
         name="serial"
         label={t('inventory.fields.serial')}
+        placeholder={t('inventory.fields.optional')}
         {...CODE_INPUT_PROPS}
       />
       <FormField
         form={form}
         name="category"
         label={t('inventory.fields.category')}
+        placeholder={t('inventory.examples.category')}
       />
       <SuggestionChips
         text={form.values.category}
@@ -51,6 +60,7 @@ export function ItemIdentityFields({
         form={form}
         name="location"
         label={t('inventory.fields.location')}
+        placeholder={t('inventory.examples.location')}
       />
       <SuggestionChips
         text={form.values.location}

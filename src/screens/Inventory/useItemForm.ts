@@ -1,6 +1,7 @@
 import {useFormik} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {showToast} from '../../components';
 import {suggestAssetTag} from '../../domain/codes';
 import type {Item} from '../../domain/records';
 import {
@@ -81,7 +82,11 @@ export function useItemForm({
     validationSchema: buildItemSchema(t, items, itemId),
     async onSubmit(values) {
       const saveItem = () => enqueue(...buildRequests(values));
-      if (await photo.saveWithRecord(values.name.trim(), saveItem)) {
+      const name = values.name.trim();
+      if (await photo.saveWithRecord(name, saveItem)) {
+        if (!original) {
+          showToast(t('inventory.created', {name}));
+        }
         leave();
       }
     },

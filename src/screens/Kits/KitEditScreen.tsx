@@ -26,6 +26,7 @@ import {expandCases} from '../../domain/kits';
 import {useCollection, useRecord} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {buildSection} from '../../utils/sections';
+import {InvalidFormHint} from '../Office/InvalidFormHint';
 import {KitItemScanner} from './KitItemScanner';
 import {KitShootsSection} from './KitShootsSection';
 import {type KitFormOptions, useKitForm} from './useKitForm';
@@ -101,7 +102,12 @@ function KitEditor(options: KitFormOptions) {
         renderRow={item => (
           <ItemRow
             item={item}
-            trailing={item.status === 'available' ? null : undefined}
+            subtitle={
+              item.status === 'available'
+                ? undefined
+                : [item.assetTag, t(`common.itemStatus.${item.status}`)]
+            }
+            trailing={null}
             action={
               <IconButton
                 icon={X}
@@ -134,11 +140,14 @@ function KitEditor(options: KitFormOptions) {
           )
         }
         footer={
-          <Button
-            label={t('common.save')}
-            isDisabled={form.isSubmitting}
-            onPress={form.submitForm}
-          />
+          <>
+            <InvalidFormHint form={form} />
+            <Button
+              label={t('common.save')}
+              isDisabled={form.isSubmitting}
+              onPress={form.submitForm}
+            />
+          </>
         }
       />
       {itemSource === 'search' && (

@@ -57,7 +57,12 @@ export function KitItemScanner({itemIds, onAdd, onClose}: KitItemScannerProps) {
         {items
           .getMany(itemIds.slice(-RECENT_ITEM_COUNT).reverse())
           .map(item => (
-            <ItemRow key={item.id} item={item} onPress={null} />
+            <ItemRow
+              key={item.id}
+              item={item}
+              onPress={null}
+              trailing={item.status === 'available' ? null : undefined}
+            />
           ))}
       </Rows>
     </InlineScanner>

@@ -49,11 +49,13 @@ export function RepairsScreen({navigation}: ScreenProps<'Repairs'>) {
         </>
       }
       accessory={
-        <SearchField
-          value={query}
-          onChange={setQuery}
-          placeholder={t('repairs.search')}
-        />
+        tickets.size > 0 && (
+          <SearchField
+            value={query}
+            onChange={setQuery}
+            placeholder={t('repairs.search')}
+          />
+        )
       }
       listHeader={
         tickets.size > 0 && (
@@ -74,7 +76,7 @@ export function RepairsScreen({navigation}: ScreenProps<'Repairs'>) {
       rows={matchesByFilter[filter]}
       renderRow={ticket => <TicketRow ticket={ticket} />}
       emptyState={
-        query.trim() ? (
+        tickets.size > 0 && query.trim() ? (
           <NoResultsState onClear={() => setQuery('')} />
         ) : (
           <EmptyState

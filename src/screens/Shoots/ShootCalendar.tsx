@@ -13,22 +13,10 @@ import {
   type Shoot,
 } from '../../domain/shoots';
 import {spacing, useColors} from '../../theme';
-import {toCalendarDate} from '../../utils/dates';
 import {CalendarDay, type DayMarking} from './CalendarDay';
+import {formatMonthHeading, getMonthRange} from './months';
 
 const THEME = {calendarBackground: 'transparent', weekVerticalMargin: 0};
-
-export function getMonthRange(day: string, monthOffset = 0): DayRange {
-  const month = moment(day).add(monthOffset, 'month');
-  return {
-    start: toCalendarDate(month.startOf('month').toDate()),
-    end: toCalendarDate(month.endOf('month').toDate()),
-  };
-}
-
-export function formatMonth(day: string): string {
-  return moment(day).format('MMMM YYYY');
-}
 
 interface ShootCalendarProps {
   month: DayRange;
@@ -99,7 +87,7 @@ export function ShootCalendar({
           variant="row"
           align="center"
           style={styles.fill}>
-          {formatMonth(month.start)}
+          {formatMonthHeading(month.start)}
         </Text>
         <IconButton
           icon={ChevronRight}

@@ -15,6 +15,7 @@ import {countDays, getTravelTotal} from '../../domain/shoots';
 import {useRecord} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {formatMoney} from '../../utils/numbers';
+import {InvalidFormHint} from '../Office/InvalidFormHint';
 import {ShootAssignmentFields} from './ShootAssignmentFields';
 import {CURRENCY_CODE, type ShootFormValues, toShoot} from './shootForm';
 import {type ShootFormOptions, useShootForm} from './useShootForm';
@@ -38,18 +39,27 @@ function ShootEditor(options: ShootFormOptions) {
     <Screen
       title={t(options.shoot ? 'shoots.editShoot' : 'shoots.newShoot')}
       footer={
-        <Button
-          label={t('common.save')}
-          isDisabled={form.isSubmitting}
-          onPress={form.submitForm}
-        />
+        <>
+          <InvalidFormHint form={form} />
+          <Button
+            label={t('common.save')}
+            isDisabled={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        </>
       }>
       <Card>
-        <FormField form={form} name="name" label={t('shoots.fields.name')} />
+        <FormField
+          form={form}
+          name="name"
+          label={t('shoots.fields.name')}
+          placeholder={t('shoots.fields.nameExample')}
+        />
         <FormField
           form={form}
           name="location"
           label={t('shoots.fields.location')}
+          placeholder={t('shoots.fields.locationExample')}
         />
       </Card>
       <RowCard>

@@ -11,7 +11,7 @@ import {useCollection, useToday} from '../../hooks';
 import {formatDate} from '../../utils/dates';
 import {groupBy} from '../../utils/groupBy';
 import {buildSection} from '../../utils/sections';
-import {formatMonth, getMonthRange} from './ShootCalendar';
+import {formatMonthHeading, getMonthRange} from './months';
 
 export const SHOOT_VIEWS = ['upcoming', 'calendar', 'past'] as const;
 
@@ -19,7 +19,10 @@ export type ShootView = (typeof SHOOT_VIEWS)[number];
 
 function groupByMonth(shoots: readonly Shoot[]): (Shoot | string)[] {
   return [...groupBy(shoots, shoot => shoot.start.slice(0, 7))].flatMap(
-    ([month, monthShoots]) => [formatMonth(`${month}-01`), ...monthShoots],
+    ([month, monthShoots]) => [
+      formatMonthHeading(`${month}-01`),
+      ...monthShoots,
+    ],
   );
 }
 
