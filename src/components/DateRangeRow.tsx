@@ -1,7 +1,7 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {formatDateRange} from '../utils/dates';
 import {Button} from './Button';
 import {type DateRange, RangeCalendar} from './RangeCalendar';
@@ -85,11 +85,11 @@ function DateRangeSheet({
           ? formatDateRange(range.start, range.end)
           : t(
               isChoosingEnd
-                ? 'office.range.chooseEnd'
-                : 'office.range.chooseStart',
+                ? 'common.calendar.chooseEnd'
+                : 'common.calendar.chooseStart',
             )}
       </Text>
-      <ScrollView>
+      <ScrollView style={styles.calendar}>
         <RangeCalendar range={range} onSelectDay={selectDay} />
       </ScrollView>
       <Button
@@ -100,3 +100,8 @@ function DateRangeSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // Reaches into the sheet's padding, so that a day is 44 points wide on a 320-point screen.
+  calendar: {marginHorizontal: -14},
+});

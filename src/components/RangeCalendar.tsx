@@ -31,12 +31,13 @@ const CALENDAR_THEME = {
 const RangeContext = createContext<DateRange | null>(null);
 
 export function RangeCalendar({range, onSelectDay}: RangeCalendarProps) {
+  const styles = useStyles();
   return (
     <RangeContext value={range}>
       <Calendar
         current={range?.start}
         firstDay={moment.localeData().firstDayOfWeek()}
-        showSixWeeks
+        style={styles.calendar}
         disableMonthChange
         enableSwipeMonths
         customHeader={MonthHeader}
@@ -62,7 +63,7 @@ function MonthHeader({
       <View style={styles.row}>
         <IconButton
           icon={ChevronLeft}
-          label={t('office.range.previousMonth')}
+          label={t('common.calendar.previousMonth')}
           onPress={() => addMonth(-1)}
         />
         <Text role="heading" variant="row" align="center" style={styles.column}>
@@ -70,7 +71,7 @@ function MonthHeader({
         </Text>
         <IconButton
           icon={ChevronRight}
-          label={t('office.range.nextMonth')}
+          label={t('common.calendar.nextMonth')}
           onPress={() => addMonth(1)}
         />
       </View>
@@ -140,6 +141,8 @@ function DayCell({date, state, onPress}: DayCellProps) {
 }
 
 const useStyles = createStyles(colors => ({
+  // As tall as a month of six weeks, so that the arrows do not move between months.
+  calendar: {minHeight: 346, paddingLeft: 0, paddingRight: 0},
   row: {flexDirection: 'row', alignItems: 'center'},
   column: {flex: 1},
   weekdays: {paddingVertical: 4},

@@ -1,13 +1,16 @@
 export * from './useData';
+export {useDeleteRecord} from './useDeleteRecord';
 export {useDevice} from './useDevice';
-export {useDiscardGuard} from './useDiscardGuard';
+export {buildDiscardConfirmation, useDiscardGuard} from './useDiscardGuard';
 export {type Enqueue, useEnqueue} from './useEnqueue';
 export {useIsForeground} from './useIsForeground';
 export {useIsNfcSupported} from './useIsNfcSupported';
+export {useIsOffline} from './useIsOffline';
 export {useNow, useToday} from './useNow';
 export {usePendingOp} from './usePendingOp';
 export {usePersonName} from './usePeople';
 export {usePreferences} from './usePreferences';
+export {useRecordForm} from './useRecordForm';
 export {
   useAppDispatch,
   useAppSelector,

@@ -1,7 +1,18 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import type {TFunction} from 'i18next';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useConfirm} from '../components/ConfirmProvider';
+import {type Confirmation, useConfirm} from '../components/ConfirmProvider';
+
+export function buildDiscardConfirmation(t: TFunction): Confirmation {
+  return {
+    title: t('common.discard.title'),
+    message: t('common.discard.message'),
+    confirmLabel: t('common.discard.confirm'),
+    cancelLabel: t('common.discard.cancel'),
+    isDestructive: true,
+  };
+}
 
 /**
  * Asks before the user leaves a form with unsaved changes. Returns a function that leaves without
@@ -17,14 +28,7 @@ export function useDiscardGuard(
 
   usePreventRemove(hasUnsavedChanges, async ({data}) => {
     const canLeave =
-      isLeaving.current ||
-      (await confirm({
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-        isDestructive: true,
-      }));
+      isLeaving.current || (await confirm(buildDiscardConfirmation(t)));
     if (canLeave) {
       navigation.dispatch(data.action);
     }

@@ -31,6 +31,32 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'edited by another admin',
+    async run({api, open, press, fill, capture}) {
+      const customer = await api.findRecord('customers', {name: 'Nordwind TV'});
+      const line = {label: 'Prep and testing', qty: 1, unitPrice: '100'};
+      const quote = await api.send('POST', '/quotes', {
+        customerId: customer.id,
+        kind: 'rental',
+        lines: [line],
+      });
+      await open(`/edit-quote/${quote.id}`);
+      await press('Prep and testing');
+      await fill('Quantity', '2');
+      await press('Close');
+      await capture('discard line');
+      await press('Keep editing');
+      await press('Done');
+      await api.send('PUT', `/quotes/${quote.id}`, {
+        lines: [{...line, qty: 3}],
+      });
+      await capture('outdated quote');
+      await press('Save');
+      await capture('conflict');
+      await api.send('DELETE', `/quotes/${quote.id}`);
+    },
+  },
+  {
     name: 'new quote offline',
     async run({open, press, fill, setOffline, capture}) {
       await open('/quotes');

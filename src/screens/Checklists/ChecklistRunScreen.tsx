@@ -13,10 +13,10 @@ import {
   SelectRow,
   Text,
   Touchable,
-  useConfirm,
 } from '../../components';
 import {
   useDataSelector,
+  useDeleteRecord,
   useEnqueue,
   usePersonName,
   useRecord,
@@ -40,7 +40,7 @@ export function ChecklistRunScreen({
   const targetName = useDataSelector(
     data => run && getTargetName(t, data, run),
   );
-  const confirm = useConfirm();
+  const deleteRecord = useDeleteRecord();
   const enqueue = useEnqueue();
   if (!run) {
     return <MissingRecordScreen title={t('checklists.checklist')} />;
@@ -53,13 +53,11 @@ export function ChecklistRunScreen({
       : navigation.navigate('CheckoutDetail', {checkoutId: run.targetId});
 
   const confirmDeletion = async () => {
-    const isConfirmed = await confirm({
+    const isDeleted = await deleteRecord(deleteChecklistRun({runId}), {
       title: t('checklists.deleteRun.title'),
       message: t('checklists.deleteRun.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
-    if (isConfirmed && (await enqueue(deleteChecklistRun({runId})))) {
+    if (isDeleted) {
       navigation.goBack();
     }
   };

@@ -1,32 +1,11 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, TextInput, View} from 'react-native';
-import {
-  Button,
-  FieldError,
-  IconButton,
-  RowCard,
-  SectionHeader,
-  Text,
-} from '../../components';
+import {Keyboard} from 'react-native';
+import {Button, FieldError, RowCard, SectionHeader} from '../../components';
 import {MAX_STEP_COUNT, moveStep} from '../../domain/checklists';
-import {
-  createStyles,
-  fonts,
-  radii,
-  sizes,
-  spacing,
-  useColors,
-} from '../../theme';
-import {
-  createStepField,
-  MAX_STEP_LENGTH,
-  type StepField,
-} from './useTemplateForm';
+import {StepInputRow} from './StepInputRow';
+import {createStepField, type StepField} from './useTemplateForm';
 
 interface StepsEditorProps {
   steps: StepField[];
@@ -36,8 +15,6 @@ interface StepsEditorProps {
 
 export function StepsEditor({steps, error, onChange}: StepsEditorProps) {
   const {t} = useTranslation();
-  const colors = useColors();
-  const styles = useStyles();
   const [isReordering, setIsReordering] = useState(false);
   const [focusedKey, setFocusedKey] = useState<string>();
 
@@ -78,76 +55,22 @@ export function StepsEditor({steps, error, onChange}: StepsEditorProps) {
       />
       {steps.length > 0 && (
         <RowCard>
-          {steps.map(({key, text}, index) => {
-            const number = index + 1;
-            return (
-              <View key={key}>
-                <View style={styles.row}>
-                  <View aria-hidden style={styles.number}>
-                    <Text
-                      variant="badge"
-                      color={colors.accent}
-                      allowFontScaling={false}>
-                      {number}
-                    </Text>
-                  </View>
-                  <TextInput
-                    multiline
-                    scrollEnabled={false}
-                    autoFocus={key === focusedKey}
-                    aria-label={t('checklists.step', {number})}
-                    placeholder={t('checklists.stepPlaceholder')}
-                    placeholderTextColor={colors.mutedText}
-                    selectionColor={colors.accent}
-                    maxFontSizeMultiplier={2}
-                    returnKeyType="next"
-                    submitBehavior="submit"
-                    value={text}
-                    onChangeText={input => changeStep(index, input)}
-                    onSubmitEditing={() => insertSteps(steps, index + 1, [''])}
-                    style={styles.input}
-                  />
-                  {isReordering ? (
-                    <>
-                      <IconButton
-                        icon={ArrowUp}
-                        color={colors.accent}
-                        label={t('checklists.moveUp', {number})}
-                        isDisabled={index === 0}
-                        onPress={() =>
-                          onChange(moveStep(steps, index, index - 1))
-                        }
-                      />
-                      <IconButton
-                        icon={ArrowDown}
-                        color={colors.accent}
-                        label={t('checklists.moveDown', {number})}
-                        isDisabled={index === steps.length - 1}
-                        onPress={() =>
-                          onChange(moveStep(steps, index, index + 1))
-                        }
-                      />
-                    </>
-                  ) : (
-                    <IconButton
-                      icon={X}
-                      size={18}
-                      color={colors.mutedText}
-                      label={t('checklists.removeStep', {number})}
-                      onPress={() =>
-                        onChange(steps.filter(step => step.key !== key))
-                      }
-                    />
-                  )}
-                </View>
-                {text.trim().length > MAX_STEP_LENGTH && (
-                  <FieldError
-                    message={t('validation.tooLong', {count: MAX_STEP_LENGTH})}
-                  />
-                )}
-              </View>
-            );
-          })}
+          {steps.map(({key, text}, index) => (
+            <StepInputRow
+              key={key}
+              text={text}
+              index={index}
+              isLast={index === steps.length - 1}
+              autoFocus={key === focusedKey}
+              isReordering={isReordering}
+              onChangeText={input => changeStep(index, input)}
+              onSubmit={() => insertSteps(steps, index + 1, [''])}
+              onMove={targetIndex =>
+                onChange(moveStep(steps, index, targetIndex))
+              }
+              onRemove={() => onChange(steps.filter(step => step.key !== key))}
+            />
+          ))}
         </RowCard>
       )}
       {!!error && <FieldError message={error} />}
@@ -162,32 +85,3 @@ export function StepsEditor({steps, error, onChange}: StepsEditorProps) {
     </>
   );
 }
-
-const useStyles = createStyles(colors => ({
-  row: {
-    minHeight: sizes.control,
-    marginRight: -10,
-    flexDirection: 'row',
-    alignItems: 'center',
-  },
-  number: {
-    width: 26,
-    height: 26,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.round,
-    backgroundColor: colors.accentTint,
-  },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    paddingLeft: spacing.md,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.md,
-    fontFamily: fonts.regular,
-    fontSize: 14,
-    color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
-}));

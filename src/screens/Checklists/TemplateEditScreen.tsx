@@ -8,9 +8,8 @@ import {
   HeaderButton,
   MissingRecordScreen,
   Screen,
-  useConfirm,
 } from '../../components';
-import {useEnqueue, useRecord} from '../../hooks';
+import {useDeleteRecord, useRecord} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {deleteChecklistTemplate} from '../../sync/operations/checklists.operations';
 import {StepsEditor} from './StepsEditor';
@@ -30,18 +29,18 @@ export function TemplateEditScreen({
 
 function TemplateEditor({template, operationId}: TemplateFormOptions) {
   const {t} = useTranslation();
-  const confirm = useConfirm();
-  const enqueue = useEnqueue();
+  const deleteRecord = useDeleteRecord();
   const {form, leave} = useTemplateForm({template, operationId});
 
   const confirmDeletion = async (templateId: string) => {
-    const isConfirmed = await confirm({
-      title: t('checklists.deleteTemplate.title'),
-      message: t('checklists.deleteTemplate.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed && (await enqueue(deleteChecklistTemplate({templateId})))) {
+    const isDeleted = await deleteRecord(
+      deleteChecklistTemplate({templateId}),
+      {
+        title: t('checklists.deleteTemplate.title'),
+        message: t('checklists.deleteTemplate.message'),
+      },
+    );
+    if (isDeleted) {
       leave();
     }
   };
@@ -70,6 +69,7 @@ function TemplateEditor({template, operationId}: TemplateFormOptions) {
           form={form}
           name="name"
           label={t('checklists.name')}
+          placeholder={t('checklists.namePlaceholder')}
           hint={template && t('checklists.editHint')}
           autoFocus={!template}
         />

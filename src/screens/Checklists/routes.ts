@@ -1,10 +1,14 @@
 import type {ChecklistTarget} from '../../domain/checklists';
 import type {ScreenDefinition} from '../../navigation/types';
+import {
+  createChecklistTemplate,
+  updateChecklistTemplate,
+} from '../../sync/operations/checklists.operations';
+import {createReopenParamsGetter} from '../../utils/rejectedOperations';
 import {ChecklistRunScreen} from './ChecklistRunScreen';
 import {ChecklistsScreen} from './ChecklistsScreen';
 import {ChecklistStartScreen} from './ChecklistStartScreen';
 import {TemplateEditScreen} from './TemplateEditScreen';
-import {getTemplateEditParams} from './useTemplateForm';
 
 export type ChecklistsRoutes = {
   Checklists: undefined;
@@ -30,6 +34,10 @@ export const CHECKLISTS_SCREENS: ScreenDefinition[] = [
     name: 'ChecklistTemplateEdit',
     component: TemplateEditScreen,
     path: 'edit-checklist-template/:templateId?',
-    getParamsToReopen: getTemplateEditParams,
+    getParamsToReopen: createReopenParamsGetter(
+      createChecklistTemplate,
+      updateChecklistTemplate,
+      'templateId',
+    ),
   },
 ];

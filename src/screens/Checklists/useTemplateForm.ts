@@ -9,10 +9,9 @@ import {
   createChecklistTemplate,
   updateChecklistTemplate,
 } from '../../sync/operations/checklists.operations';
-import {isOperationOf} from '../../sync/operations/defineOperation';
-import type {PendingOp} from '../../sync/queue/PendingOp';
 import {hasChanges, pickChanges} from '../../utils/forms';
 import {generateId} from '../../utils/ids';
+import {getRejectedInput} from '../../utils/rejectedOperations';
 import {buildRequiredText} from '../../utils/validation';
 
 export const MAX_STEP_LENGTH = 200;
@@ -62,38 +61,17 @@ function buildTemplateSchema(t: TFunction) {
   });
 }
 
-function getRejectedInput(
-  operation: PendingOp | undefined,
-): Partial<ChecklistTemplate> {
-  if (isOperationOf(operation, createChecklistTemplate)) {
-    return operation.payload;
-  }
-  return isOperationOf(operation, updateChecklistTemplate)
-    ? operation.payload.changes
-    : {};
-}
-
-export function getTemplateEditParams(
-  operation: PendingOp,
-): {templateId?: string; operationId: string} | undefined {
-  if (isOperationOf(operation, updateChecklistTemplate)) {
-    return {
-      templateId: operation.payload.templateId,
-      operationId: operation.id,
-    };
-  }
-  return isOperationOf(operation, createChecklistTemplate)
-    ? {operationId: operation.id}
-    : undefined;
-}
-
 export function useTemplateForm({template, operationId}: TemplateFormOptions): {
   form: FormikProps<TemplateFormValues>;
   leave: () => void;
 } {
   const {t} = useTranslation();
   const enqueue = useEnqueue(operationId);
-  const rejectedInput = getRejectedInput(usePendingOp(operationId));
+  const rejectedInput = getRejectedInput(
+    usePendingOp(operationId),
+    createChecklistTemplate,
+    updateChecklistTemplate,
+  );
   // Changes are measured against the template as the user saw it, so a teammate's edit survives.
   const [original] = useState(template);
   const [initialValues] = useState(() => {

@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
-import {ActionSheet, useConfirm} from '../../components';
-import {useEnqueue} from '../../hooks';
+import {ActionSheet} from '../../components';
+import {useDeleteRecord} from '../../hooks';
 import {deleteComment} from '../../sync/operations/comments.operations';
 
 interface CommentActionSheetProps {
@@ -19,20 +19,13 @@ export function CommentActionSheet({
 }: CommentActionSheetProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const enqueue = useEnqueue();
+  const deleteRecord = useDeleteRecord();
 
-  const confirmDeletion = async () => {
-    const isConfirmed = await confirm({
+  const confirmDeletion = () =>
+    deleteRecord(deleteComment({commentId}), {
       title: t('comments.delete.title'),
       message: t('comments.delete.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
-    if (isConfirmed) {
-      await enqueue(deleteComment({commentId}));
-    }
-  };
 
   return (
     <ActionSheet

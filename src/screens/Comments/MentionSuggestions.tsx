@@ -23,7 +23,7 @@ export function MentionSuggestions({
   const colors = useColors();
 
   // Members with the same name differ in their address.
-  const hasNamesake = ({id, name}: Member) =>
+  const hasDuplicateName = ({id, name}: Member) =>
     suggestions.some(other => other.name === name && other.id !== id);
 
   if (suggestions.length > 0) {
@@ -39,7 +39,7 @@ export function MentionSuggestions({
               title={member.name}
               subtitle={[
                 member.jobTitle,
-                (hasNamesake(member) || !member.jobTitle) && member.email,
+                (hasDuplicateName(member) || !member.jobTitle) && member.email,
               ]}
               leading={<Avatar name={member.name} size={36} />}
               onPress={() => onSelect(member)}

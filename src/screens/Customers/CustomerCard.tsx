@@ -11,6 +11,7 @@ import {
   PendingPill,
   Text,
 } from '../../components';
+import {buildMailUrl, buildPhoneUrl} from '../../domain/crew';
 import type {Customer} from '../../domain/office';
 import {useIsPending} from '../../hooks';
 import {spacing} from '../../theme';
@@ -42,7 +43,7 @@ export function CustomerCard({customer}: {customer: Customer}) {
               variant="secondary"
               icon={Phone}
               label={t('customers.call')}
-              onPress={() => openLink(`tel:${phone.replace(/[^\d+]/g, '')}`)}
+              onPress={() => openLink(buildPhoneUrl(phone))}
             />
           )}
           {!!email && (
@@ -51,11 +52,7 @@ export function CustomerCard({customer}: {customer: Customer}) {
               variant="secondary"
               icon={Mail}
               label={t('customers.write')}
-              onPress={() =>
-                openLink(
-                  `mailto:${encodeURIComponent(email).replace('%40', '@')}`,
-                )
-              }
+              onPress={() => openLink(buildMailUrl(email))}
             />
           )}
         </ButtonRow>

@@ -9,13 +9,13 @@ import {
   ListScreen,
   MissingRecordScreen,
   Text,
-  useConfirm,
 } from '../../components';
 import {searchQuotes, searchSales} from '../../domain/office';
 import type {Quote, Sale} from '../../domain/quotes';
-import {useCollection, useEnqueue, useRecord} from '../../hooks';
+import {useCollection, useDeleteRecord, useRecord} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {deleteCustomer} from '../../sync/operations/customers.operations';
+import {flattenSections} from '../../utils/listSections';
 import {NewQuoteSheet} from '../Quotes/NewQuoteSheet';
 import {QuoteRow} from '../Quotes/QuoteRow';
 import {SaleRow} from '../Sales/SaleRow';
@@ -29,12 +29,16 @@ function useCustomerRows(customerId: string): (Quote | Sale | string)[] {
   return useMemo(() => {
     const isIncluded = (record: Quote | Sale) =>
       record.customerId === customerId;
-    const buildSection = (title: string, records: (Quote | Sale)[]) =>
-      records.length > 0 ? [title, ...records.reverse()] : [];
-    return [
-      ...buildSection(t('quotes.title'), searchQuotes(quotes, '', isIncluded)),
-      ...buildSection(t('sales.title'), searchSales(sales, '', isIncluded)),
-    ];
+    return flattenSections<Quote | Sale>([
+      {
+        title: t('quotes.title'),
+        rows: searchQuotes(quotes, '', isIncluded).reverse(),
+      },
+      {
+        title: t('sales.title'),
+        rows: searchSales(sales, '', isIncluded).reverse(),
+      },
+    ]);
   }, [customerId, quotes, sales, t]);
 }
 
@@ -46,21 +50,18 @@ export function CustomerDetailScreen({
   const {customerId} = route.params;
   const customer = useRecord('customers', customerId);
   const rows = useCustomerRows(customerId);
-  const confirm = useConfirm();
-  const enqueue = useEnqueue();
+  const deleteRecord = useDeleteRecord();
   const [isChoosingKind, setIsChoosingKind] = useState(false);
   if (!customer) {
     return <MissingRecordScreen title={t('office.customer')} />;
   }
 
   const confirmDeletion = async () => {
-    const isConfirmed = await confirm({
+    const isDeleted = await deleteRecord(deleteCustomer({customerId}), {
       title: t('customers.delete.title', {name: customer.name}),
       message: t('customers.delete.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
-    if (isConfirmed && (await enqueue(deleteCustomer({customerId})))) {
+    if (isDeleted) {
       navigation.goBack();
     }
   };

@@ -8,18 +8,18 @@ import {
   Screen,
 } from '../../components';
 import type {Customer} from '../../domain/office';
-import {usePendingOp, useRecord} from '../../hooks';
+import {usePendingOp, useRecord, useRecordForm} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {
   createCustomer,
   updateCustomer,
 } from '../../sync/operations/customers.operations';
 import {generateId} from '../../utils/ids';
+import {getRejectedInput} from '../../utils/rejectedOperations';
 import {InvalidFormHint} from '../Office/InvalidFormHint';
-import {useRecordForm} from '../Office/useRecordForm';
+
 import {
   buildCustomerSchema,
-  getRejectedCustomer,
   toCustomerFields,
   toCustomerValues,
 } from './customerForm';
@@ -50,7 +50,11 @@ function CustomerEditor({
   const {t} = useTranslation();
   const input = {
     ...customer,
-    ...getRejectedCustomer(usePendingOp(operationId)),
+    ...getRejectedInput(
+      usePendingOp(operationId),
+      createCustomer,
+      updateCustomer,
+    ),
   };
   const [customerId] = useState(() => input.id ?? generateId());
   const {form, saveAndLeave} = useRecordForm({

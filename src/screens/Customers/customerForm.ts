@@ -1,12 +1,6 @@
 import type {TFunction} from 'i18next';
 import {object} from 'yup';
 import type {Customer} from '../../domain/office';
-import {
-  createCustomer,
-  updateCustomer,
-} from '../../sync/operations/customers.operations';
-import {isOperationOf} from '../../sync/operations/defineOperation';
-import type {PendingOp} from '../../sync/queue/PendingOp';
 import {trimToNull} from '../../utils/forms';
 import {
   buildOptionalEmail,
@@ -46,28 +40,4 @@ export function buildCustomerSchema(t: TFunction) {
     address: buildOptionalText(t, MAX_ADDRESS_LENGTH),
     notes: buildOptionalText(t, MAX_TEXT_LENGTH),
   });
-}
-
-/** Returns what the user had entered for a rejected creation or edit. */
-export function getRejectedCustomer(
-  operation: PendingOp | undefined,
-): Partial<Customer> {
-  if (isOperationOf(operation, createCustomer)) {
-    return operation.payload;
-  }
-  return isOperationOf(operation, updateCustomer)
-    ? operation.payload.changes
-    : {};
-}
-
-export function getCustomerEditParams(operation: PendingOp) {
-  if (isOperationOf(operation, updateCustomer)) {
-    return {
-      operationId: operation.id,
-      customerId: operation.payload.customerId,
-    };
-  }
-  return isOperationOf(operation, createCustomer)
-    ? {operationId: operation.id}
-    : undefined;
 }

@@ -1,7 +1,11 @@
 import type {ScreenDefinition} from '../../navigation/types';
+import {
+  createCustomer,
+  updateCustomer,
+} from '../../sync/operations/customers.operations';
+import {createReopenParamsGetter} from '../../utils/rejectedOperations';
 import {CustomerDetailScreen} from './CustomerDetailScreen';
 import {CustomerEditScreen} from './CustomerEditScreen';
-import {getCustomerEditParams} from './customerForm';
 import {CustomersScreen} from './CustomersScreen';
 
 export type CustomersRoutes = {
@@ -28,6 +32,10 @@ export const CUSTOMERS_SCREENS: ScreenDefinition[] = [
     component: CustomerEditScreen,
     path: 'edit-customer/:customerId?',
     isAdminOnly: true,
-    getParamsToReopen: getCustomerEditParams,
+    getParamsToReopen: createReopenParamsGetter(
+      createCustomer,
+      updateCustomer,
+      'customerId',
+    ),
   },
 ];

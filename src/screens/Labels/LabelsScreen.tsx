@@ -14,7 +14,7 @@ import {
   Notice,
 } from '../../components';
 import {getDefaultLayout, MAX_LABEL_COUNT} from '../../domain/labels';
-import {useAppSelector, useCollection, useWorkspace} from '../../hooks';
+import {useCollection, useIsOffline, useWorkspace} from '../../hooks';
 import {useShareDocument} from '../../hooks/useShareDocument';
 import type {ScreenProps} from '../../navigation/types';
 import {fetchLabelsPdf} from '../../services/documents.api';
@@ -25,9 +25,7 @@ export function LabelsScreen({route}: ScreenProps<'Labels'>) {
   const {t} = useTranslation();
   const items = useCollection('items');
   const {currency} = useWorkspace();
-  const isOffline = useAppSelector(
-    state => state.syncStatus.connection === 'offline',
-  );
+  const isOffline = useIsOffline();
   const {shareDocument, loadingFormat} = useShareDocument();
   // A deep link passes its parameters as strings.
   const [selectedIds, setSelectedIds] = useState(

@@ -12,7 +12,7 @@ import {createShareLink} from '../../services/lockbox.api';
 import {spacing} from '../../theme';
 import {formatDate, formatShortDate} from '../../utils/dates';
 import {formatFileSize, getDocumentIcon} from './documentDisplay';
-import {EmblemCard} from './EmblemCard';
+import {IconHeaderCard} from './IconHeaderCard';
 import {DocumentGate, type UnlockedDocument} from './LockboxGate';
 import {OfflineNotice} from './OfflineNotice';
 import {ShareLinksSection} from './ShareLinksSection';
@@ -69,7 +69,7 @@ function DocumentDetails({doc, workspaceKey}: UnlockedDocument) {
           onPress={shareLink}
         />
       }>
-      <EmblemCard
+      <IconHeaderCard
         icon={getDocumentIcon(doc)}
         title={doc.title}
         hint={doc.fileName}>
@@ -94,7 +94,7 @@ function DocumentDetails({doc, workspaceKey}: UnlockedDocument) {
           label={t('lockbox.viewer.open')}
           onPress={() => navigation.navigate('LockboxViewer', {docId: doc.id})}
         />
-      </EmblemCard>
+      </IconHeaderCard>
       <OfflineNotice />
       <ShareLinksSection docId={doc.id} />
     </Screen>

@@ -7,7 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button, Card, IconTile, Screen, Text} from '../../components';
 import {spacing} from '../../theme';
-import {EmblemCard} from './EmblemCard';
+import {IconHeaderCard} from './IconHeaderCard';
 import {OfflineNotice} from './OfflineNotice';
 
 const FEATURES = [
@@ -29,7 +29,7 @@ export function LockboxIntroduction() {
           onPress={() => navigation.navigate('LockboxSetUp')}
         />
       }>
-      <EmblemCard
+      <IconHeaderCard
         icon={Lock}
         title={t('lockbox.intro.title')}
         hint={t('lockbox.intro.hint')}

@@ -21,8 +21,9 @@ import {
   searchLockboxDocs,
   shareLinksByDoc,
 } from '../../domain/lockbox';
-import {useCollection, useNow} from '../../hooks';
+import {useCollection, useIsOffline, useNow} from '../../hooks';
 import {formatShortDate} from '../../utils/dates';
+import {flattenSections} from '../../utils/listSections';
 import {formatFileSize, getDocumentIcon} from './documentDisplay';
 import {LockboxGate} from './LockboxGate';
 import {OfflineNotice} from './OfflineNotice';
@@ -37,17 +38,18 @@ function DocumentList() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const docs = useCollection('lockboxDocs');
+  const isOffline = useIsOffline();
   const [query, setQuery] = useState('');
   const openUpload = () => navigation.navigate('LockboxUpload');
 
   const rows = useMemo(() => {
     const matches = searchLockboxDocs(docs, query);
-    return KINDS.flatMap(kind => {
-      const section = matches.filter(doc => doc.kind === kind);
-      return section.length > 0
-        ? [t(`lockbox.sections.${kind}`), ...section]
-        : [];
-    });
+    return flattenSections(
+      KINDS.map(kind => ({
+        title: t(`lockbox.sections.${kind}`),
+        rows: matches.filter(doc => doc.kind === kind),
+      })),
+    );
   }, [docs, query, t]);
 
   return (
@@ -76,7 +78,7 @@ function DocumentList() {
           />
         )
       }
-      listHeader={<OfflineNotice />}
+      listHeader={isOffline && <OfflineNotice />}
       rows={rows}
       renderRow={doc => <DocumentRow doc={doc} />}
       emptyState={

@@ -1,13 +1,11 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components';
-import {useAppSelector} from '../../hooks';
+import {useIsOffline} from '../../hooks';
 
 export function OfflineNotice() {
   const {t} = useTranslation();
-  const isOffline = useAppSelector(
-    state => state.syncStatus.connection === 'offline',
-  );
+  const isOffline = useIsOffline();
   return isOffline ? (
     <Notice tone="neutral" icon={CloudOff} text={t('lockbox.offline')} />
   ) : null;

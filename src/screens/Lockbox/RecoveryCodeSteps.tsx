@@ -1,5 +1,4 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
-import Share from 'lucide-react-native/icons/share';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -9,19 +8,13 @@ import {
   showErrorToast,
   showToast,
   Skeleton,
-  Text,
 } from '../../components';
 import {createRecovery, type Recovery} from '../../domain/lockboxEncryption';
 import {isSameRecoveryCode} from '../../domain/recoveryCode';
-import {
-  useDevice,
-  useDiscardGuard,
-  useSession,
-  useWorkspace,
-} from '../../hooks';
-import {createStyles, radii, spacing} from '../../theme';
-import {EmblemCard} from './EmblemCard';
+import {useDevice, useDiscardGuard, useSession} from '../../hooks';
+import {IconHeaderCard} from './IconHeaderCard';
 import {OfflineNotice} from './OfflineNotice';
+import {RecoveryCodeCard} from './RecoveryCodeCard';
 import {RecoveryCodeField} from './RecoveryCodeField';
 import {useRecoveryCodeForm} from './useRecoveryCodeForm';
 
@@ -52,10 +45,10 @@ export function RecoveryCodeSteps(props: RecoveryCodeStepsProps) {
       </Screen>
     );
   }
-  return <Steps {...props} recovery={recovery} />;
+  return <GeneratedCodeSteps {...props} recovery={recovery} />;
 }
 
-function Steps({
+function GeneratedCodeSteps({
   title,
   warning,
   successText,
@@ -88,7 +81,7 @@ function Steps({
             onPress={() => setIsConfirming(true)}
           />
         }>
-        <CodeCard code={recovery.code} />
+        <RecoveryCodeCard code={recovery.code} />
         <Notice tone="warning" text={warning} />
       </Screen>
     );
@@ -104,12 +97,12 @@ function Steps({
           onPress={form.submitForm}
         />
       }>
-      <EmblemCard
+      <IconHeaderCard
         icon={KeyRound}
         title={t('lockbox.code.confirmTitle')}
         hint={t('lockbox.code.confirmHint')}>
         <RecoveryCodeField form={form} />
-      </EmblemCard>
+      </IconHeaderCard>
       <OfflineNotice />
       <Button
         variant="plain"
@@ -119,45 +112,3 @@ function Steps({
     </Screen>
   );
 }
-
-function CodeCard({code}: {code: string}) {
-  const {t} = useTranslation();
-  const styles = useStyles();
-  const {shareSheet} = useDevice();
-  const shareTitle = t('lockbox.code.shareTitle', {
-    workspace: useWorkspace().name,
-  });
-  const groups = code.split('-');
-
-  return (
-    <EmblemCard
-      icon={KeyRound}
-      title={t('lockbox.code.saveTitle')}
-      hint={t('lockbox.code.saveHint')}>
-      <Text selectable variant="title" align="center" style={styles.code}>
-        {`${groups.slice(0, 4).join(' ')}\n${groups.slice(4).join(' ')}`}
-      </Text>
-      <Button
-        variant="secondary"
-        isCompact
-        icon={Share}
-        label={t('lockbox.code.share')}
-        onPress={() =>
-          shareSheet.shareText(code, shareTitle).catch(showErrorToast)
-        }
-      />
-    </EmblemCard>
-  );
-}
-
-const useStyles = createStyles(colors => ({
-  code: {
-    paddingVertical: spacing.lg,
-    borderRadius: radii.notice,
-    borderWidth: 1.5,
-    borderStyle: 'dashed',
-    borderColor: colors.accent,
-    letterSpacing: 1,
-    lineHeight: 32,
-  },
-}));

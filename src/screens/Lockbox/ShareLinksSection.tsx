@@ -21,19 +21,22 @@ import {revokeShareLink} from '../../services/lockbox.api';
 import {formatDateTime, formatShortDate} from '../../utils/dates';
 import {useLockboxAction} from './useLockboxAction';
 
-const MAX_ENDED_LINK_COUNT = 10;
+const MAX_INACTIVE_LINK_COUNT = 10;
 
 export function ShareLinksSection({docId}: {docId: string}) {
   const {t} = useTranslation();
   const now = useNow();
   const links = [
     ...shareLinksByDoc.find(useCollection('shareLinks'), docId),
-  ].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+  ].sort(
+    (first, second) =>
+      Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  );
   const isActive = (link: ShareLink) =>
     getShareLinkStatus(link, now) === 'active';
-  const endedLinks = links
+  const inactiveLinks = links
     .filter(link => !isActive(link))
-    .slice(0, MAX_ENDED_LINK_COUNT);
+    .slice(0, MAX_INACTIVE_LINK_COUNT);
 
   return (
     <>
@@ -44,7 +47,7 @@ export function ShareLinksSection({docId}: {docId: string}) {
         </Card>
       ) : (
         <RowCard>
-          {[...links.filter(isActive), ...endedLinks].map(link => (
+          {[...links.filter(isActive), ...inactiveLinks].map(link => (
             <ShareLinkRow key={link.id} link={link} />
           ))}
         </RowCard>

@@ -8,7 +8,7 @@ import {
 } from '../../domain/lockboxEncryption';
 import {useCollection, useDevice, useSession} from '../../hooks';
 import {deleteLockboxKey, fetchLockboxKey} from '../../services/lockbox.api';
-import {EmblemCard} from './EmblemCard';
+import {IconHeaderCard} from './IconHeaderCard';
 import {OfflineNotice} from './OfflineNotice';
 import {RecoveryCodeField} from './RecoveryCodeField';
 import {useLockboxAction} from './useLockboxAction';
@@ -53,12 +53,12 @@ export function UnlockForm({keyId}: {keyId: string}) {
           onPress={form.submitForm}
         />
       }>
-      <EmblemCard
+      <IconHeaderCard
         icon={Lock}
         title={t('lockbox.unlock.title')}
         hint={t('lockbox.unlock.hint')}>
         <RecoveryCodeField form={form} />
-      </EmblemCard>
+      </IconHeaderCard>
       <OfflineNotice />
       {isHelpShown ? (
         <LostCodeHelp keyId={keyId} />

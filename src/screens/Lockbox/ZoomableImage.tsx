@@ -21,19 +21,19 @@ interface ZoomableImageProps {
 
 export function ZoomableImage({uri, label, onError}: ZoomableImageProps) {
   const size = useSharedValue({width: 0, height: 0});
-  const view = useSharedValue({scale: 1, x: 0, y: 0});
+  const viewport = useSharedValue({scale: 1, x: 0, y: 0});
 
-  const changeView = (
+  const updateViewport = (
     scaleChange: number,
     changeX: number,
     changeY: number,
   ) => {
     'worklet';
-    const {x, y} = view.value;
-    const scale = clamp(view.value.scale * scaleChange, 1, MAX_SCALE);
+    const {x, y} = viewport.value;
+    const scale = clamp(viewport.value.scale * scaleChange, 1, MAX_SCALE);
     const maxX = (size.value.width * (scale - 1)) / 2;
     const maxY = (size.value.height * (scale - 1)) / 2;
-    view.value = {
+    viewport.value = {
       scale,
       x: clamp(x + changeX, -maxX, maxX),
       y: clamp(y + changeY, -maxY, maxY),
@@ -41,18 +41,18 @@ export function ZoomableImage({uri, label, onError}: ZoomableImageProps) {
   };
 
   const pinch = usePinchGesture({
-    onUpdate: event => changeView(event.scaleChange, 0, 0),
+    onUpdate: event => updateViewport(event.scaleChange, 0, 0),
   });
   const pan = usePanGesture({
-    onUpdate: event => changeView(1, event.changeX, event.changeY),
+    onUpdate: event => updateViewport(1, event.changeX, event.changeY),
   });
   const gesture = useSimultaneousGestures(pinch, pan);
 
   const transform = useAnimatedStyle(() => ({
     transform: [
-      {translateX: view.value.x},
-      {translateY: view.value.y},
-      {scale: view.value.scale},
+      {translateX: viewport.value.x},
+      {translateY: viewport.value.y},
+      {scale: viewport.value.scale},
     ],
   }));
 

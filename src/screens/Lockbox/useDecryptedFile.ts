@@ -9,7 +9,7 @@ import {useTemporaryFile} from './useTemporaryFile';
 export function useDecryptedFile({doc, workspaceKey}: UnlockedDocument) {
   const device = useDevice();
   const {api} = useSession();
-  const [file, holdFile] = useTemporaryFile();
+  const [file, replaceFile] = useTemporaryFile();
   const [progress, setProgress] = useState(0);
   const [error, setError] = useState<unknown>(null);
   const [attemptCount, setAttemptCount] = useState(1);
@@ -20,7 +20,7 @@ export function useDecryptedFile({doc, workspaceKey}: UnlockedDocument) {
     downloadDocument(
       {api, device, workspaceKey, signal, onProgress: setProgress},
       doc,
-    ).then(holdFile, failure => {
+    ).then(replaceFile, failure => {
       if (!signal.aborted) {
         setError(failure);
       }

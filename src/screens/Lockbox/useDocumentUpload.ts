@@ -15,7 +15,7 @@ export function useDocumentUpload(workspaceKey: WorkspaceKey) {
   const {t} = useTranslation();
   const device = useDevice();
   const {api, engine} = useSession();
-  const [file, holdFile] = useTemporaryFile();
+  const [file, replaceFile] = useTemporaryFile();
   const [docId, setDocId] = useState(generateId);
   const [sizeError, setSizeError] = useState<string>();
   const [progress, setProgress] = useState(0);
@@ -75,7 +75,7 @@ export function useDocumentUpload(workspaceKey: WorkspaceKey) {
     if (!isTitleTyped) {
       form.setFieldValue('title', getDefaultTitle(pickedFile.name));
     }
-    holdFile(pickedFile);
+    replaceFile(pickedFile);
     setDocId(generateId());
     setSizeError(undefined);
   }

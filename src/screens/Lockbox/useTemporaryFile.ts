@@ -31,7 +31,7 @@ export function useTemporaryFile(): [
     };
   }, [owned, removeOwnedFile]);
 
-  const holdFile = useCallback(
+  const replaceFile = useCallback(
     (newFile: LocalFile) => {
       removeOwnedFile();
       owned.file = newFile;
@@ -44,5 +44,5 @@ export function useTemporaryFile(): [
     [owned, removeOwnedFile],
   );
 
-  return [file, holdFile];
+  return [file, replaceFile];
 }

@@ -25,6 +25,7 @@ import {
   type ManifestSubject,
 } from '../../services/documents.api';
 import type {Schemas} from '../../services/types';
+import {flattenSections} from '../../utils/listSections';
 import {ManifestLineRow} from './ManifestLineRow';
 import {ManifestTotals} from './ManifestTotals';
 
@@ -110,9 +111,9 @@ function ManifestList({manifest, subject}: ManifestListProps) {
       }
       rows={[
         ...incompleteLines,
-        ...(completeLines.length > 0
-          ? [t('manifests.complete'), ...completeLines]
-          : []),
+        ...flattenSections([
+          {title: t('manifests.complete'), rows: completeLines},
+        ]),
       ]}
       renderRow={line => (
         <ManifestLineRow line={line} currency={manifest.currency} />

@@ -7,6 +7,7 @@ import {spacing} from '../../theme';
 import {getCurrencySymbol} from '../../utils/numbers';
 import {FieldRow} from './FieldRow';
 import {buildLineSchema, toLine, toLineValues} from './pricingForm';
+import {useSheetDiscardGuard} from './useSheetDiscardGuard';
 
 interface LineSheetProps {
   /** Undefined for a new custom line. */
@@ -31,10 +32,15 @@ export function LineSheet({
     onSubmit: values => onSave(toLine(values, line?.itemId ?? null)),
   });
 
+  const {isVisible, dismissSheet} = useSheetDiscardGuard(form.dirty, onClose);
+  if (!isVisible) {
+    return null;
+  }
+
   return (
     <Sheet
       title={t(line ? 'office.lines.edit' : 'office.lines.custom')}
-      onClose={onClose}>
+      onClose={dismissSheet}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.fields}>

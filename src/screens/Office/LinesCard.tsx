@@ -31,7 +31,7 @@ interface LinesCardProps extends LineEditor {
   onScan: () => void;
 }
 
-function isInService(item: Item): boolean {
+function isNotRetired(item: Item): boolean {
   return item.status !== 'retired';
 }
 
@@ -108,7 +108,7 @@ export function LinesCard({
         <ItemPickerSheet
           title={t('office.lines.addGear')}
           selectedIds={itemIds}
-          isIncluded={isInService}
+          isIncluded={isNotRetired}
           onSelect={toggleItem}
           onClose={() => setIsPickingGear(false)}
           footer={

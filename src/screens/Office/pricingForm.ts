@@ -17,7 +17,7 @@ export interface PricingValues {
   shipping: string;
 }
 
-export type LineValues = ReturnType<typeof toLineValues>;
+type LineValues = ReturnType<typeof toLineValues>;
 
 /** Returns typed text in the server's form. Text that is not a valid amount counts as zero. */
 function parseAmount(text: string, max = Infinity): string {

@@ -25,6 +25,7 @@ import {useColors} from '../../theme';
 import {formatDate} from '../../utils/dates';
 import {InvalidFormHint} from '../Office/InvalidFormHint';
 import {openLink} from '../Office/openLink';
+import {OutdatedNotice} from '../Office/OutdatedNotice';
 import {ParcelStatusRow} from './ParcelStatusRow';
 import {TrackingScanner} from './TrackingScanner';
 import {type ParcelFormOptions, useParcelForm} from './useParcelForm';
@@ -45,15 +46,22 @@ function ParcelEditor(options: ParcelFormOptions) {
   const {t} = useTranslation();
   const colors = useColors();
   const today = useToday();
-  const {form, parcelId, changeTrackingNumber, saveAndLeave, deleteAndLeave} =
-    useParcelForm(options);
+  const {
+    form,
+    parcelId,
+    changeTrackingNumber,
+    isOutdated,
+    reloadForm,
+    saveAndLeave,
+    deleteAndLeave,
+  } = useParcelForm(options);
   const [isScanning, setIsScanning] = useState(false);
   const {values} = form;
   const trackingUrl =
     values.trackingNo.trim() &&
     getTrackingUrl(values.trackingNo, values.carrier);
 
-  const takeScannedNumber = (trackingNo: string) => {
+  const applyScannedNumber = (trackingNo: string) => {
     setIsScanning(false);
     changeTrackingNumber(trackingNo);
   };
@@ -61,7 +69,7 @@ function ParcelEditor(options: ParcelFormOptions) {
   if (isScanning) {
     return (
       <TrackingScanner
-        onSelect={takeScannedNumber}
+        onSelect={applyScannedNumber}
         onClose={() => setIsScanning(false)}
       />
     );
@@ -96,6 +104,7 @@ function ParcelEditor(options: ParcelFormOptions) {
           </ButtonRow>
         </>
       }>
+      {isOutdated && <OutdatedNotice onReload={reloadForm} />}
       {!!values.transitTo && isParcelLate(values, today) && (
         <Notice
           tone="danger"

@@ -18,6 +18,7 @@ import {
 } from '../../domain/parcels';
 import {useCollection, useToday} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
+import {flattenSections} from '../../utils/listSections';
 import {ParcelRow} from './ParcelRow';
 
 /** Returns the matching parcels under section titles: the next due first, the last delivered first. */
@@ -28,14 +29,20 @@ function useParcelRows(query: string, today: string): (Parcel | string)[] {
     const matches = searchParcels(parcels, query);
     const selectParcels = (...states: ParcelState[]) =>
       matches.filter(parcel => states.includes(getParcelState(parcel, today)));
-    const sections: [string, Parcel[]][] = [
-      [t('parcels.sections.attention'), selectParcels('late', 'exception')],
-      [t('parcels.sections.open'), selectParcels('created', 'in_transit')],
-      [t('parcels.sections.done'), selectParcels('delivered').reverse()],
-    ];
-    return sections.flatMap(([title, rows]) =>
-      rows.length > 0 ? [title, ...rows] : [],
-    );
+    return flattenSections([
+      {
+        title: t('parcels.sections.attention'),
+        rows: selectParcels('late', 'exception'),
+      },
+      {
+        title: t('parcels.sections.open'),
+        rows: selectParcels('created', 'in_transit'),
+      },
+      {
+        title: t('parcels.sections.done'),
+        rows: selectParcels('delivered').reverse(),
+      },
+    ]);
   }, [parcels, query, t, today]);
 }
 

@@ -2,13 +2,7 @@ import type {TFunction} from 'i18next';
 import {object, string} from 'yup';
 import {suggestCarrier} from '../../domain/carriers';
 import type {Parcel} from '../../domain/parcels';
-import {isOperationOf} from '../../sync/operations/defineOperation';
-import {
-  createParcel,
-  type ParcelFields,
-  updateParcel,
-} from '../../sync/operations/parcels.operations';
-import type {PendingOp} from '../../sync/queue/PendingOp';
+import {type ParcelFields} from '../../sync/operations/parcels.operations';
 import {trimToNull} from '../../utils/forms';
 import {
   buildOptionalEmail,
@@ -18,7 +12,7 @@ import {
 
 const MAX_TRACKING_NUMBER_LENGTH = 100;
 
-export type ParcelValues = ReturnType<typeof toParcelValues>;
+type ParcelValues = ReturnType<typeof toParcelValues>;
 
 export function toParcelValues(parcel: Partial<Parcel>) {
   return {
@@ -70,25 +64,4 @@ export function buildParcelSchema(t: TFunction) {
       ),
     notifyEmail: buildOptionalEmail(t),
   });
-}
-
-/** Returns what the user had entered for a rejected creation or edit. */
-export function getRejectedParcel(
-  operation: PendingOp | undefined,
-): Partial<Parcel> {
-  if (isOperationOf(operation, createParcel)) {
-    return operation.payload;
-  }
-  return isOperationOf(operation, updateParcel)
-    ? operation.payload.changes
-    : {};
-}
-
-export function getParcelEditParams(operation: PendingOp) {
-  if (isOperationOf(operation, updateParcel)) {
-    return {operationId: operation.id, parcelId: operation.payload.parcelId};
-  }
-  return isOperationOf(operation, createParcel)
-    ? {operationId: operation.id}
-    : undefined;
 }

@@ -1,6 +1,10 @@
 import type {ScreenDefinition} from '../../navigation/types';
+import {
+  createParcel,
+  updateParcel,
+} from '../../sync/operations/parcels.operations';
+import {createReopenParamsGetter} from '../../utils/rejectedOperations';
 import {ParcelEditScreen} from './ParcelEditScreen';
-import {getParcelEditParams} from './parcelForm';
 import {ParcelsScreen} from './ParcelsScreen';
 
 export type ParcelsRoutes = {
@@ -20,6 +24,10 @@ export const PARCELS_SCREENS: ScreenDefinition[] = [
     component: ParcelEditScreen,
     path: 'edit-parcel/:parcelId?',
     isAdminOnly: true,
-    getParamsToReopen: getParcelEditParams,
+    getParamsToReopen: createReopenParamsGetter(
+      createParcel,
+      updateParcel,
+      'parcelId',
+    ),
   },
 ];

@@ -1,17 +1,17 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Parcel} from '../../domain/parcels';
-import {usePendingOp} from '../../hooks';
+import {usePendingOp, useRecordForm} from '../../hooks';
 import {
   createParcel,
   updateParcel,
 } from '../../sync/operations/parcels.operations';
 import {generateId} from '../../utils/ids';
-import {useRecordForm} from '../Office/useRecordForm';
+
+import {getRejectedInput} from '../../utils/rejectedOperations';
 import {
   applyTrackingNumber,
   buildParcelSchema,
-  getRejectedParcel,
   toParcelFields,
   toParcelValues,
 } from './parcelForm';
@@ -23,7 +23,10 @@ export interface ParcelFormOptions {
 
 export function useParcelForm({parcel, operationId}: ParcelFormOptions) {
   const {t} = useTranslation();
-  const input = {...parcel, ...getRejectedParcel(usePendingOp(operationId))};
+  const input = {
+    ...parcel,
+    ...getRejectedInput(usePendingOp(operationId), createParcel, updateParcel),
+  };
   const [parcelId] = useState(() => input.id ?? generateId());
   const recordForm = useRecordForm({
     storedValues: parcel && toParcelValues(parcel),

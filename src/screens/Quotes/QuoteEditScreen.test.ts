@@ -157,6 +157,84 @@ test('an edit keeps the change that another admin made to a different field', as
   });
 });
 
+describe('closing a line with typed input', () => {
+  async function closeEditedLine() {
+    const admin = await createWorkspace();
+    await openQuote(admin, await createQuote(admin));
+    await press('Prep');
+    await typeInto('Quantity', '4');
+    await press('Close');
+  }
+
+  test('keeps the input if the user keeps editing', async () => {
+    await closeEditedLine();
+
+    await press('Keep editing');
+
+    expect(await screen.findByLabelText('Quantity')).toHaveDisplayValue('4');
+  });
+
+  test('leaves the line unchanged if the user discards it', async () => {
+    await closeEditedLine();
+
+    await press('Discard');
+    await press('Prep');
+
+    expect(await screen.findByLabelText('Quantity')).toHaveDisplayValue('1');
+  });
+});
+
+describe('when another admin changes the lines of an open quote', () => {
+  async function openOutdatedQuote() {
+    const admin = await createWorkspace();
+    const quote = await createQuote(admin);
+    await openQuote(admin, quote);
+    await screen.findByText('Prep');
+    await admin.put(`/quotes/${quote.id}`, {
+      lines: [{...CUSTOM_LINE, label: 'Delivery'}],
+    });
+    await screen.findByText('Changed since you opened it');
+    return () => admin.get(`/quotes/${quote.id}`);
+  }
+
+  test('the editor offers their version', async () => {
+    await openOutdatedQuote();
+
+    await press('Load the latest version');
+
+    expect(await screen.findByText('Delivery')).toBeOnTheScreen();
+  });
+
+  test('saving edited lines asks before it replaces theirs', async () => {
+    const fetchQuote = await openOutdatedQuote();
+    await press('Prep');
+    await typeInto('Quantity', '4');
+    await press('Done');
+    await screen.findByLabelText('Total: €400.00');
+
+    await press('Save');
+    await press('Save my version');
+
+    await waitForServer(fetchQuote, {lines: [{label: 'Prep', qty: 4}]});
+  });
+});
+
+test("the user's own save does not mark the editor as outdated", async () => {
+  const admin = await createWorkspace();
+  const {shareSheet} = (await openQuote(admin, await createQuote(admin)))
+    .device;
+  await typeInto('Shipping', '20');
+  await press('Prep');
+  await typeInto('Unit price', '7,5');
+  await press('Done');
+  await screen.findByLabelText('Total: €27.50');
+
+  await press('Share PDF');
+
+  await waitFor(() => expect(shareSheet.sharedFiles).toHaveLength(1));
+  expect(screen.queryByText('Changed since you opened it')).toBeNull();
+});
+
 test('a rental warns of gear that another rental has booked', async () => {
   const admin = await createWorkspace();
   const item = await admin.createItem({name: 'Sony FX6'});

@@ -22,6 +22,7 @@ import {AdjustmentsCard} from '../Office/AdjustmentsCard';
 import {InvalidFormHint} from '../Office/InvalidFormHint';
 import {LineScanner} from '../Office/LineScanner';
 import {LinesCard} from '../Office/LinesCard';
+import {OutdatedNotice} from '../Office/OutdatedNotice';
 import {TotalsSummary} from '../Office/TotalsSummary';
 import {useIsNarrow} from '../Office/useIsNarrow';
 import {AcceptedQuoteCard} from './AcceptedQuoteCard';
@@ -50,6 +51,8 @@ function QuoteEditor(options: QuoteFormOptions) {
     changeWindow,
     toggleKind,
     saveForm,
+    isOutdated,
+    reloadForm,
     saveAndLeave,
     deleteAndLeave,
   } = useQuoteForm(options);
@@ -117,6 +120,7 @@ function QuoteEditor(options: QuoteFormOptions) {
           </ButtonRow>
         </>
       }>
+      {isOutdated && <OutdatedNotice onReload={reloadForm} />}
       {status === 'accepted' && (
         <AcceptedQuoteCard
           quoteId={quoteId}

@@ -1,13 +1,7 @@
 import type {TFunction} from 'i18next';
 import {string} from 'yup';
 import {isAcceptedRental, type Quote} from '../../domain/quotes';
-import {isOperationOf} from '../../sync/operations/defineOperation';
-import {
-  createQuote,
-  type QuoteFields,
-  updateQuote,
-} from '../../sync/operations/quotes.operations';
-import type {PendingOp} from '../../sync/queue/PendingOp';
+import {type QuoteFields} from '../../sync/operations/quotes.operations';
 import {trimToNull} from '../../utils/forms';
 import {buildOptionalText, MAX_TEXT_LENGTH} from '../../utils/validation';
 import {
@@ -53,23 +47,4 @@ export function buildQuoteSchema(t: TFunction) {
       ),
     terms: buildOptionalText(t, MAX_TEXT_LENGTH),
   });
-}
-
-/** Returns what the user had entered for a rejected creation or edit. */
-export function getRejectedQuote(
-  operation: PendingOp | undefined,
-): Partial<Quote> {
-  if (isOperationOf(operation, createQuote)) {
-    return operation.payload;
-  }
-  return isOperationOf(operation, updateQuote) ? operation.payload.changes : {};
-}
-
-export function getQuoteEditParams(operation: PendingOp) {
-  if (isOperationOf(operation, updateQuote)) {
-    return {operationId: operation.id, quoteId: operation.payload.quoteId};
-  }
-  return isOperationOf(operation, createQuote)
-    ? {operationId: operation.id}
-    : undefined;
 }

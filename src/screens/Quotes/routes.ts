@@ -1,7 +1,11 @@
 import type {Quote} from '../../domain/quotes';
 import type {ScreenDefinition} from '../../navigation/types';
+import {
+  createQuote,
+  updateQuote,
+} from '../../sync/operations/quotes.operations';
+import {createReopenParamsGetter} from '../../utils/rejectedOperations';
 import {QuoteEditScreen} from './QuoteEditScreen';
-import {getQuoteEditParams} from './quoteForm';
 import {QuotesScreen} from './QuotesScreen';
 
 export type QuotesRoutes = {
@@ -23,6 +27,10 @@ export const QUOTES_SCREENS: ScreenDefinition[] = [
     component: QuoteEditScreen,
     path: 'edit-quote/:quoteId?',
     isAdminOnly: true,
-    getParamsToReopen: getQuoteEditParams,
+    getParamsToReopen: createReopenParamsGetter(
+      createQuote,
+      updateQuote,
+      'quoteId',
+    ),
   },
 ];

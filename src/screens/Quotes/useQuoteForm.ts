@@ -6,21 +6,17 @@ import {
   type Quote,
   type RentalWindow,
 } from '../../domain/quotes';
-import {usePendingOp, useWorkspace} from '../../hooks';
+import {usePendingOp, useRecordForm, useWorkspace} from '../../hooks';
 import {
   createQuote,
   updateQuote,
 } from '../../sync/operations/quotes.operations';
 import {generateId} from '../../utils/ids';
+import {getRejectedInput} from '../../utils/rejectedOperations';
 import type {LineEditor} from '../Office/LinesCard';
 import {buildGearLine} from '../Office/pricingForm';
-import {useRecordForm} from '../Office/useRecordForm';
-import {
-  buildQuoteSchema,
-  getRejectedQuote,
-  toQuoteFields,
-  toQuoteValues,
-} from './quoteForm';
+
+import {buildQuoteSchema, toQuoteFields, toQuoteValues} from './quoteForm';
 
 export interface QuoteFormOptions {
   quote: Quote | undefined;
@@ -42,7 +38,7 @@ export function useQuoteForm({
     kind,
     customerId,
     ...quote,
-    ...getRejectedQuote(usePendingOp(operationId)),
+    ...getRejectedInput(usePendingOp(operationId), createQuote, updateQuote),
   };
   const [quoteId] = useState(() => input.id ?? generateId());
   const currency = input.currency ?? workspace.currency;

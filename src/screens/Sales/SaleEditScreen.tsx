@@ -20,6 +20,7 @@ import {AdjustmentsCard} from '../Office/AdjustmentsCard';
 import {InvalidFormHint} from '../Office/InvalidFormHint';
 import {LineScanner} from '../Office/LineScanner';
 import {LinesCard} from '../Office/LinesCard';
+import {OutdatedNotice} from '../Office/OutdatedNotice';
 import {TotalsSummary} from '../Office/TotalsSummary';
 import {formatQuoteTitle} from '../Quotes/quoteDisplay';
 import {type SaleFormOptions, useSaleForm} from './useSaleForm';
@@ -44,6 +45,8 @@ function SaleEditor(options: SaleFormOptions) {
     quoteId,
     currency,
     lineEditor,
+    isOutdated,
+    reloadForm,
     saveAndLeave,
     deleteAndLeave,
   } = useSaleForm(options);
@@ -74,6 +77,7 @@ function SaleEditor(options: SaleFormOptions) {
           />
         </>
       }>
+      {isOutdated && <OutdatedNotice onReload={reloadForm} />}
       <RowCard>
         <CustomerPickerRow
           customerId={form.values.customerId}

@@ -1,6 +1,7 @@
 import type {ScreenDefinition} from '../../navigation/types';
+import {createSale, updateSale} from '../../sync/operations/sales.operations';
+import {createReopenParamsGetter} from '../../utils/rejectedOperations';
 import {SaleEditScreen} from './SaleEditScreen';
-import {getSaleEditParams} from './saleForm';
 import {SalesScreen} from './SalesScreen';
 
 export type SalesRoutes = {
@@ -22,6 +23,10 @@ export const SALES_SCREENS: ScreenDefinition[] = [
     component: SaleEditScreen,
     path: 'edit-sale/:saleId?',
     isAdminOnly: true,
-    getParamsToReopen: getSaleEditParams,
+    getParamsToReopen: createReopenParamsGetter(
+      createSale,
+      updateSale,
+      'saleId',
+    ),
   },
 ];

@@ -2,13 +2,7 @@ import type {TFunction} from 'i18next';
 import {buildSaleLines, type Quote, type Sale} from '../../domain/quotes';
 import type {Item} from '../../domain/records';
 import type {PricedLine} from '../../domain/totals';
-import {isOperationOf} from '../../sync/operations/defineOperation';
-import {
-  createSale,
-  type SaleFields,
-  updateSale,
-} from '../../sync/operations/sales.operations';
-import type {PendingOp} from '../../sync/queue/PendingOp';
+import {type SaleFields} from '../../sync/operations/sales.operations';
 import {
   buildLinesSchema,
   buildPricingSchema,
@@ -62,23 +56,4 @@ export function buildSaleSchema(
         );
       }),
   });
-}
-
-/** Returns what the user had entered for a rejected creation or edit. */
-export function getRejectedSale(
-  operation: PendingOp | undefined,
-): Partial<Sale> {
-  if (isOperationOf(operation, createSale)) {
-    return operation.payload;
-  }
-  return isOperationOf(operation, updateSale) ? operation.payload.changes : {};
-}
-
-export function getSaleEditParams(operation: PendingOp) {
-  if (isOperationOf(operation, updateSale)) {
-    return {operationId: operation.id, saleId: operation.payload.saleId};
-  }
-  return isOperationOf(operation, createSale)
-    ? {operationId: operation.id}
-    : undefined;
 }

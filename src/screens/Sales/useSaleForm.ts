@@ -3,16 +3,21 @@ import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../components';
 import {getAddedItemIds, type Quote, type Sale} from '../../domain/quotes';
 import type {PricedLine} from '../../domain/totals';
-import {useCollection, usePendingOp, useWorkspace} from '../../hooks';
+import {
+  useCollection,
+  usePendingOp,
+  useRecordForm,
+  useWorkspace,
+} from '../../hooks';
 import {createSale, updateSale} from '../../sync/operations/sales.operations';
 import {generateId} from '../../utils/ids';
+import {getRejectedInput} from '../../utils/rejectedOperations';
 import type {LineEditor} from '../Office/LinesCard';
 import {buildGearLine} from '../Office/pricingForm';
-import {useRecordForm} from '../Office/useRecordForm';
+
 import {
   buildSaleSchema,
   copyQuoteToSale,
-  getRejectedSale,
   type SaleValues,
   toSaleFields,
   toSaleValues,
@@ -38,7 +43,11 @@ export function useSaleForm({
   const confirm = useConfirm();
   const workspace = useWorkspace();
   const items = useCollection('items');
-  const rejectedInput = getRejectedSale(usePendingOp(operationId));
+  const rejectedInput = getRejectedInput(
+    usePendingOp(operationId),
+    createSale,
+    updateSale,
+  );
   const [input] = useState(() => ({
     id: generateId(),
     currency: workspace.currency,

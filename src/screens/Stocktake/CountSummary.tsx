@@ -48,7 +48,7 @@ export function CountSummary({
   return (
     <Card>
       <CountProgress groups={groups} />
-      <View style={styles.figures}>
+      <View style={styles.tiles}>
         {OUTCOMES.map(outcome => {
           const count = groups[`${outcome}ItemIds`].length;
           const tone = tones[count > 0 ? OUTCOME_TONES[outcome] : 'neutral'];
@@ -61,8 +61,8 @@ export function CountSummary({
               aria-selected={isSelected}
               onPress={() => onChangeFilter(isSelected ? null : outcome)}
               style={[
-                styles.figure,
-                isNarrow && styles.wideFigure,
+                styles.tile,
+                isNarrow && styles.wideTile,
                 {
                   backgroundColor: tone.background,
                   borderColor: isSelected ? tone.text : tone.background,
@@ -87,8 +87,8 @@ export function CountSummary({
 
 const styles = StyleSheet.create({
   progress: {gap: spacing.sm},
-  figures: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
-  figure: {
+  tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
+  tile: {
     flexGrow: 1,
     minWidth: 70,
     padding: 6,
@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radii.thumbnail,
   },
-  wideFigure: {flexBasis: '40%'},
+  wideTile: {flexBasis: '40%'},
 });

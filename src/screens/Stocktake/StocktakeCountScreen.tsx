@@ -23,7 +23,8 @@ import {isCountedOutcome} from './outcomeDisplay';
 import {OutcomeRow} from './OutcomeRow';
 import type {StocktakeDraft} from './stocktake.slice';
 import {useDraftActions} from './useDraftActions';
-import {useCount, useDraft} from './useDrafts';
+import {useDraftOutcomes} from './useDraftOutcomes';
+import {useDraft} from './useDrafts';
 
 type Props = ScreenProps<'StocktakeCount'>;
 
@@ -45,7 +46,8 @@ function CountList({
   navigation,
 }: {draft: StocktakeDraft} & Pick<Props, 'navigation'>) {
   const {t} = useTranslation();
-  const {items, expectedItems, outcomes, groups, setCounted} = useCount(draft);
+  const {items, expectedItems, outcomes, groups, setCounted} =
+    useDraftOutcomes(draft);
   const {finishDraft, discardDraft, isFinishing} = useDraftActions(
     draft,
     groups,

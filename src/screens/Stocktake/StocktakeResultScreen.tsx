@@ -12,7 +12,6 @@ import {
   Pill,
   showToast,
   SyncPill,
-  useConfirm,
 } from '../../components';
 import {searchItems} from '../../domain/inventory';
 import {
@@ -22,6 +21,7 @@ import {
 } from '../../domain/stocktakes';
 import {
   useCollection,
+  useDeleteRecord,
   useEnqueue,
   useIsAdmin,
   usePersonName,
@@ -33,6 +33,7 @@ import {
   moveStocktakeItems,
 } from '../../sync/operations/stocktakes.operations';
 import {formatDateTime} from '../../utils/dates';
+import {flattenSections} from '../../utils/listSections';
 import {CountSummary} from './CountSummary';
 import {OutcomeRow} from './OutcomeRow';
 
@@ -66,11 +67,11 @@ function ResultList({
   const {t} = useTranslation();
   const items = useCollection('items');
   const enqueue = useEnqueue();
-  const confirm = useConfirm();
+  const deleteRecord = useDeleteRecord();
   const isAdmin = useIsAdmin();
-  const counterName = usePersonName(stocktake.createdBy);
+  const creatorName = usePersonName(stocktake.createdBy);
   const [filter, setFilter] = useState<Outcome | null>(null);
-  const [keptIds, setKeptIds] = useState<string[]>([]);
+  const [excludedIds, setExcludedIds] = useState<string[]>([]);
   const {id: stocktakeId, name, caseId, movedItemIds} = stocktake;
 
   const outcomes = useMemo(() => listOutcomes(stocktake), [stocktake]);
@@ -78,21 +79,19 @@ function ResultList({
     const sortedItems = searchItems.sortRecords(
       items.getMany([...outcomes.keys()]),
     );
-    return (filter ? [filter] : SECTION_ORDER).flatMap(outcome => {
-      const section = sortedItems.filter(
-        ({id}) => outcomes.get(id) === outcome,
-      );
-      return section.length > 0
-        ? [t(`stocktake.outcomes.${outcome}`), ...section]
-        : [];
-    });
+    return flattenSections(
+      (filter ? [filter] : SECTION_ORDER).map(outcome => ({
+        title: t(`stocktake.outcomes.${outcome}`),
+        rows: sortedItems.filter(({id}) => outcomes.get(id) === outcome),
+      })),
+    );
   }, [items, outcomes, filter, t]);
 
   const hasDestination = !caseId || !!items.get(caseId)?.isCase;
   const movableIds = stocktake.unexpectedItemIds.filter(
     id => hasDestination && items.get(id) && !movedItemIds.includes(id),
   );
-  const itemIds = movableIds.filter(id => !keptIds.includes(id));
+  const itemIds = movableIds.filter(id => !excludedIds.includes(id));
 
   const moveItems = async () => {
     if (await enqueue(moveStocktakeItems({stocktakeId, itemIds}))) {
@@ -101,13 +100,11 @@ function ResultList({
   };
 
   const deleteResult = async () => {
-    const isConfirmed = await confirm({
+    const isDeleted = await deleteRecord(deleteStocktake({stocktakeId}), {
       title: t('stocktake.delete.title'),
       message: t('stocktake.delete.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
-    if (isConfirmed && (await enqueue(deleteStocktake({stocktakeId})))) {
+    if (isDeleted) {
       onDeleted();
     }
   };
@@ -132,7 +129,7 @@ function ResultList({
           groups={stocktake}
           caption={joinDetails([
             formatDateTime(stocktake.finishedAt),
-            counterName,
+            creatorName,
           ])}
           filter={filter}
           onChangeFilter={setFilter}
@@ -153,12 +150,12 @@ function ResultList({
             movableIds.includes(item.id) && (
               <Checkbox
                 label={t('stocktake.move.include', {name: item.name})}
-                isChecked={!keptIds.includes(item.id)}
+                isChecked={!excludedIds.includes(item.id)}
                 onChange={isChecked =>
-                  setKeptIds(
+                  setExcludedIds(
                     isChecked
-                      ? keptIds.filter(id => id !== item.id)
-                      : [...keptIds, item.id],
+                      ? excludedIds.filter(id => id !== item.id)
+                      : [...excludedIds, item.id],
                   )
                 }
               />

@@ -6,12 +6,12 @@ import {useIsPending, usePersonName} from '../../hooks';
 import {formatRelativeDate} from '../../utils/dates';
 import {getScopeIcon} from './outcomeDisplay';
 import type {StocktakeDraft} from './stocktake.slice';
-import {useCount} from './useDrafts';
+import {useDraftOutcomes} from './useDraftOutcomes';
 
 export function DraftRow({draft}: {draft: StocktakeDraft}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {groups} = useCount(draft);
+  const {groups} = useDraftOutcomes(draft);
   return (
     <ListRow
       title={draft.name}
@@ -31,7 +31,7 @@ export function DraftRow({draft}: {draft: StocktakeDraft}) {
 export function ResultRow({stocktake}: {stocktake: Stocktake}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const counterName = usePersonName(stocktake.createdBy);
+  const creatorName = usePersonName(stocktake.createdBy);
   const isPending = useIsPending(stocktake.id);
   const missingCount = stocktake.missingItemIds.length;
   const resultPill =
@@ -46,7 +46,7 @@ export function ResultRow({stocktake}: {stocktake: Stocktake}) {
   return (
     <ListRow
       title={stocktake.name}
-      subtitle={[formatRelativeDate(stocktake.finishedAt), counterName]}
+      subtitle={[formatRelativeDate(stocktake.finishedAt), creatorName]}
       leading={<IconTile icon={getScopeIcon(stocktake)} />}
       trailing={isPending ? <PendingPill /> : resultPill}
       onPress={() =>

@@ -14,7 +14,8 @@ import type {ScreenProps} from '../../navigation/types';
 import {isCountedOutcome} from './outcomeDisplay';
 import {OutcomeRow} from './OutcomeRow';
 import type {StocktakeDraft} from './stocktake.slice';
-import {useCount, useDraft} from './useDrafts';
+import {useDraftOutcomes} from './useDraftOutcomes';
+import {useDraft} from './useDrafts';
 
 const MAX_ROW_COUNT = 20;
 
@@ -39,7 +40,7 @@ function CountScanner({
   onDone: () => void;
 }) {
   const {t} = useTranslation();
-  const {items, outcomes, groups, setCounted} = useCount(draft);
+  const {items, outcomes, groups, setCounted} = useDraftOutcomes(draft);
   const recentItems = items.getMany(draft.countedIds.slice(0, MAX_ROW_COUNT));
 
   // A closed case proves nothing about its contents, so counting them takes a press.

@@ -16,6 +16,7 @@ import {foldText, splitSearchTerms} from '../../domain/text';
 import {useAppDispatch, useCollection} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {generateId} from '../../utils/ids';
+import {flattenSections} from '../../utils/listSections';
 import {getScopeIcon} from './outcomeDisplay';
 import {stocktakeActions} from './stocktake.slice';
 import {useDrafts} from './useDrafts';
@@ -47,12 +48,10 @@ export function StocktakeStartScreen({
       query,
       item => item.isCase && item.status !== 'retired',
     ).map(({id, name, assetTag}) => ({id, name, assetTag, caseId: id}));
-    return [
-      ...(locations.length > 0
-        ? [t('stocktake.start.locations'), ...locations]
-        : []),
-      ...(cases.length > 0 ? [t('stocktake.start.cases'), ...cases] : []),
-    ];
+    return flattenSections<ScopeRow>([
+      {title: t('stocktake.start.locations'), rows: locations},
+      {title: t('stocktake.start.cases'), rows: cases},
+    ]);
   }, [items, query, t]);
 
   const findDraft = ({name, caseId}: StocktakeScope) =>

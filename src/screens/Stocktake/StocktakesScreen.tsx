@@ -3,8 +3,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState, HeaderButton, ListScreen, SyncPill} from '../../components';
+import type {Stocktake} from '../../domain/stocktakes';
 import {useCollection} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
+import {flattenSections} from '../../utils/listSections';
+import type {StocktakeDraft} from './stocktake.slice';
 import {DraftRow, ResultRow} from './StocktakeRows';
 import {useDrafts} from './useDrafts';
 
@@ -20,10 +23,10 @@ export function StocktakesScreen({navigation}: ScreenProps<'Stocktakes'>) {
       ),
     [stocktakes],
   );
-  const rows = [
-    ...(drafts.length > 0 ? [t('stocktake.inProgress'), ...drafts] : []),
-    ...(results.length > 0 ? [t('stocktake.finished'), ...results] : []),
-  ];
+  const rows = flattenSections<StocktakeDraft | Stocktake>([
+    {title: t('stocktake.inProgress'), rows: drafts},
+    {title: t('stocktake.finished'), rows: results},
+  ]);
   const startStocktake = () => navigation.navigate('StocktakeStart');
 
   return (

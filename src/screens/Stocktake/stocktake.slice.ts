@@ -33,7 +33,9 @@ export const stocktakeSlice = createSlice({
       const draft = state.drafts[id];
       if (draft) {
         const changedIds = new Set(itemIds);
-        const otherIds = draft.countedIds.filter(each => !changedIds.has(each));
+        const otherIds = draft.countedIds.filter(
+          itemId => !changedIds.has(itemId),
+        );
         draft.countedIds = isCounted ? [...changedIds, ...otherIds] : otherIds;
       }
     },

@@ -24,12 +24,12 @@ export function TaskEditScreen({route}: ScreenProps<'TaskEdit'>) {
   if (taskId && !task) {
     return <MissingRecordScreen title={t('tasks.editTask')} />;
   }
-  return <TaskEditor task={task} {...options} />;
+  return <TaskEditor key={taskId} task={task} {...options} />;
 }
 
 function TaskEditor(props: TaskFormOptions) {
   const {t} = useTranslation();
-  const form = useTaskForm(props);
+  const {form, saveAndLeave} = useTaskForm(props);
   return (
     <Screen
       title={t(props.task ? 'tasks.editTask' : 'tasks.newTask')}
@@ -37,7 +37,7 @@ function TaskEditor(props: TaskFormOptions) {
         <Button
           label={t('common.save')}
           isDisabled={form.isSubmitting}
-          onPress={form.submitForm}
+          onPress={saveAndLeave}
         />
       }>
       <Card>
@@ -45,6 +45,7 @@ function TaskEditor(props: TaskFormOptions) {
           form={form}
           name="title"
           label={t('tasks.fields.title')}
+          placeholder={t('tasks.titlePlaceholder')}
           autoFocus={!props.task}
           returnKeyType="done"
         />
@@ -52,6 +53,7 @@ function TaskEditor(props: TaskFormOptions) {
           form={form}
           name="notes"
           label={t('tasks.fields.notes')}
+          placeholder={t('tasks.notesPlaceholder')}
           multiline
         />
       </Card>

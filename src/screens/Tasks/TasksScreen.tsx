@@ -30,7 +30,7 @@ export function TasksScreen({navigation}: ScreenProps<'Tasks'>) {
   const now = useNow();
   const memberId = useCurrentMember().id;
   const [filter, setFilter] = useState<TaskFilter>('mine');
-  const {tasks, keepInPlace, releaseTasks} = useTaskList(
+  const {tasks, pinTask, unpinTasks} = useTaskList(
     useCollection('tasks').getAll(),
     useCallback(
       (task: Task) => matchesTaskFilter(task, filter, memberId),
@@ -78,7 +78,7 @@ export function TasksScreen({navigation}: ScreenProps<'Tasks'>) {
           }))}
           value={filter}
           onChange={value => {
-            releaseTasks();
+            unpinTasks();
             setFilter(value);
           }}
         />
@@ -90,7 +90,7 @@ export function TasksScreen({navigation}: ScreenProps<'Tasks'>) {
           hasShoot
           isInDueGroup={filter !== 'done'}
           hasAssignee={filter !== 'mine'}
-          onToggle={keepInPlace}
+          onToggle={pinTask}
         />
       )}
       emptyState={

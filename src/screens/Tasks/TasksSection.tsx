@@ -25,7 +25,7 @@ export function TasksSection({shootId}: {shootId?: string}) {
     (task: Task) => !!shootId || matchesTaskFilter(task, 'mine', memberId),
     [memberId, shootId],
   );
-  const {tasks, keepInPlace} = useTaskList(allTasks, isIncluded);
+  const {tasks, pinTask} = useTaskList(allTasks, isIncluded);
   const addTask = () => navigation.navigate('TaskEdit', {shootId});
 
   return (
@@ -63,7 +63,7 @@ export function TasksSection({shootId}: {shootId?: string}) {
               key={id}
               taskId={id}
               hasAssignee={!!shootId}
-              onToggle={keepInPlace}
+              onToggle={pinTask}
             />
           ))}
           {!!shootId && tasks.length > shownCount && (

@@ -1,8 +1,9 @@
 import type {ScreenDefinition} from '../../navigation/types';
+import {createTask, updateTask} from '../../sync/operations/tasks.operations';
+import {createReopenParamsGetter} from '../../utils/rejectedOperations';
 import {TaskDetailScreen} from './TaskDetailScreen';
 import {TaskEditScreen} from './TaskEditScreen';
 import {TasksScreen} from './TasksScreen';
-import {getTaskEditParams} from './useTaskForm';
 
 export type TasksRoutes = {
   Tasks: undefined;
@@ -18,6 +19,10 @@ export const TASKS_SCREENS: ScreenDefinition[] = [
     name: 'TaskEdit',
     component: TaskEditScreen,
     path: 'edit-task/:taskId?',
-    getParamsToReopen: getTaskEditParams,
+    getParamsToReopen: createReopenParamsGetter(
+      createTask,
+      updateTask,
+      'taskId',
+    ),
   },
 ];

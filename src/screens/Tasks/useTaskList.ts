@@ -5,21 +5,21 @@ import {sortTasks, type Task} from '../../domain/tasks';
 interface TaskList {
   /** Sorted. A toggled task has the state that it had before, so that its row does not move. */
   tasks: Task[];
-  keepInPlace: (task: Task) => void;
-  releaseTasks: () => void;
+  pinTask: (task: Task) => void;
+  unpinTasks: () => void;
 }
 
 /**
  * Filters and sorts `allTasks`. A task that the user completes or reopens stays where it is, so
- * that a second tap undoes it, until they leave the screen or `releaseTasks` is called.
+ * that a second tap undoes it, until they leave the screen or `unpinTasks` is called.
  */
 export function useTaskList(
   allTasks: readonly Task[],
   isIncluded: (task: Task) => boolean,
 ): TaskList {
   const [toggledTasks, setToggledTasks] = useState<Record<string, Task>>({});
-  const releaseTasks = useCallback(() => setToggledTasks({}), []);
-  useFocusEffect(useCallback(() => releaseTasks, [releaseTasks]));
+  const unpinTasks = useCallback(() => setToggledTasks({}), []);
+  useFocusEffect(useCallback(() => unpinTasks, [unpinTasks]));
 
   const tasks = useMemo(
     () =>
@@ -28,9 +28,9 @@ export function useTaskList(
       ),
     [allTasks, isIncluded, toggledTasks],
   );
-  const keepInPlace = useCallback(
+  const pinTask = useCallback(
     (task: Task) => setToggledTasks(current => ({[task.id]: task, ...current})),
     [],
   );
-  return {tasks, keepInPlace, releaseTasks};
+  return {tasks, pinTask, unpinTasks};
 }

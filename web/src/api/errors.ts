@@ -19,7 +19,7 @@ const MESSAGES: Record<string, string> = {
 };
 
 /** Returns `error` if a request caused it. */
-export function getRefusal(error: unknown): ApiError | undefined {
+export function getApiError(error: unknown): ApiError | undefined {
   return error instanceof ApiError ? error : undefined;
 }
 
@@ -28,7 +28,7 @@ export function getErrorMessage(
   error: unknown,
   messages: Record<string, string> = {},
 ): string {
-  const code = getRefusal(error)?.code ?? '';
+  const code = getApiError(error)?.code ?? '';
   return (
     messages[code] ??
     MESSAGES[code] ??

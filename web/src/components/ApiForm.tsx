@@ -1,7 +1,7 @@
 import {Form, Formik, type FormikHelpers, type FormikValues} from 'formik';
 import type {ReactNode} from 'react';
 import type {Schema} from 'yup';
-import {getErrorMessage, getRefusal} from '../api/errors';
+import {getErrorMessage, getApiError} from '../api/errors';
 import {Button} from './Button';
 import styles from './Field.module.css';
 import {Notice} from './Notice';
@@ -28,7 +28,7 @@ export function ApiForm<Values extends FormikValues>({
       await onSubmit(values);
       form.resetForm({values});
     } catch (error) {
-      const field = getRefusal(error)?.field;
+      const field = getApiError(error)?.field;
       if (field && field in values) {
         form.setFieldError(field, getErrorMessage(error));
       } else {

@@ -5,7 +5,7 @@ import {Link, useNavigate} from 'react-router';
 import {object} from 'yup';
 import type {Schemas} from '../../../../src/services/types';
 import {acceptInvitation, fetchInvitationPreview} from '../../api/auth';
-import {getRefusal} from '../../api/errors';
+import {getApiError} from '../../api/errors';
 import {ApiForm} from '../../components/ApiForm';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
@@ -40,7 +40,7 @@ function InvitationForm({onAccepted}: {onAccepted(invitation: Preview): void}) {
     queryFn: () => fetchInvitationPreview(token),
   });
   const invitation = preview.data;
-  const refusal = getRefusal(preview.error);
+  const refusal = getApiError(preview.error);
 
   if (refusal?.code === 'invitation_expired' || refusal?.field === 'token') {
     return (

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {Link, useNavigate} from 'react-router';
 import {object} from 'yup';
 import {resetPassword} from '../../api/auth';
-import {getRefusal} from '../../api/errors';
+import {getApiError} from '../../api/errors';
 import {ApiForm} from '../../components/ApiForm';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
@@ -25,7 +25,7 @@ export function ResetPasswordPage() {
     try {
       await resetPassword({token, password});
     } catch (error) {
-      if (getRefusal(error)?.code === 'reset_link_expired') {
+      if (getApiError(error)?.code === 'reset_link_expired') {
         setExpiredToken(token);
       }
       throw error;

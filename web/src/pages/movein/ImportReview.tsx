@@ -1,7 +1,7 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 import type {Schemas} from '../../../../src/services/types';
-import {getRefusal} from '../../api/errors';
+import {getApiError} from '../../api/errors';
 import {Button} from '../../components/Button';
 import {ActionRow} from '../../components/Card';
 import {Notice} from '../../components/Notice';
@@ -45,7 +45,7 @@ export function ImportReview({
     onSuccess: onStarted,
     onError: error => {
       // The response to an earlier attempt was lost.
-      if (getRefusal(error)?.code === 'import_already_started') {
+      if (getApiError(error)?.code === 'import_already_started') {
         onStarted();
       }
     },

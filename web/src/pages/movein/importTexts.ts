@@ -1,5 +1,5 @@
 import type {Schemas} from '../../../../src/services/types';
-import {getErrorMessage, getRefusal} from '../../api/errors';
+import {getErrorMessage, getApiError} from '../../api/errors';
 
 export const FIELD_LABELS: Record<Schemas['ImportField'], string> = {
   name: 'Name',
@@ -63,7 +63,8 @@ const ERROR_MESSAGES = {
 };
 
 export function getImportErrorMessage(error: unknown): string {
-  const row = /^row \d+/.exec(getRefusal(error)?.message ?? '')?.[0] ?? 'a row';
+  const row =
+    /^row \d+/.exec(getApiError(error)?.message ?? '')?.[0] ?? 'a row';
   return getErrorMessage(error, {
     ...ERROR_MESSAGES,
     malformed_csv: `A quotation mark in ${row} isn’t closed properly. Fix it, or save the file as XLSX.`,
@@ -71,7 +72,7 @@ export function getImportErrorMessage(error: unknown): string {
 }
 
 /** Returns the letters that a spreadsheet shows above a column: A to Z, then AA. */
-export function formatColumnLetters(index: number): string {
+function formatColumnLetters(index: number): string {
   const prefix = index < 26 ? '' : formatColumnLetters(index / 26 - 1);
   return prefix + String.fromCharCode(65 + (Math.floor(index) % 26));
 }

@@ -6,7 +6,7 @@ import {createStyles, spacing} from '../../theme';
 const TILE_SIZE = 88;
 const FRAME_WIDTH = 6;
 
-interface EmblemCardProps {
+interface IconHeaderCardProps {
   icon: Icon;
   title: string;
   hint: string;
@@ -14,7 +14,12 @@ interface EmblemCardProps {
 }
 
 /** A card with a large icon across its top edge, for a screen with the gradient. */
-export function EmblemCard({icon, title, hint, children}: EmblemCardProps) {
+export function IconHeaderCard({
+  icon,
+  title,
+  hint,
+  children,
+}: IconHeaderCardProps) {
   const styles = useStyles();
   return (
     <Card style={styles.card}>

@@ -2,10 +2,12 @@ import {type FormikValues, useFormik} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AnyObjectSchema} from 'yup';
-import {useConfirm} from '../../components';
-import {useDiscardGuard, useEnqueue} from '../../hooks';
-import type {OperationRequest} from '../../sync/operations/defineOperation';
-import {hasChanges, pickChanges} from '../../utils/forms';
+import {useConfirm} from '../components/ConfirmProvider';
+import type {OperationRequest} from '../sync/operations/defineOperation';
+import {hasChanges, pickChanges} from '../utils/forms';
+import {type DeletionPrompt, useDeleteRecord} from './useDeleteRecord';
+import {buildDiscardConfirmation, useDiscardGuard} from './useDiscardGuard';
+import {useEnqueue} from './useEnqueue';
 
 interface RecordFormOptions<Values, Fields> {
   /** The values of the stored record, or undefined for a new one. */
@@ -34,13 +36,39 @@ export function useRecordForm<
     operationId: options.operationId,
   });
   const enqueue = useEnqueue(baseline.operationId);
+  const deleteRecord = useDeleteRecord(baseline.operationId);
+  const {storedValues, toFields} = options;
+
+  const diffValues = (
+    from: Values | undefined,
+    to: Values | undefined,
+  ): Partial<Fields> =>
+    from && to ? pickChanges(toFields(from), toFields(to)) : {};
+  const remoteChanges = diffValues(baseline.values, storedValues);
+
+  /** Asks if saving `values` would replace what a teammate stored since the editor opened. */
+  const confirmOverwrite = async (values: Values): Promise<boolean> => {
+    const unstoredChanges = diffValues(storedValues, values);
+    const hasConflict = Object.keys(diffValues(baseline.values, values)).some(
+      name => name in remoteChanges && name in unstoredChanges,
+    );
+    return (
+      !hasConflict ||
+      confirm({
+        title: t('common.conflict.title'),
+        message: t('common.conflict.message'),
+        confirmLabel: t('common.conflict.confirm'),
+        cancelLabel: t('common.discard.cancel'),
+        isDestructive: true,
+      })
+    );
+  };
 
   const buildRequests = (values: Values): OperationRequest[] => {
-    const fields = options.toFields(values);
     if (!baseline.values) {
-      return [options.buildCreation(fields)];
+      return [options.buildCreation(toFields(values))];
     }
-    const changes = pickChanges(options.toFields(baseline.values), fields);
+    const changes = diffValues(baseline.values, values);
     return hasChanges(changes) ? [options.buildUpdate(changes)] : [];
   };
 
@@ -48,7 +76,9 @@ export function useRecordForm<
     initialValues: options.initialValues,
     validationSchema: options.validationSchema,
     async onSubmit(values, {resetForm}): Promise<boolean> {
-      const isConfirmed = (await options.confirmSave?.(values)) ?? true;
+      const isConfirmed =
+        (await confirmOverwrite(values)) &&
+        ((await options.confirmSave?.(values)) ?? true);
       const isSaved = isConfirmed && (await enqueue(...buildRequests(values)));
       if (isSaved) {
         setBaseline({values, operationId: undefined});
@@ -72,17 +102,23 @@ export function useRecordForm<
 
   const deleteAndLeave = async (
     request: OperationRequest,
-    question: {title: string; message: string},
+    prompt: DeletionPrompt,
   ): Promise<void> => {
-    const isConfirmed = await confirm({
-      ...question,
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed && (await enqueue(request))) {
+    if (await deleteRecord(request, prompt)) {
       leave();
     }
   };
 
-  return {form, saveForm, saveAndLeave, deleteAndLeave};
+  /** Replaces the form's values with the stored record, after asking if that discards input. */
+  const reloadForm = async (): Promise<void> => {
+    if (!form.dirty || (await confirm(buildDiscardConfirmation(t)))) {
+      setBaseline({...baseline, values: storedValues});
+      form.resetForm({values: storedValues});
+    }
+  };
+
+  // During a save, the stored record changes before the baseline does.
+  const isOutdated = hasChanges(remoteChanges) && !form.isSubmitting;
+
+  return {form, isOutdated, saveForm, saveAndLeave, deleteAndLeave, reloadForm};
 }
