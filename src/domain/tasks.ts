@@ -39,12 +39,13 @@ export function sortTasks(tasks: readonly Task[]): Task[] {
   return tasks
     .map(task => ({
       task,
+      doneRank: task.done ? 1 : 0,
       sortTime: getSortTime(task),
       createdTime: Date.parse(task.createdAt),
     }))
     .sort(
       (a, b) =>
-        Number(a.task.done) - Number(b.task.done) ||
+        a.doneRank - b.doneRank ||
         a.sortTime - b.sortTime ||
         a.createdTime - b.createdTime ||
         (a.task.id < b.task.id ? -1 : 1),
