@@ -174,3 +174,8 @@ body,
   color: #16191f;
   user-select: all;
 }
+
+/* React Native does not shrink a child unless it is told to. */
+svg {
+  flex-shrink: 0;
+}

@@ -12,7 +12,7 @@ export interface Options {
   textScale: number;
 }
 
-export const DEFAULT_WIDTH = 390;
+const DEFAULT_WIDTH = 390;
 export const DEFAULT_LANGUAGE = 'en';
 
 export function parseOptions(): Options {

@@ -4,13 +4,15 @@ import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {isConnectionError} from '../services/ApiError';
 import {createStyles, radii, shadows, spacing, useColors} from '../theme';
 import {getErrorText} from '../utils/errors';
 import {Button, type ButtonProps} from './Button';
 import type {Icon} from './Icon';
 import {Text} from './Text';
+
+const SHORT_SCREEN_HEIGHT = 700;
 
 export interface EmptyStateProps {
   icon: Icon;
@@ -28,9 +30,10 @@ export function EmptyState({
 }: EmptyStateProps) {
   const colors = useColors();
   const styles = useStyles();
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   return (
-    <View style={styles.container}>
-      <View style={styles.circle}>
+    <View style={[styles.container, isShortScreen && styles.shortContainer]}>
+      <View style={[styles.circle, isShortScreen && styles.smallCircle]}>
         <View style={styles.tile}>
           <IconComponent color={colors.accent} size={46} strokeWidth={1.7} />
         </View>
@@ -112,6 +115,8 @@ const useStyles = createStyles(colors => ({
     borderRadius: radii.round,
     backgroundColor: colors.tones.info.background,
   },
+  shortContainer: {paddingVertical: spacing.sm},
+  smallCircle: {marginTop: -24, marginBottom: -14, transform: [{scale: 0.66}]},
   tile: {
     width: 92,
     height: 92,

@@ -1,8 +1,11 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {spacing} from '../theme';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {sizes, spacing} from '../theme';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+
+// Below this width, the pill or the action moves under the text.
+const MIN_TEXT_WIDTH = 110;
 
 export interface ListRowProps {
   title: string;
@@ -32,21 +35,24 @@ export function ListRow({
   isSelected,
   onPress,
 }: ListRowProps) {
+  const {fontScale} = useWindowDimensions();
   const details = Array.isArray(subtitle) ? joinDetails(subtitle) : subtitle;
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
-        <Text variant="row" numberOfLines={2}>
-          {title}
-        </Text>
-        {!!details && (
-          <Text variant="caption" isMuted numberOfLines={2}>
-            {details}
+      <View style={styles.body}>
+        <View style={[styles.text, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
+          <Text variant="row" numberOfLines={2}>
+            {title}
           </Text>
-        )}
+          {!!details && (
+            <Text variant="caption" isMuted numberOfLines={2}>
+              {details}
+            </Text>
+          )}
+        </View>
+        {!!trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
-      {!!trailing && <View style={styles.trailing}>{trailing}</View>}
     </>
   );
   return (
@@ -61,21 +67,37 @@ export function ListRow({
       ) : (
         <View style={styles.content}>{content}</View>
       )}
-      {action}
+      {!!action && <View style={styles.action}>{action}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: sizes.thumbnail + spacing.md + MIN_TEXT_WIDTH,
     minHeight: 56,
     paddingVertical: 11,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
   },
-  text: {flex: 1},
-  trailing: {maxWidth: '45%'},
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  text: {flexGrow: 1, flexShrink: 1},
+  trailing: {maxWidth: '100%'},
+  action: {paddingVertical: 6},
 });

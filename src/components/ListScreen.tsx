@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import type {ReactElement, ReactNode} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {useIsReplicaComplete} from '../hooks/useData';
@@ -11,6 +10,7 @@ import {
 } from './ScreenFrame';
 import {SectionHeader} from './SectionHeader';
 import {Skeleton} from './Skeleton';
+import {VirtualList} from './VirtualList';
 
 export interface ListScreenProps<Row> extends Omit<
   ScreenFrameProps,
@@ -28,7 +28,6 @@ export interface ListScreenProps<Row> extends Omit<
 }
 
 const SMALL_SCREEN_HEIGHT = 640;
-const NO_SCROLL_ANCHOR = {disabled: true};
 
 /** A screen with a virtualized list of any length, drawn as one card for each section. */
 export function ListScreen<Row extends {id: string}>({
@@ -78,7 +77,7 @@ export function ListScreen<Row extends {id: string}>({
 
   return (
     <ScreenFrame {...frameProps}>
-      <FlashList
+      <VirtualList
         data={rows}
         renderItem={renderEntry}
         keyExtractor={row => (typeof row === 'string' ? row : row.id)}
@@ -103,9 +102,7 @@ export function ListScreen<Row extends {id: string}>({
           )
         }
         onEndReached={onEndReached}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
         keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
           ...padding,
           paddingHorizontal: sizes.pageMargin,

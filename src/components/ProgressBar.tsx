@@ -1,5 +1,11 @@
 import {View} from 'react-native';
+import Animated, {useReducedMotion} from 'react-native-reanimated';
 import {createStyles, radii} from '../theme';
+
+const WIDTH_TRANSITION = {
+  transitionProperty: 'width',
+  transitionDuration: 250,
+} as const;
 
 /** `progress` runs from 0 to 1. */
 export function ProgressBar({
@@ -10,6 +16,7 @@ export function ProgressBar({
   label: string;
 }) {
   const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
   const percent = Math.round(Math.min(Math.max(progress || 0, 0), 1) * 100);
   return (
     <View
@@ -20,7 +27,13 @@ export function ProgressBar({
       aria-valuemax={100}
       aria-valuenow={percent}
       style={styles.track}>
-      <View style={[styles.fill, {width: `${percent}%`}]} />
+      <Animated.View
+        style={[
+          styles.fill,
+          {width: `${percent}%`},
+          !isMotionReduced && WIDTH_TRANSITION,
+        ]}
+      />
     </View>
   );
 }

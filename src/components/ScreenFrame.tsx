@@ -14,7 +14,7 @@ export interface ScreenFrameProps extends HeaderProps {
 }
 
 /** The body extends this far under the rounded corners of the header and the footer. */
-export const BAR_OVERLAP = radii.card;
+const BAR_OVERLAP = radii.card;
 
 /** Returns the padding that keeps the ends of scrolling content clear of the bars. */
 export function useContentPadding(hasFooter: boolean): {

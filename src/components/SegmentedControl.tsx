@@ -49,7 +49,9 @@ export function SegmentedControl<Value extends string>({
                 variant="label"
                 color={isSelected ? selectedColor : otherColor}
                 align="center"
-                maxFontSizeMultiplier={1.4}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.3}
                 style={styles.label}>
                 {option.label}
               </Text>
@@ -77,7 +79,7 @@ const useStyles = createStyles(colors => ({
   },
   segment: {
     flexGrow: 1,
-    paddingHorizontal: 10,
+    paddingHorizontal: spacing.sm,
     justifyContent: 'center',
     borderRadius: radii.round,
   },

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import {type ReactNode, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,6 +10,7 @@ import {ListRow} from './ListRow';
 import {SearchField} from './SearchField';
 import {Sheet} from './Sheet';
 import {Text} from './Text';
+import {VirtualList} from './VirtualList';
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 8;
 
@@ -100,12 +100,11 @@ export function SelectSheet<Value extends string | number | null>({
         </Text>
       )}
       {hasSearch ? (
-        <FlashList
+        <VirtualList
           data={matches}
           renderItem={({item}) => renderOption(item)}
           keyExtractor={option => String(option.value)}
           ItemSeparatorComponent={Divider}
-          keyboardShouldPersistTaps="handled"
         />
       ) : (
         <ScrollView>

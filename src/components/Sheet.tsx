@@ -48,6 +48,12 @@ export function Sheet({title, onClose, isTall, children}: SheetProps) {
     () => new Animated.Value(isMotionReduced ? 0 : -SLIDE_DISTANCE),
   );
 
+  // RBSheet's drag handler keeps the onClose of its first render.
+  const onCloseRef = useRef(onClose);
+  useEffect(() => {
+    onCloseRef.current = onClose;
+  });
+
   useEffect(() => {
     Keyboard.dismiss();
     sheetRef.current?.open();
@@ -76,7 +82,7 @@ export function Sheet({title, onClose, isTall, children}: SheetProps) {
       closeOnPressBack
       openDuration={0}
       closeDuration={0}
-      onClose={onClose}
+      onClose={() => onCloseRef.current()}
       customModalProps={{
         statusBarTranslucent: true,
         navigationBarTranslucent: true,

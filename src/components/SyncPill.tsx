@@ -14,7 +14,8 @@ import {Touchable} from './Touchable';
 
 const MIN_WIDTH_FOR_LABEL = 360;
 
-function useSyncPillProps(): PillProps {
+/** With `isShort`, the icon alone says that the phone is offline while changes are pending. */
+function useSyncPillProps(isShort: boolean): PillProps {
   const {t} = useTranslation();
   const {connection, fullPullProgress, isStorageFull} = useAppSelector(
     state => state.syncStatus,
@@ -41,7 +42,10 @@ function useSyncPillProps(): PillProps {
     return {
       tone: 'header',
       icon: CloudOff,
-      label: joinDetails([t(`sync.pill.${connection}`), pendingLabel]),
+      label:
+        isShort && pendingLabel
+          ? pendingLabel
+          : joinDetails([t(`sync.pill.${connection}`), pendingLabel]),
     };
   }
   if (fullPullProgress !== null) {
@@ -67,10 +71,10 @@ function useSyncPillProps(): PillProps {
 export function SyncPill({isHiddenWhenSynced}: {isHiddenWhenSynced?: boolean}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const pillProps = useSyncPillProps();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LABEL;
+  const pillProps = useSyncPillProps(isNarrow || !!isHiddenWhenSynced);
   // Beside a list's title and buttons, a narrow header has room for the icon only.
-  const isIconOnly =
-    useWindowDimensions().width < MIN_WIDTH_FOR_LABEL && isHiddenWhenSynced;
+  const isIconOnly = isNarrow && isHiddenWhenSynced;
   if (isHiddenWhenSynced && pillProps.icon === Check) {
     return null;
   }

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {type ReactNode, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {searchItems} from '../../domain/inventory';
@@ -10,6 +9,7 @@ import {CheckMark} from '../Checkbox';
 import {NoResultsState} from '../EmptyState';
 import {SearchField} from '../SearchField';
 import {Sheet} from '../Sheet';
+import {VirtualList} from '../VirtualList';
 import {ItemRow} from './ItemRow';
 
 interface ItemPickerSheetProps {
@@ -54,7 +54,7 @@ export function ItemPickerSheet({
         onChange={setQuery}
         placeholder={t('common.searchItems')}
       />
-      <FlashList
+      <VirtualList
         data={matches}
         keyExtractor={item => item.id}
         renderItem={({item}) => (
@@ -71,8 +71,6 @@ export function ItemPickerSheet({
         )}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={<NoResultsState />}
-        maintainVisibleContentPosition={{disabled: true}}
-        keyboardShouldPersistTaps="handled"
       />
       {footer}
       {selectedIds && <Button label={t('common.done')} onPress={onClose} />}

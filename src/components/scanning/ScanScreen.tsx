@@ -176,12 +176,13 @@ const useStyles = createStyles(colors => ({
     pointerEvents: 'none',
   },
   topBar: {
+    justifyContent: 'space-between',
     paddingHorizontal: 10,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.xs,
   },
-  title: {flex: 1},
+  title: {flex: 1, maxWidth: 250},
   torch: {width: sizes.touchTarget},
   // The frame is anchored at the top, so that it stays still while the sheet grows.
   viewfinder: {

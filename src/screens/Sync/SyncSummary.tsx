@@ -1,3 +1,4 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -7,6 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card, IconTile, Notice, ProgressBar, Text} from '../../components';
 import {useAppSelector, useSyncCounts} from '../../hooks';
+import type {SyncCounts} from '../../hooks/useSyncCounts';
 import type {SyncStatus} from '../../sync/syncStatus.slice';
 import {spacing} from '../../theme';
 import {formatDateTime} from '../../utils/dates';
@@ -15,13 +17,14 @@ const ICONS = {
   offline: CloudOff,
   failing: ServerCrash,
   downloading: CloudDownload,
+  attention: CircleAlert,
   sending: RefreshCw,
   synced: CircleCheck,
 };
 
 function getSummaryState(
   {connection, fullPullProgress}: SyncStatus,
-  pendingCount: number,
+  {pendingCount, attentionCount}: SyncCounts,
 ): keyof typeof ICONS {
   if (connection === 'offline' || connection === 'failing') {
     return connection;
@@ -29,14 +32,18 @@ function getSummaryState(
   if (fullPullProgress !== null || connection === 'connecting') {
     return 'downloading';
   }
+  if (attentionCount > 0) {
+    return 'attention';
+  }
   return pendingCount > 0 ? 'sending' : 'synced';
 }
 
 export function SyncSummary() {
   const {t} = useTranslation();
   const status = useAppSelector(state => state.syncStatus);
-  const {pendingCount} = useSyncCounts();
-  const state = getSummaryState(status, pendingCount);
+  const counts = useSyncCounts();
+  const {pendingCount} = counts;
+  const state = getSummaryState(status, counts);
   const {lastSyncedAt, fullPullProgress, isStorageFull} = status;
 
   const pendingText =
