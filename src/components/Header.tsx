@@ -62,6 +62,8 @@ export function Header({title, actions, accessory, hasEdge}: HeaderProps) {
           variant="title"
           color={colors.onHeader}
           numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.8}
           maxFontSizeMultiplier={1.4}
           style={styles.title}>
           {title}

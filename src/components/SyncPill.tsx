@@ -72,7 +72,7 @@ export function SyncPill({isHiddenWhenSynced}: {isHiddenWhenSynced?: boolean}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LABEL;
-  const pillProps = useSyncPillProps(isNarrow || !!isHiddenWhenSynced);
+  const pillProps = useSyncPillProps(isNarrow);
   // Beside a list's title and buttons, a narrow header has room for the icon only.
   const isIconOnly = isNarrow && isHiddenWhenSynced;
   if (isHiddenWhenSynced && pillProps.icon === Check) {
