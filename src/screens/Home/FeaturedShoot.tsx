@@ -17,11 +17,13 @@ import {spacing, useColors} from '../../theme';
 import {formatDateRange} from '../../utils/dates';
 import {usePeople} from '../Crew/usePeople';
 import {useShootKits} from '../Kits/useKitData';
+import {useIsNarrow} from '../Office/useIsNarrow';
 
 export function FeaturedShoot({shoot}: {shoot: Shoot}) {
   const {t} = useTranslation();
   const colors = useColors();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const today = useToday();
   const kits = useShootKits(shoot);
   const crew = usePeople(shoot.crewIds);
@@ -58,7 +60,7 @@ export function FeaturedShoot({shoot}: {shoot: Shoot}) {
               {shoot.name}
             </Text>
           </View>
-          {crew.length > 0 && (
+          {crew.length > 0 && !isNarrow && (
             <AvatarStack
               names={crew.map(person => person.name)}
               maxCount={crew.length > 3 ? 2 : 3}

@@ -32,7 +32,13 @@ function Figure({
       <Text variant="headline" color={onHeader} maxFontSizeMultiplier={1.2}>
         {formatNumber(count)}
       </Text>
-      <Text color={onHeader} align="center" maxFontSizeMultiplier={1.2}>
+      <Text
+        color={onHeader}
+        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+        style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -88,4 +94,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  label: {alignSelf: 'stretch'},
 });

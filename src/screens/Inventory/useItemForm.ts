@@ -82,10 +82,9 @@ export function useItemForm({
     validationSchema: buildItemSchema(t, items, itemId),
     async onSubmit(values) {
       const saveItem = () => enqueue(...buildRequests(values));
-      const name = values.name.trim();
-      if (await photo.saveWithRecord(name, saveItem)) {
+      if (await photo.saveWithRecord(values.name.trim(), saveItem)) {
         if (!original) {
-          showToast(t('inventory.created', {name}));
+          showToast(t('inventory.created', {assetTag: values.assetTag.trim()}));
         }
         leave();
       }

@@ -103,7 +103,7 @@ export function ShootCrewCard({shoot}: {shoot: Shoot}) {
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row'},
-  column: {flex: 1},
+  card: {flexDirection: 'row', flexWrap: 'wrap'},
+  column: {flexGrow: 1, maxWidth: '100%'},
   crew: {minHeight: sizes.touchTarget, gap: spacing.xs / 2},
 });

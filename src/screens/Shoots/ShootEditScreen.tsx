@@ -16,6 +16,7 @@ import {useRecord} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {formatMoney} from '../../utils/numbers';
 import {InvalidFormHint} from '../Office/InvalidFormHint';
+import {useIsNarrow} from '../Office/useIsNarrow';
 import {ShootAssignmentFields} from './ShootAssignmentFields';
 import {CURRENCY_CODE, type ShootFormValues, toShoot} from './shootForm';
 import {type ShootFormOptions, useShootForm} from './useShootForm';
@@ -87,6 +88,7 @@ function ShootEditor(options: ShootFormOptions) {
 
 function TravelFields({form}: {form: FormikProps<ShootFormValues>}) {
   const {t} = useTranslation();
+  const isSideBySide = !useIsNarrow();
   const shoot = toShoot(form.values);
   const total = getTravelTotal(shoot);
   const hasTotal =
@@ -94,8 +96,8 @@ function TravelFields({form}: {form: FormikProps<ShootFormValues>}) {
     shoot.end >= shoot.start &&
     CURRENCY_CODE.test(shoot.currency);
   return (
-    <Card style={styles.travel}>
-      <View style={styles.rate}>
+    <Card style={isSideBySide && styles.travel}>
+      <View style={isSideBySide && styles.rate}>
         <FormField
           form={form}
           name="travelRatePerDay"
@@ -112,7 +114,7 @@ function TravelFields({form}: {form: FormikProps<ShootFormValues>}) {
           }
         />
       </View>
-      <View style={styles.currency}>
+      <View style={isSideBySide && styles.currency}>
         <FormField
           form={form}
           name="currency"
