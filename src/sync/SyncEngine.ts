@@ -22,6 +22,10 @@ export const REPLICA_QUERY_KEY = ['replica'];
 // Every mounted hook calls getData, and getQueryData would hash the key each time.
 const REPLICA_QUERY_HASH = hashKey(REPLICA_QUERY_KEY);
 
+// Each pull applies the whole queue again, so the responses of a long replay share their pulls.
+const LONG_QUEUE_LENGTH = 10;
+const REPLAY_PULL_DELAY_MS = 250;
+
 export interface SyncEngineOptions {
   memberId: string;
   api: ApiClient;
@@ -93,6 +97,11 @@ export class SyncEngine {
 
   /** Pulls the server's changes. A call during a pull causes another pull. Never rejects. */
   readonly pull = coalesceRuns(async () => {
+    if (this.isReplayingLongQueue()) {
+      await new Promise<void>(resolve =>
+        setTimeout(resolve, REPLAY_PULL_DELAY_MS),
+      );
+    }
     if (this.isStopped) {
       return;
     }
@@ -136,6 +145,14 @@ export class SyncEngine {
     this.isStopped = true;
     this.sender.stop();
     this.pullBackoff.reset();
+  }
+
+  private isReplayingLongQueue(): boolean {
+    const {queue} = this.options.persistedStore.store.getState();
+    return (
+      queue.some(({status}) => status === 'acknowledged') &&
+      queue.filter(({status}) => status === 'queued').length > LONG_QUEUE_LENGTH
+    );
   }
 
   private saveProgress(): void {
