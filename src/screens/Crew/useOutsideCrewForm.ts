@@ -2,9 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 import {useFormik} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useConfirm} from '../../components';
 import type {OutsideCrew} from '../../domain/records';
-import {useDiscardGuard, useEnqueue, usePendingOp} from '../../hooks';
+import {
+  useDeleteRecord,
+  useDiscardGuard,
+  useEnqueue,
+  usePendingOp,
+} from '../../hooks';
 import {openScreen} from '../../navigation/tabs';
 import {
   createOutsideCrew,
@@ -34,7 +38,7 @@ export function useOutsideCrewForm({
 }: OutsideCrewFormOptions) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const deleteRecord = useDeleteRecord(operationId);
   const enqueue = useEnqueue(operationId);
   const rejectedInput = getRejectedInput(usePendingOp(operationId));
   const [original] = useState(person);
@@ -66,13 +70,11 @@ export function useOutsideCrewForm({
   const leave = useDiscardGuard(form.dirty);
 
   const confirmDeletion = async () => {
-    const isConfirmed = await confirm({
+    const isDeleted = await deleteRecord(deleteOutsideCrew({crewId}), {
       title: t('crew.delete.title', {name: original?.name}),
       message: t('crew.delete.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
-    if (isConfirmed && (await enqueue(deleteOutsideCrew({crewId})))) {
+    if (isDeleted) {
       leave(() => openScreen(navigation, 'Crew'));
     }
   };

@@ -3,10 +3,14 @@ import {useFormik} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {array, object} from 'yup';
-import {useConfirm} from '../../components';
 import {getIdListChange} from '../../domain/idLists';
 import {type Kit, MAX_KIT_ITEM_COUNT} from '../../domain/kits';
-import {useDiscardGuard, useEnqueue, usePendingOp} from '../../hooks';
+import {
+  useDeleteRecord,
+  useDiscardGuard,
+  useEnqueue,
+  usePendingOp,
+} from '../../hooks';
 import {isOperationOf} from '../../sync/operations/defineOperation';
 import {
   changeKitItems,
@@ -36,7 +40,7 @@ export function getKitEditParams(operation: PendingOp) {
 export function useKitForm({kit, newId, operationId}: KitFormOptions) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const deleteRecord = useDeleteRecord(operationId);
   const enqueue = useEnqueue(operationId);
   const operation = usePendingOp(operationId);
   const rejectedKit = isOperationOf(operation, createKit)
@@ -82,13 +86,11 @@ export function useKitForm({kit, newId, operationId}: KitFormOptions) {
   const leave = useDiscardGuard(form.dirty);
 
   const confirmDeletion = async () => {
-    const isConfirmed = await confirm({
+    const isDeleted = await deleteRecord(deleteKit({kitId}), {
       title: t('kits.delete.title', {name: original?.name}),
       message: t('kits.delete.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
-    if (isConfirmed && (await enqueue(deleteKit({kitId})))) {
+    if (isDeleted) {
       leave(() => closeRecordScreens(navigation, 'ShootKit'));
     }
   };

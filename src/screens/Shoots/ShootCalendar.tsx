@@ -78,7 +78,7 @@ export function ShootCalendar({
       <View style={styles.heading}>
         <IconButton
           icon={ChevronLeft}
-          label={t('shoots.calendar.previousMonth')}
+          label={t('common.calendar.previousMonth')}
           onPress={() => onMonthChange(getMonthRange(month.start, -1))}
         />
         <Text
@@ -91,7 +91,7 @@ export function ShootCalendar({
         </Text>
         <IconButton
           icon={ChevronRight}
-          label={t('shoots.calendar.nextMonth')}
+          label={t('common.calendar.nextMonth')}
           onPress={() => onMonthChange(getMonthRange(month.start, 1))}
         />
       </View>

@@ -3,9 +3,9 @@ import {useFormik} from 'formik';
 import moment from 'moment';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useConfirm} from '../../components';
 import type {Shoot} from '../../domain/shoots';
 import {
+  useDeleteRecord,
   useDiscardGuard,
   useEnqueue,
   usePendingOp,
@@ -49,7 +49,7 @@ function buildBlankShoot(day: string, currency: string): Shoot {
 export function useShootForm({shoot, day = '', operationId}: ShootFormOptions) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const deleteRecord = useDeleteRecord(operationId);
   const enqueue = useEnqueue(operationId);
   const rejectedInput = getRejectedInput(usePendingOp(operationId));
   const {currency} = useWorkspace();
@@ -80,13 +80,11 @@ export function useShootForm({shoot, day = '', operationId}: ShootFormOptions) {
   const leave = useDiscardGuard(form.dirty);
 
   const confirmDeletion = async () => {
-    const isConfirmed = await confirm({
+    const isDeleted = await deleteRecord(deleteShoot({shootId: original.id}), {
       title: t('shoots.delete.title', {name: original.name}),
       message: t('shoots.delete.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
-    if (isConfirmed && (await enqueue(deleteShoot({shootId: original.id})))) {
+    if (isDeleted) {
       leave(() => openScreen(navigation, 'Shoots'));
     }
   };
