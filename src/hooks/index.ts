@@ -4,6 +4,7 @@ export {useDevice} from './useDevice';
 export {buildDiscardConfirmation, useDiscardGuard} from './useDiscardGuard';
 export {type Enqueue, useEnqueue} from './useEnqueue';
 export {useIsForeground} from './useIsForeground';
+export {useIsNarrow} from './useIsNarrow';
 export {useIsNfcSupported} from './useIsNfcSupported';
 export {useIsOffline} from './useIsOffline';
 export {useNow, useToday} from './useNow';

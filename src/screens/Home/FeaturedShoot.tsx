@@ -12,12 +12,11 @@ import {
 } from '../../components';
 import {getNextKitAction} from '../../domain/kitProgress';
 import {countDays, getDayNumber, type Shoot} from '../../domain/shoots';
-import {useToday} from '../../hooks';
+import {useIsNarrow, useToday} from '../../hooks';
 import {spacing, useColors} from '../../theme';
 import {formatDateRange} from '../../utils/dates';
 import {usePeople} from '../Crew/usePeople';
 import {useShootKits} from '../Kits/useKitData';
-import {useIsNarrow} from '../Office/useIsNarrow';
 
 export function FeaturedShoot({shoot}: {shoot: Shoot}) {
   const {t} = useTranslation();

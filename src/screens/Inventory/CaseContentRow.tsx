@@ -2,8 +2,7 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ItemRow} from '../../components';
-import {usePersonName, useRecord} from '../../hooks';
-import {useIsNarrow} from '../Office/useIsNarrow';
+import {useIsNarrow, usePersonName, useRecord} from '../../hooks';
 
 interface CaseContentRowProps extends ComponentProps<typeof ItemRow> {
   caseId: string;

@@ -102,5 +102,5 @@ function DocumentDetails({doc, workspaceKey}: UnlockedDocument) {
 }
 
 const styles = StyleSheet.create({
-  values: {flexDirection: 'row', gap: spacing.md},
+  values: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
 });

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Card, type Icon, IconTile, Text} from '../../components';
+import {useIsNarrow} from '../../hooks';
 import {createStyles, spacing} from '../../theme';
 
 const TILE_SIZE = 88;
@@ -21,11 +22,15 @@ export function IconHeaderCard({
   children,
 }: IconHeaderCardProps) {
   const styles = useStyles();
+  // On a small phone, the icon would push the warning or the field off the screen.
+  const hasIcon = !useIsNarrow();
   return (
-    <Card style={styles.card}>
-      <View style={styles.frame}>
-        <IconTile icon={icon} size={TILE_SIZE} />
-      </View>
+    <Card style={hasIcon && styles.card}>
+      {hasIcon && (
+        <View style={styles.frame}>
+          <IconTile icon={icon} size={TILE_SIZE} />
+        </View>
+      )}
       <View style={styles.heading}>
         <Text role="heading" variant="headline" align="center">
           {title}

@@ -21,7 +21,7 @@ import {
   searchLockboxDocs,
   shareLinksByDoc,
 } from '../../domain/lockbox';
-import {useCollection, useIsOffline, useNow} from '../../hooks';
+import {useCollection, useIsNarrow, useIsOffline, useNow} from '../../hooks';
 import {formatShortDate} from '../../utils/dates';
 import {flattenSections} from '../../utils/listSections';
 import {formatFileSize, getDocumentIcon} from './documentDisplay';
@@ -100,6 +100,7 @@ function DocumentList() {
 function DocumentRow({doc}: {doc: LockboxDoc}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const now = useNow();
   const links = shareLinksByDoc.find(useCollection('shareLinks'), doc.id);
   const activeCount = links.filter(
@@ -108,7 +109,7 @@ function DocumentRow({doc}: {doc: LockboxDoc}) {
 
   return (
     <ListRow
-      leading={<IconTile icon={getDocumentIcon(doc)} />}
+      leading={!isNarrow && <IconTile icon={getDocumentIcon(doc)} />}
       title={doc.title}
       subtitle={[
         formatShortDate(doc.createdAt),

@@ -16,7 +16,13 @@ import {
   type ShareLink,
   shareLinksByDoc,
 } from '../../domain/lockbox';
-import {useCollection, useNow, usePersonName, useSession} from '../../hooks';
+import {
+  useCollection,
+  useIsNarrow,
+  useNow,
+  usePersonName,
+  useSession,
+} from '../../hooks';
 import {revokeShareLink} from '../../services/lockbox.api';
 import {formatDateTime, formatShortDate} from '../../utils/dates';
 import {useLockboxAction} from './useLockboxAction';
@@ -59,6 +65,7 @@ export function ShareLinksSection({docId}: {docId: string}) {
 function ShareLinkRow({link}: {link: ShareLink}) {
   const {t} = useTranslation();
   const {api} = useSession();
+  const isNarrow = useIsNarrow();
   const status = getShareLinkStatus(link, useNow());
   const creatorName = usePersonName(link.createdBy);
   const {runAction, isRunning} = useLockboxAction(
@@ -73,7 +80,7 @@ function ShareLinkRow({link}: {link: ShareLink}) {
   if (status !== 'active') {
     return (
       <ListRow
-        leading={<IconTile icon={Unlink} tone="neutral" />}
+        leading={!isNarrow && <IconTile icon={Unlink} tone="neutral" />}
         title={t('lockbox.links.sharedOn', {
           date: formatShortDate(link.createdAt),
         })}
@@ -84,7 +91,7 @@ function ShareLinkRow({link}: {link: ShareLink}) {
   }
   return (
     <ListRow
-      leading={<IconTile icon={Link} />}
+      leading={!isNarrow && <IconTile icon={Link} />}
       title={t('lockbox.links.expiresOn', {
         date: formatShortDate(link.expiresAt),
       })}

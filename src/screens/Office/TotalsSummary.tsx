@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {Text} from '../../components';
 import {computeTotals} from '../../domain/totals';
@@ -35,7 +35,10 @@ function AmountRow({
   );
 }
 
-/** The live totals. While the keyboard is open, only the total is shown, to leave room for the form. */
+// In points at the normal text size.
+const MIN_BREAKDOWN_SCREEN_HEIGHT = 560;
+
+/** The live totals. With the keyboard open or large text, only the total is shown, to leave room for the form. */
 export function TotalsSummary({
   values,
   currency,
@@ -45,6 +48,9 @@ export function TotalsSummary({
 }) {
   const {t} = useTranslation();
   const isKeyboardOpen = useKeyboardState(state => state.isVisible);
+  const {height, fontScale} = useWindowDimensions();
+  const hasRoom =
+    !isKeyboardOpen && height / fontScale >= MIN_BREAKDOWN_SCREEN_HEIGHT;
   const pricing = toPricingFields(values);
   const {subtotal, discount, total} = computeTotals(pricing);
   const discountPct = Number(pricing.discountPct);
@@ -52,7 +58,7 @@ export function TotalsSummary({
 
   return (
     <View style={styles.summary}>
-      {!isKeyboardOpen && (discountPct > 0 || hasShipping) && (
+      {hasRoom && (discountPct > 0 || hasShipping) && (
         <>
           <AmountRow
             label={t('office.subtotal')}

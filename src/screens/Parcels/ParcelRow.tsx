@@ -15,10 +15,9 @@ import {
   type Parcel,
   type ParcelState,
 } from '../../domain/parcels';
-import {useIsPending} from '../../hooks';
+import {useIsNarrow, useIsPending} from '../../hooks';
 import type {Tone} from '../../theme';
 import {formatDateRange} from '../../utils/dates';
-import {useIsNarrow} from '../Office/useIsNarrow';
 
 const STATE_TONES: Record<ParcelState, Tone> = {
   created: 'neutral',

@@ -13,7 +13,7 @@ import {
 } from '../../components';
 import {expandCases} from '../../domain/kits';
 import {getLineItemIds} from '../../domain/quotes';
-import {useCollection, useRecord} from '../../hooks';
+import {useCollection, useIsNarrow, useRecord} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {deleteQuote} from '../../sync/operations/quotes.operations';
 import {BookingWarning} from '../Bookings/BookingWarning';
@@ -24,7 +24,6 @@ import {LineScanner} from '../Office/LineScanner';
 import {LinesCard} from '../Office/LinesCard';
 import {OutdatedNotice} from '../Office/OutdatedNotice';
 import {TotalsSummary} from '../Office/TotalsSummary';
-import {useIsNarrow} from '../Office/useIsNarrow';
 import {AcceptedQuoteCard} from './AcceptedQuoteCard';
 import {formatQuoteTitle} from './quoteDisplay';
 import {QuoteStatusButton} from './QuoteStatusButton';

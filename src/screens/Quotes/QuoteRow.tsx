@@ -7,10 +7,9 @@ import {
   type Quote,
   UNASSIGNED_NUMBER,
 } from '../../domain/quotes';
-import {useRecord} from '../../hooks';
+import {useIsNarrow, useRecord} from '../../hooks';
 import {formatDateRange, formatShortDate} from '../../utils/dates';
 import {AmountWithPill} from '../Office/AmountWithPill';
-import {useIsNarrow} from '../Office/useIsNarrow';
 import {
   formatQuoteTitle,
   QUOTE_KIND_ICONS,

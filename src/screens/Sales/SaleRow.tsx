@@ -4,10 +4,9 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconTile, ListRow} from '../../components';
 import type {Sale} from '../../domain/quotes';
-import {useRecord} from '../../hooks';
+import {useIsNarrow, useRecord} from '../../hooks';
 import {formatShortDate} from '../../utils/dates';
 import {AmountWithPill} from '../Office/AmountWithPill';
-import {useIsNarrow} from '../Office/useIsNarrow';
 
 interface SaleRowProps {
   sale: Sale;

@@ -12,11 +12,10 @@ import {
 } from '../../components';
 import {DateRangeRow} from '../../components/DateRangeRow';
 import {countDays, getTravelTotal} from '../../domain/shoots';
-import {useRecord} from '../../hooks';
+import {useIsNarrow, useRecord} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {formatMoney} from '../../utils/numbers';
 import {InvalidFormHint} from '../Office/InvalidFormHint';
-import {useIsNarrow} from '../Office/useIsNarrow';
 import {ShootAssignmentFields} from './ShootAssignmentFields';
 import {CURRENCY_CODE, type ShootFormValues, toShoot} from './shootForm';
 import {type ShootFormOptions, useShootForm} from './useShootForm';

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Card, ProgressBar, Text, Touchable} from '../../components';
 import {
   countExpectedOnSite,
@@ -7,6 +7,7 @@ import {
   type Outcome,
   OUTCOMES,
 } from '../../domain/stocktakes';
+import {useIsNarrow} from '../../hooks';
 import {radii, spacing, useColors} from '../../theme';
 import {formatNumber} from '../../utils/numbers';
 import {OUTCOME_TONES} from './outcomeDisplay';
@@ -43,8 +44,7 @@ export function CountSummary({
 }: CountSummaryProps) {
   const {t} = useTranslation();
   const {tones} = useColors();
-  const {width, fontScale} = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_SINGLE_ROW_WIDTH;
+  const isNarrow = useIsNarrow(MIN_SINGLE_ROW_WIDTH);
   return (
     <Card>
       <CountProgress groups={groups} />

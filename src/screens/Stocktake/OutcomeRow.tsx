@@ -2,7 +2,7 @@ import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ItemRow, Pill} from '../../components';
 import type {Outcome, StocktakeScope} from '../../domain/stocktakes';
-import {usePersonName, useRecord} from '../../hooks';
+import {useIsNarrow, usePersonName, useRecord} from '../../hooks';
 import {OUTCOME_TONES} from './outcomeDisplay';
 
 interface OutcomeRowProps extends Omit<
@@ -11,10 +11,17 @@ interface OutcomeRowProps extends Omit<
 > {
   outcome: Outcome;
   scope: StocktakeScope;
+  /** Leaves the outcome out, where a section title or the checkbox already tells it. */
+  hidesOutcome?: boolean;
 }
 
 /** An item with its outcome, and with what helps to find it or explains where it came from. */
-export function OutcomeRow({outcome, scope, ...rowProps}: OutcomeRowProps) {
+export function OutcomeRow({
+  outcome,
+  scope,
+  hidesOutcome,
+  ...rowProps
+}: OutcomeRowProps) {
   const {t} = useTranslation();
   const {assetTag, status, location, holderId, parentCaseId} = rowProps.item;
   const holderName = usePersonName(holderId);
@@ -23,9 +30,14 @@ export function OutcomeRow({outcome, scope, ...rowProps}: OutcomeRowProps) {
     parentCase?.id === scope.caseId ? undefined : parentCase?.name;
   const hasOtherLocation = outcome === 'unexpected' && location !== scope.name;
 
+  const label = !hidesOutcome && t(`stocktake.outcomes.${outcome}`);
+  // A pill and a checkbox together would leave a narrow row no room for the name.
+  const isLabelInline = useIsNarrow() && !!rowProps.action;
+
   return (
     <ItemRow
       subtitle={[
+        isLabelInline && label,
         assetTag,
         holderName
           ? t('stocktake.outWith', {name: holderName})
@@ -33,10 +45,9 @@ export function OutcomeRow({outcome, scope, ...rowProps}: OutcomeRowProps) {
         caseName ?? (hasOtherLocation && location),
       ]}
       trailing={
-        <Pill
-          tone={OUTCOME_TONES[outcome]}
-          label={t(`stocktake.outcomes.${outcome}`)}
-        />
+        label && !isLabelInline ? (
+          <Pill tone={OUTCOME_TONES[outcome]} label={label} />
+        ) : null
       }
       {...rowProps}
     />

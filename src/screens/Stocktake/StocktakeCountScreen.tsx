@@ -60,15 +60,17 @@ function CountList({
   // A search also finds gear from elsewhere, so that an item without a label can be counted.
   // It does not depend on the count, so a scan does not search the inventory again.
   const {caseId} = draft;
-  const matches = useMemo(() => {
-    return query
-      ? searchItems(
-          items,
-          query,
-          item => !item.isCase || isCountable(items, {caseId}, item.id),
-        )
-      : searchItems.sortRecords(expectedItems);
-  }, [items, query, expectedItems, caseId]);
+  const matches = useMemo(
+    () =>
+      query
+        ? searchItems(
+            items,
+            query,
+            item => !item.isCase || isCountable(items, {caseId}, item.id),
+          )
+        : searchItems.sortRecords(expectedItems),
+    [items, query, expectedItems, caseId],
+  );
   const allRows = query
     ? matches
     : [...items.getMany(groups.unexpectedItemIds), ...matches];
@@ -109,13 +111,13 @@ function CountList({
         const outcome = outcomes.get(item.id);
         const isCounted = isCountedOutcome(outcome);
         const toggleItem = () => setCounted([item.id], !isCounted);
-        const hasPill = outcome === 'checkedOut' || outcome === 'unexpected';
+
         return (
           <OutcomeRow
             item={item}
             scope={draft}
             outcome={outcome ?? 'unexpected'}
-            {...(!hasPill && {trailing: null})}
+            hidesOutcome={outcome !== 'checkedOut' && outcome !== 'unexpected'}
             action={
               <Checkbox
                 isChecked={isCounted}

@@ -140,6 +140,7 @@ function ResultList({
         <OutcomeRow
           item={item}
           scope={stocktake}
+          hidesOutcome
           outcome={outcomes.get(item.id) ?? 'found'}
           trailing={
             movedItemIds.includes(item.id) ? (

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {IconTile, ListRow, PendingPill, Pill} from '../../components';
 import {countExpectedOnSite, type Stocktake} from '../../domain/stocktakes';
-import {useIsPending, usePersonName} from '../../hooks';
+import {useIsNarrow, useIsPending, usePersonName} from '../../hooks';
 import {formatRelativeDate} from '../../utils/dates';
 import {getScopeIcon} from './outcomeDisplay';
 import type {StocktakeDraft} from './stocktake.slice';
@@ -11,6 +11,7 @@ import {useDraftOutcomes} from './useDraftOutcomes';
 export function DraftRow({draft}: {draft: StocktakeDraft}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const {groups} = useDraftOutcomes(draft);
   return (
     <ListRow
@@ -19,7 +20,7 @@ export function DraftRow({draft}: {draft: StocktakeDraft}) {
         found: groups.foundItemIds.length,
         total: countExpectedOnSite(groups),
       })}
-      leading={<IconTile icon={getScopeIcon(draft)} />}
+      leading={!isNarrow && <IconTile icon={getScopeIcon(draft)} />}
       trailing={<Pill tone="info" label={t('stocktake.continue')} />}
       onPress={() =>
         navigation.navigate('StocktakeCount', {stocktakeId: draft.id})
@@ -32,6 +33,7 @@ export function ResultRow({stocktake}: {stocktake: Stocktake}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const creatorName = usePersonName(stocktake.createdBy);
+  const isNarrow = useIsNarrow();
   const isPending = useIsPending(stocktake.id);
   const missingCount = stocktake.missingItemIds.length;
   const resultPill =
@@ -47,7 +49,7 @@ export function ResultRow({stocktake}: {stocktake: Stocktake}) {
     <ListRow
       title={stocktake.name}
       subtitle={[formatRelativeDate(stocktake.finishedAt), creatorName]}
-      leading={<IconTile icon={getScopeIcon(stocktake)} />}
+      leading={!isNarrow && <IconTile icon={getScopeIcon(stocktake)} />}
       trailing={isPending ? <PendingPill /> : resultPill}
       onPress={() =>
         navigation.navigate('StocktakeResult', {stocktakeId: stocktake.id})

@@ -78,7 +78,7 @@ export const TaskRow = memo(function TaskRowContent({
             {task.title}
           </Text>
           {!!details && (
-            <Text variant="caption" isMuted numberOfLines={1}>
+            <Text variant="caption" isMuted numberOfLines={2}>
               {details}
             </Text>
           )}
