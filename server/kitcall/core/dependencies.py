@@ -1,4 +1,5 @@
 from collections.abc import AsyncIterator
+from contextlib import aclosing
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -16,7 +17,7 @@ async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
     """Yield the request's session. That of a GET request has no transaction."""
     context = await get_context(request)
     open_session = context.open_read_session if request.method == "GET" else context.open_session
-    async with open_session() as session:
+    async with aclosing(open_session()) as session:
         yield session
 
 

@@ -45,19 +45,12 @@ async def save_plan(
     await save_kits(transaction, plan)
 
 
-async def execute_many(
-    transaction: Transaction, statement: Any, rows: list[dict[str, Any]]
-) -> None:
-    if rows:
-        await (await transaction.session.connection()).execute(statement, rows)
-
-
 async def insert_records(
     transaction: Transaction, model: type[WorkspaceRecord], rows: list[dict[str, Any]]
 ) -> None:
     if rows:
         statement = insert(model).values(workspace_id=transaction.workspace.id)
-        await execute_many(transaction, statement, rows)
+        await transaction.execute_many(statement, rows)
         transaction.mark_changed(model, [row["id"] for row in rows])
 
 
@@ -110,7 +103,7 @@ async def update_stored_items(transaction: Transaction, items: Sequence[PlannedI
         }
         for item in items
     ]
-    await execute_many(transaction, UPDATE_ITEM, rows)
+    await transaction.execute_many(UPDATE_ITEM, rows)
     transaction.mark_changed(Item, [item.id for item in items])
 
     moved_ids_by_location: dict[str, list[UUID]] = defaultdict(list)
@@ -127,7 +120,7 @@ async def insert_codes(transaction: Transaction, items: Sequence[PlannedItem]) -
         for item in items
         for key in item.new_code_keys
     ]
-    await execute_many(transaction, insert(ItemCode), rows)
+    await transaction.execute_many(insert(ItemCode), rows)
 
 
 async def insert_notes(transaction: Transaction, items: Sequence[PlannedItem]) -> None:

@@ -24,10 +24,10 @@ class ItemStatus(StrEnum):
 
 
 class Item(WorkspaceRecord, table=True):
+    # No index holds the status or the holder, so that a checkout can leave every index untouched.
     __table_args__ = (
         CheckConstraint("(status = 'checked_out') = (holder_id IS NOT NULL)", name="holder"),
         Index(None, "workspace_id", "sort_name", "id"),
-        Index(None, "workspace_id", "status", "sort_name", "id"),
         Index(None, "workspace_id", "category", "sort_name", "id"),
         Index(
             None,

@@ -18,6 +18,7 @@ from kitcall.items import (
     search,
     service,
 )
+from kitcall.items.filters import build_item_conditions
 from kitcall.items.models import Item, ItemStatus
 from kitcall.items.schemas import (
     CaseContentsChange,
@@ -51,7 +52,7 @@ async def list_items(
         caller.workspace.id,
         page_request,
         query=query,
-        conditions=search.build_item_conditions(status or None, category),
+        conditions=build_item_conditions(status=status or None, category=category),
     )
 
 

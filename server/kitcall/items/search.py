@@ -10,7 +10,7 @@ from sqlmodel.sql.expression import SelectOfScalar
 from kitcall.core.pagination import Keyset, Page, PageRequest, SortKey
 from kitcall.core.rows import RowValues, convert_rows
 from kitcall.core.text import fold_text, split_search_terms
-from kitcall.items.models import Item, ItemStatus
+from kitcall.items.models import Item
 from kitcall.items.schemas import ItemPublic
 
 # Folding can expand a character, and a B-tree index entry is limited to about 2,700 bytes.
@@ -71,8 +71,3 @@ async def fetch_prefix_matches_first(
     if len(rows) < row_count:
         rows += await BY_NAME.fetch_rows_after(session, others, None, row_count - len(rows))
     return rows
-
-
-def build_item_conditions(status: ItemStatus | None, category: str) -> list[ColumnElement[bool]]:
-    filters = ((col(Item.status), status), (col(Item.category), category))
-    return [column == value for column, value in filters if value]

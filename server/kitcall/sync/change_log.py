@@ -51,15 +51,16 @@ def group_changes(transaction: Transaction) -> Iterator[tuple[SyncedType, Change
 
 
 async def store_changes(transaction: Transaction) -> None:
-    for synced_type, mark, record_ids in group_changes(transaction):
-        await transaction.execute(
-            UPSERT_CHANGES,
-            record_ids=record_ids,
-            collection=synced_type.collection,
-            version=transaction.version,
-            is_deleted=mark.is_deleted,
-            recipient_id=mark.recipient_id,
-        )
+    groups = [
+        {
+            "record_ids": record_ids,
+            "collection": synced_type.collection,
+            "version": transaction.version,
+            **mark._asdict(),
+        }
+        for synced_type, mark, record_ids in group_changes(transaction)
+    ]
+    await transaction.execute_many(UPSERT_CHANGES, groups)
 
 
 def build_events(transaction: Transaction) -> list[Event]:

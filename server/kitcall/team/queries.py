@@ -5,16 +5,17 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kitcall.accounts.models import Member
+from kitcall.checkouts.models import Checkout
+from kitcall.checkouts.open_lines import IS_OPEN_LINE
 from kitcall.core.pagination import Page, PageRequest, fetch_page, fetch_rows
 from kitcall.core.rows import convert_rows
-from kitcall.items.models import Item, ItemStatus
 from kitcall.team.models import Invitation
 from kitcall.team.schemas import InvitationPublic, TeamMember
 
 COUNT_HELD_ITEMS = (
-    select(Item.holder_id, func.count())
-    .where(Item.workspace_id == bindparam("workspace_id"), Item.status == ItemStatus.CHECKED_OUT)
-    .group_by(col(Item.holder_id))
+    select(Checkout.assignee_id, func.count())
+    .where(IS_OPEN_LINE, Checkout.workspace_id == bindparam("workspace_id"))
+    .group_by(col(Checkout.assignee_id))
 )
 
 

@@ -15,6 +15,7 @@ from kitcall.core.id_arrays import IsAnyOf, bind_ids
 from kitcall.core.pagination import Page, PageRequest
 from kitcall.core.rows import RowValues, fetch_row_values
 from kitcall.crew.models import OutsideCrew
+from kitcall.items.filters import build_item_conditions
 from kitcall.items.models import Item, ItemStatus
 from kitcall.items.schemas import ItemPublic
 from kitcall.items.search import search_items
@@ -54,7 +55,7 @@ async def list_board_rows(
     if status is BoardFilter.OVERDUE:
         conditions.append(has_open_line(workspace_id, build_overdue_condition()))
     elif status:
-        conditions.append(col(Item.status) == ItemStatus(status))
+        conditions += build_item_conditions(status=ItemStatus(status))
     if holder_id:
         is_held_line = IS_OPEN_LINE & (col(Checkout.assignee_id) == holder_id)
         conditions.append(has_open_line(workspace_id, is_held_line))

@@ -34,9 +34,8 @@ async def begin_write(
     Do hashing, file I/O and SMTP before this call. A row that was loaded before it may be stale.
     Closing `session` without commit_write rolls the write back.
     """
-    result = await (await session.connection()).execute(
-        INCREMENT_VERSION, {"workspace_id": workspace.id}
-    )
+    connection = await session.connection()
+    result = await connection.execute(INCREMENT_VERSION, {"workspace_id": workspace.id})
     version = result.scalar_one_or_none()
     if version is None:
         raise UnauthorizedError("invalid_token", f"workspace {workspace.id} was deleted")
@@ -44,6 +43,7 @@ async def begin_write(
     now = get_now()
     return Transaction(
         session=session,
+        connection=connection,
         workspace=workspace,
         version=version,
         # A phone's clock can run ahead.

@@ -1,4 +1,4 @@
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
 from functools import cache
@@ -6,6 +6,7 @@ from typing import Any, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import CursorResult, Executable, Uuid, bindparam, select
+from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -36,6 +37,8 @@ class Transaction:
     """One write to one workspace, which holds the workspace's lock. Services never commit it."""
 
     session: AsyncSession
+    # The session's connection.
+    connection: AsyncConnection
     workspace: Workspace
     version: int
     # When the user acted. For an offline operation, this is earlier than the commit.
@@ -63,10 +66,17 @@ class Transaction:
         It sees the pending ORM changes, but it does not update ORM instances that are loaded.
         """
         await self.session.flush()
-        connection = await self.session.connection()
-        return await connection.execute(
+        return await self.connection.execute(
             statement, {WORKSPACE_ID.key: self.workspace.id, **parameters}
         )
+
+    async def execute_many(self, statement: Executable, rows: Sequence[Mapping[str, Any]]) -> None:
+        """Run `statement` as `execute` does, once for each of `rows`, in one round trip."""
+        if rows:
+            await self.session.flush()
+            await self.connection.execute(
+                statement, [{WORKSPACE_ID.key: self.workspace.id, **row} for row in rows]
+            )
 
     async def get_record(self, model: type[RecordT], record_id: UUID | None) -> RecordT | None:
         if record_id is None:

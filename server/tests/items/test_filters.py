@@ -27,6 +27,15 @@ async def test_list_applies_its_filters(admin, params, expected_names):
     assert await list_names(admin, **params) == expected_names
 
 
+async def test_repair_filter_omits_a_ticketed_item_that_is_still_out(admin):
+    shelved_item, held_item = await create_item(admin, name="FX3"), await create_item(admin)
+    await check_out(admin, [held_item])
+    for item in (shelved_item, held_item):
+        await admin.post_json("/tickets", {"itemId": item["id"], "issue": "Loose mount"})
+
+    assert await list_names(admin, status="in_repair") == ["FX3"]
+
+
 @pytest.mark.parametrize("query", ["%", "_", "\\"])
 async def test_search_treats_wildcards_as_text(admin, query):
     await create_item(admin, name="50% ND_filter \\ 4x4")
