@@ -21,6 +21,7 @@ from kitcall.core.rows import get_table
 from kitcall.core.schemas import ApiModel
 from kitcall.writes.lifecycle import begin_write, commit_write
 from kitcall.writes.models import AppliedOperation
+from kitcall.writes.queueing import queue_write
 from kitcall.writes.transaction import WORKSPACE_ID, Transaction
 
 ResultT = TypeVar("ResultT", bound=ApiModel | None)
@@ -56,32 +57,33 @@ class Writer:
         A multipart route passes `upload_fingerprint`, which identifies its payload.
         """
         request_hash = await self._hash_request(upload_fingerprint)
-        transaction = await begin_write(
-            self.session,
-            self.caller.workspace,
-            actor=self.caller.member,
-            occurred_at=self.occurred_at,
-            client_op_id=self.client_op_id,
-        )
-        if applied_operation := await self._get_applied_operation(transaction):
-            return self._replay_response(applied_operation, request_hash)
-
-        result = await operation(transaction)
-        body = b"" if result is None else result.model_dump_json().encode()
-        route_status_code = self.request.scope["route"].status_code or 200
-        status_code = 409 if is_conflict and is_conflict(result) else route_status_code
-
-        if self.client_op_id is not None:
-            await transaction.execute(
-                INSERT_OPERATION,
+        async with queue_write(self.session, self.caller.workspace.id):
+            transaction = await begin_write(
+                self.session,
+                self.caller.workspace,
+                actor=self.caller.member,
+                occurred_at=self.occurred_at,
                 client_op_id=self.client_op_id,
-                member_id=self.caller.member.id,
-                request_hash=request_hash,
-                status_code=status_code,
-                response_body=None if has_secret_response else body,
-                created_at=get_now(),
             )
-        await commit_write(await get_context(self.request), transaction)
+            if applied_operation := await self._get_applied_operation(transaction):
+                return self._replay_response(applied_operation, request_hash)
+
+            result = await operation(transaction)
+            body = b"" if result is None else result.model_dump_json().encode()
+            route_status_code = self.request.scope["route"].status_code or 200
+            status_code = 409 if is_conflict and is_conflict(result) else route_status_code
+
+            if self.client_op_id is not None:
+                await transaction.execute(
+                    INSERT_OPERATION,
+                    client_op_id=self.client_op_id,
+                    member_id=self.caller.member.id,
+                    request_hash=request_hash,
+                    status_code=status_code,
+                    response_body=None if has_secret_response else body,
+                    created_at=get_now(),
+                )
+            await commit_write(await get_context(self.request), transaction)
         return build_response(status_code, body)
 
     async def _hash_request(self, upload_fingerprint: bytes | None) -> bytes:

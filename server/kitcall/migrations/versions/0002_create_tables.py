@@ -503,12 +503,6 @@ def upgrade() -> None:
         ["workspace_id", "sort_name", "id"],
         unique=False,
     )
-    op.create_index(
-        op.f("ix_item_workspace_id_status_sort_name_id"),
-        "item",
-        ["workspace_id", "status", "sort_name", "id"],
-        unique=False,
-    )
     op.create_table(
         "item_event",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -1228,7 +1222,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_kit_workspace_id_name_id"), table_name="kit")
     op.drop_table("kit")
     op.drop_table("item_event")
-    op.drop_index(op.f("ix_item_workspace_id_status_sort_name_id"), table_name="item")
     op.drop_index(op.f("ix_item_workspace_id_sort_name_id"), table_name="item")
     op.drop_index(
         op.f("ix_item_workspace_id_parent_case_id"),
