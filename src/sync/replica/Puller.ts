@@ -14,6 +14,12 @@ export interface PullListener {
   isStopped(): boolean;
 }
 
+/** Axios sends asynchronously. A failure of `request` is left to the code that awaits it later. */
+function waitUntilSent(request: Promise<unknown>): Promise<void> {
+  request.catch(() => undefined);
+  return new Promise(resolve => setTimeout(resolve, 0));
+}
+
 /** The only writer of the replica. Each page is kept, so an interrupted pull resumes. */
 export class Puller {
   private pageSize = MAX_PAGE_SIZE;
@@ -47,9 +53,15 @@ export class Puller {
 
   /** Pulls until `slot` is current. Returns false if the server no longer accepts its cursor. */
   private async pullPages(slot: ReplicaSlot): Promise<boolean> {
+    let request = this.fetchPage(slot.replica.cursor);
     let page;
     do {
-      page = await this.fetchPage(slot.replica.cursor);
+      page = await request;
+      if (page?.hasMore && !this.listener.isStopped()) {
+        // The server builds the next page while this one is stored.
+        request = this.fetchPage(page.cursor);
+        await waitUntilSent(request);
+      }
       if (this.listener.isStopped()) {
         throw new Error('The session was closed during a pull');
       }
