@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useRequiredContext} from '../hooks/useRequiredContext';
-import {createStyles, radii, spacing, useColors} from '../theme';
+import {createStyles, radii, shadows, spacing, useColors} from '../theme';
 import {Button} from './Button';
 import {DISMISSAL_DELAY_MS} from './Sheet';
 import {Text} from './Text';
@@ -96,6 +96,7 @@ const useStyles = createStyles(colors => ({
     gap: spacing.xs,
     borderRadius: radii.card,
     backgroundColor: colors.card,
+    boxShadow: shadows.bar,
   },
   message: {marginBottom: spacing.md},
 }));

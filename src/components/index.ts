@@ -45,3 +45,4 @@ export {Text} from './Text';
 export {TextField} from './TextField';
 export {showErrorToast, showToast} from './Toast';
 export {Touchable} from './Touchable';
+export {VirtualList} from './VirtualList';
