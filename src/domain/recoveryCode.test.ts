@@ -4,7 +4,7 @@ import {formatRecoveryCode, parseRecoveryCode} from './recoveryCode';
 const CODE = '7K2M-9QXA-4HTB-0ZRC-55NE-W8PD-3GJF-6YV1';
 
 describe('recovery codes', () => {
-  test("parsing a formatted code returns its secret", async () => {
+  test('parsing a formatted code returns its secret', async () => {
     await fc.assert(
       fc.property(fc.uint8Array({minLength: 20, maxLength: 20}), secret => {
         expect(parseRecoveryCode(formatRecoveryCode(secret))).toEqual(secret);

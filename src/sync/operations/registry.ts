@@ -3,6 +3,7 @@ import * as checkouts from './checkouts.operations';
 import * as comments from './comments.operations';
 import * as crew from './crew.operations';
 import * as customers from './customers.operations';
+import type {OperationDefinition} from './defineOperation';
 import * as itemCommands from './itemCommands.operations';
 import * as items from './items.operations';
 import * as kits from './kits.operations';
@@ -15,7 +16,6 @@ import * as sales from './sales.operations';
 import * as shoots from './shoots.operations';
 import * as stocktakes from './stocktakes.operations';
 import * as tasks from './tasks.operations';
-import type {OperationDefinition} from './defineOperation';
 
 // Each of these modules exports operations and types only.
 const MODULES: Record<string, {definition: OperationDefinition<unknown>}>[] = [
