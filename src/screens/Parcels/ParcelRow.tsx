@@ -46,7 +46,7 @@ export const ParcelRow = memo(function ParcelRowView({
   return (
     <ListRow
       title={parcel.contents || parcel.trackingNo}
-      subtitle={`${route}\n${formatDateRange(parcel.transitFrom, parcel.transitTo)}`}
+      subtitle={`${formatDateRange(parcel.transitFrom, parcel.transitTo)}\n${route}`}
       leading={
         !isNarrow && (
           <IconTile
