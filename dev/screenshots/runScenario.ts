@@ -71,7 +71,7 @@ export async function runScenario(
     setFaults: faults => setFaults(serverUrl, faults),
     setOffline: isOffline =>
       page.evaluate(isOn => window.phone.setAirplaneMode(isOn), isOffline),
-    useDevice: (action, argument) =>
+    runOnDevice: (action, argument) =>
       page.evaluate(
         `(${action})(window.phone.device, ${JSON.stringify(argument)})`,
       ),

@@ -31,7 +31,7 @@ export interface ScenarioContext {
   /** Shows `code` to the camera, as soon as it is scanning. */
   scanCode(code: string): Promise<void>;
   /** Runs `action` in the page, so it can use no outer variable: pass `argument` instead. */
-  useDevice<Argument, Result>(
+  runOnDevice<Argument, Result>(
     action: (device: FakeDevice, argument: Argument) => Result,
     argument?: Argument,
   ): Promise<Awaited<Result>>;

@@ -7,6 +7,10 @@ import {
   CHECKOUTS_SCREENS,
   type CheckoutsRoutes,
 } from '../screens/Checkouts/routes';
+import {
+  COMMENTS_SCREENS,
+  type CommentsRoutes,
+} from '../screens/Comments/routes';
 import {CREW_SCREENS, type CrewRoutes} from '../screens/Crew/routes';
 import {
   CUSTOMERS_SCREENS,
@@ -50,6 +54,7 @@ import type {ScreenDefinition} from './types';
 export type AppRoutes = CartRoutes &
   ChecklistsRoutes &
   CheckoutsRoutes &
+  CommentsRoutes &
   CrewRoutes &
   CustomersRoutes &
   HomeRoutes &
@@ -74,6 +79,7 @@ export const SCREENS: ScreenDefinition[] = [
   ...CART_SCREENS,
   ...CHECKLISTS_SCREENS,
   ...CHECKOUTS_SCREENS,
+  ...COMMENTS_SCREENS,
   ...CREW_SCREENS,
   ...CUSTOMERS_SCREENS,
   ...HOME_SCREENS,

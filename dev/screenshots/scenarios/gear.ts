@@ -8,7 +8,7 @@ async function getItemId({api}: ScenarioContext, assetTag: string) {
 }
 
 /** Draws a lens, and picks it as the photo of the open editor. */
-async function addPhoto({press, useDevice: runOnDevice}: ScenarioContext) {
+async function addPhoto({press, runOnDevice}: ScenarioContext) {
   await runOnDevice(async device => {
     const canvas = new OffscreenCanvas(800, 600);
     const context = canvas.getContext('2d')!;
@@ -125,7 +125,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'nfc',
-    async run({open, press, capture, useDevice: runOnDevice}) {
+    async run({open, press, capture, runOnDevice}) {
       await open('/write-nfc');
       await capture('no-item');
       await press('Choose item or case');

@@ -63,18 +63,12 @@ export const scenarios: Scenario[] = [
   {
     name: 'upload',
     async run(context) {
-      const {
-        page,
-        press,
-        capture,
-        useDevice: controlDevice,
-        setFaults,
-      } = context;
+      const {page, press, capture, runOnDevice, setFaults} = context;
       await unlockLockbox(context);
       await press('Add document');
       await capture('upload');
       const image = [...(await page.screenshot())];
-      await controlDevice((device, bytes) => {
+      await runOnDevice((device, bytes) => {
         const name =
           'Location agreement for the harbour master’s office and the north pier, signed.png';
         device.documentPicker.nextDocument = {

@@ -11,7 +11,7 @@ export const scenarios: Scenario[] = [
       fill,
       scanCode,
       setOffline,
-      useDevice,
+      runOnDevice,
       capture,
     }) {
       const lens = await api.send('POST', '/items', {
@@ -53,7 +53,7 @@ export const scenarios: Scenario[] = [
       await setOffline(false);
       await open('/sync');
       await capture('needs attention');
-      await useDevice(device => {
+      await runOnDevice(device => {
         device.storage.isFull = true;
       });
       await press(/^Dismiss/);

@@ -4,6 +4,7 @@ import {
   Button,
   Card,
   FormField,
+  InvalidFormHint,
   MissingRecordScreen,
   Notice,
   Screen,
@@ -11,7 +12,6 @@ import {
 import {itemsByHolder} from '../../domain/inventory';
 import {useDataSelector, useRecord} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
-import {InvalidFormHint} from '../Office/InvalidFormHint';
 import {
   type OutsideCrewFormOptions,
   useOutsideCrewForm,

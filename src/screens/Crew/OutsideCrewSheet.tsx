@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import {useMemo, useRef, useState} from 'react';
@@ -11,6 +10,7 @@ import {
   ListRow,
   SearchField,
   Sheet,
+  VirtualList,
 } from '../../components';
 import {searchOutsideCrew} from '../../domain/crew';
 import {foldText} from '../../domain/text';
@@ -71,7 +71,7 @@ export function OutsideCrewSheet({
         onChange={setQuery}
         placeholder={t('crew.picker.placeholder')}
       />
-      <FlashList
+      <VirtualList
         data={matches}
         keyExtractor={person => person.id}
         renderItem={({item: person}) => (
@@ -108,8 +108,6 @@ export function OutsideCrewSheet({
           )
         }
         ItemSeparatorComponent={Divider}
-        maintainVisibleContentPosition={{disabled: true}}
-        keyboardShouldPersistTaps="handled"
       />
     </Sheet>
   );

@@ -4,6 +4,7 @@ import {
   Button,
   Card,
   FormField,
+  InvalidFormHint,
   MissingRecordScreen,
   Screen,
 } from '../../components';
@@ -16,7 +17,6 @@ import {
 } from '../../sync/operations/customers.operations';
 import {generateId} from '../../utils/ids';
 import {getRejectedInput} from '../../utils/rejectedOperations';
-import {InvalidFormHint} from '../Office/InvalidFormHint';
 
 import {
   buildCustomerSchema,

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import Contact from 'lucide-react-native/icons/contact';
 import Plus from 'lucide-react-native/icons/plus';
 import {useMemo, useState} from 'react';
@@ -11,6 +10,7 @@ import {
   SelectRow,
   Sheet,
   Text,
+  VirtualList,
 } from '../../components';
 import {searchCustomers} from '../../domain/office';
 import {foldText} from '../../domain/text';
@@ -106,15 +106,13 @@ function CustomerSheet({
           {t('customers.picker.empty')}
         </Text>
       )}
-      <FlashList
+      <VirtualList
         data={matches}
         keyExtractor={customer => customer.id}
         renderItem={({item}) => (
           <CustomerRow customer={item} onPress={onSelect} />
         )}
         ItemSeparatorComponent={Divider}
-        maintainVisibleContentPosition={{disabled: true}}
-        keyboardShouldPersistTaps="handled"
       />
     </Sheet>
   );

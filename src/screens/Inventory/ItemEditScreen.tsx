@@ -2,10 +2,15 @@ import {useNavigation} from '@react-navigation/native';
 import Nfc from 'lucide-react-native/icons/nfc';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import {useTranslation} from 'react-i18next';
-import {Button, MissingRecordScreen, Notice, Screen} from '../../components';
+import {
+  Button,
+  InvalidFormHint,
+  MissingRecordScreen,
+  Notice,
+  Screen,
+} from '../../components';
 import {useRecord} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
-import {InvalidFormHint} from '../Office/InvalidFormHint';
 import {PhotoField} from '../Photos/PhotoField';
 import {closeRecordScreens} from './closeRecordScreens';
 import {ItemCaseFields} from './ItemCaseFields';

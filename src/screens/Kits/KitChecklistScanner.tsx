@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   IconTile,
+  InlineScanner,
   ItemRow,
   ListRow,
   ProgressBar,
@@ -15,7 +16,6 @@ import {
 import type {KitAction, KitProgress} from '../../domain/kitProgress';
 import type {Item} from '../../domain/records';
 import {spacing} from '../../theme';
-import {InlineScanner} from '../Office/InlineScanner';
 import type {KitChecklist} from './useKitChecklist';
 
 const MAX_ROW_COUNT = 30;

@@ -14,6 +14,7 @@ import {
   getFieldError,
   IconButton,
   IconTile,
+  InvalidFormHint,
   ItemPickerSheet,
   ItemRow,
   ListRow,
@@ -26,7 +27,6 @@ import {expandCases} from '../../domain/kits';
 import {useCollection, useRecord} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {buildSection} from '../../utils/sections';
-import {InvalidFormHint} from '../Office/InvalidFormHint';
 import {KitItemScanner} from './KitItemScanner';
 import {KitShootsSection} from './KitShootsSection';
 import {type KitFormOptions, useKitForm} from './useKitForm';

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {
   Button,
+  InlineScanner,
   ItemRow,
   Rows,
   type Scan,
@@ -9,7 +10,6 @@ import {
 } from '../../components';
 import {expandCases} from '../../domain/kits';
 import {useCollection} from '../../hooks';
-import {InlineScanner} from '../Office/InlineScanner';
 
 const RECENT_ITEM_COUNT = 10;
 

@@ -2,12 +2,12 @@ import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
+  InlineScanner,
   Rows,
   type Scan,
   type ScanFeedback,
   ScanHint,
 } from '../../components';
-import {InlineScanner} from './InlineScanner';
 import {LineRow} from './LineRow';
 import type {LineEditor} from './LinesCard';
 

@@ -10,6 +10,7 @@ import {
   FormField,
   getFieldError,
   IconButton,
+  InvalidFormHint,
   MissingRecordScreen,
   Notice,
   RowCard,
@@ -23,7 +24,6 @@ import type {ScreenProps} from '../../navigation/types';
 import {deleteParcel} from '../../sync/operations/parcels.operations';
 import {useColors} from '../../theme';
 import {formatDate} from '../../utils/dates';
-import {InvalidFormHint} from '../Office/InvalidFormHint';
 import {openLink} from '../Office/openLink';
 import {OutdatedNotice} from '../Office/OutdatedNotice';
 import {ParcelStatusRow} from './ParcelStatusRow';

@@ -1,9 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, type Scan, type ScanFeedback, ScanHint} from '../../components';
+import {
+  Button,
+  InlineScanner,
+  type Scan,
+  type ScanFeedback,
+  ScanHint,
+} from '../../components';
 import {normalizeTrackingNumber, suggestCarrier} from '../../domain/carriers';
 import {useDevice} from '../../hooks';
-import {InlineScanner} from '../Office/InlineScanner';
 
 interface TrackingScannerProps {
   onSelect: (trackingNo: string) => void;

@@ -7,6 +7,7 @@ import {
   DateRangeRow,
   FormField,
   getFieldError,
+  InvalidFormHint,
   MissingRecordScreen,
   RowCard,
   Screen,
@@ -19,7 +20,6 @@ import {deleteQuote} from '../../sync/operations/quotes.operations';
 import {BookingWarning} from '../Bookings/BookingWarning';
 import {CustomerPickerRow} from '../Customers/CustomerPickerRow';
 import {AdjustmentsCard} from '../Office/AdjustmentsCard';
-import {InvalidFormHint} from '../Office/InvalidFormHint';
 import {LineScanner} from '../Office/LineScanner';
 import {LinesCard} from '../Office/LinesCard';
 import {OutdatedNotice} from '../Office/OutdatedNotice';

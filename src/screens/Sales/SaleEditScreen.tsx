@@ -6,6 +6,7 @@ import {
   Button,
   DateRow,
   getFieldError,
+  InvalidFormHint,
   MissingRecordScreen,
   Notice,
   RowCard,
@@ -17,7 +18,6 @@ import type {ScreenProps} from '../../navigation/types';
 import {deleteSale} from '../../sync/operations/sales.operations';
 import {CustomerPickerRow} from '../Customers/CustomerPickerRow';
 import {AdjustmentsCard} from '../Office/AdjustmentsCard';
-import {InvalidFormHint} from '../Office/InvalidFormHint';
 import {LineScanner} from '../Office/LineScanner';
 import {LinesCard} from '../Office/LinesCard';
 import {OutdatedNotice} from '../Office/OutdatedNotice';

@@ -6,6 +6,7 @@ import {
   Button,
   Card,
   FormField,
+  InvalidFormHint,
   MissingRecordScreen,
   RowCard,
   Screen,
@@ -15,7 +16,6 @@ import {countDays, getTravelTotal} from '../../domain/shoots';
 import {useIsNarrow, useRecord} from '../../hooks';
 import type {ScreenProps} from '../../navigation/types';
 import {formatMoney} from '../../utils/numbers';
-import {InvalidFormHint} from '../Office/InvalidFormHint';
 import {ShootAssignmentFields} from './ShootAssignmentFields';
 import {CURRENCY_CODE, type ShootFormValues, toShoot} from './shootForm';
 import {type ShootFormOptions, useShootForm} from './useShootForm';

@@ -1,7 +1,6 @@
 import {useEffect} from 'react';
 import {BackHandler} from 'react-native';
-import {ScanScreen} from '../../components';
-import type {ScanScreenProps} from '../../components/scanning/ScanScreen';
+import {ScanScreen, type ScanScreenProps} from './ScanScreen';
 
 /** A scanner that an editor shows in its own place, so that its form keeps its values. */
 export function InlineScanner(props: ScanScreenProps & {onClose: () => void}) {

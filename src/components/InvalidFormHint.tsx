@@ -1,7 +1,7 @@
 import type {FormikProps} from 'formik';
 import {useTranslation} from 'react-i18next';
-import {Text} from '../../components';
-import {useColors} from '../../theme';
+import {useColors} from '../theme';
+import {Text} from './Text';
 
 /** Explains a refused save beside its button, because the invalid field may be scrolled away. */
 export function InvalidFormHint<Values>({form}: {form: FormikProps<Values>}) {
@@ -16,7 +16,7 @@ export function InvalidFormHint<Values>({form}: {form: FormikProps<Values>}) {
       color={colors.tones.danger.text}
       align="center"
       aria-live="polite">
-      {t('office.checkFields')}
+      {t('validation.checkFields')}
     </Text>
   );
 }
