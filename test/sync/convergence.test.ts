@@ -72,6 +72,13 @@ function hasSendableOperation({queue}: SyncClient) {
   );
 }
 
+/** The first request after a reconnection can still meet the connection that was just cut. */
+async function pullUntilOnline(client: SyncClient) {
+  do {
+    await client.sync();
+  } while (client.status.connection !== 'online');
+}
+
 async function syncUntilIdle(clients: SyncClient[]) {
   for (const client of clients) {
     client.link.setOffline(false);
@@ -84,7 +91,7 @@ async function syncUntilIdle(clients: SyncClient[]) {
       await client.sync();
     }
   }
-  await Promise.all(clients.map(client => client.sync()));
+  await Promise.all(clients.map(pullUntilOnline));
 }
 
 /** A checkout, handover or return is committed, with its rejected lines, even when it gives 409. */
