@@ -77,5 +77,8 @@ async def return_items(checkout_id: UUID, body: ReturnRequest, writer: WriterDep
     line_count = len(body.item_ids) + len(body.missing_item_ids)
     return await writer.run(
         lambda transaction: returns.return_items(transaction, checkout_id, body),
-        is_conflict=lambda result: len(result.rejected_lines) == line_count,
+        # A damage ticket is opened even for a rejected line, so that request is not refused.
+        is_conflict=lambda result: (
+            len(result.rejected_lines) == line_count and not body.damage_tickets
+        ),
     )

@@ -58,3 +58,15 @@ async def test_history_lists_newest_first(admin):
     history = await admin.get_json(f"/items/{item['id']}/history")
 
     assert [event["kind"] for event in history["results"]] == ["returned", "checked_out", "created"]
+
+
+async def test_late_return_that_opens_a_damage_ticket_is_not_a_conflict(admin, member):
+    item = await create_item(admin)
+    first_checkout = await check_out(admin, [item])
+    await return_items(admin, first_checkout, [item])
+    await check_out(member, [item])
+    tickets = [{"itemId": item["id"], "issue": "Cracked screen"}]
+
+    response = await return_items(admin, first_checkout, [item], damageTickets=tickets)
+
+    assert (response.status_code, len(response.json()["rejectedLines"])) == (200, 1)
