@@ -9,7 +9,7 @@ export const scenarios: Scenario[] = [
       await capture('home');
       await press('Scan');
       await scanCode('G-0031');
-      await scanCode('K-0003');
+      await scanCode('K-0001');
       await scanCode('C-0007');
       await capture('scanner');
       await press(/^Review/);
