@@ -1,0 +1,3 @@
+from kitcall.cli import main
+
+main()
