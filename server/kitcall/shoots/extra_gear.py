@@ -10,8 +10,7 @@ from kitcall.checkouts.rejections import build_rejected_lines, load_item_states
 from kitcall.checkouts.returns import return_items
 from kitcall.checkouts.schemas import RejectedLine, ReturnRequest
 from kitcall.core.errors import NotFoundError
-from kitcall.core.records import split_into_batches
-from kitcall.items.models import Item
+from kitcall.items.contents import expand_cases
 from kitcall.kits.id_lists import parse_ids
 from kitcall.kits.models import Kit
 from kitcall.shoots.models import Shoot, ShootKit
@@ -27,24 +26,8 @@ async def load_kit_item_ids(session: AsyncSession, shoot: Shoot) -> set[UUID]:
     select_lists = select(col(Kit.item_ids)).where(
         Kit.workspace_id == shoot.workspace_id, col(Kit.id).in_(assigned_kit_ids)
     )
-    new_ids = {id_ for item_ids in await session.exec(select_lists) for id_ in parse_ids(item_ids)}
-    kit_item_ids: set[UUID] = set()
-    while new_ids:
-        kit_item_ids |= new_ids
-        new_ids = await load_child_ids(session, shoot.workspace_id, new_ids) - kit_item_ids
-    return kit_item_ids
-
-
-async def load_child_ids(
-    session: AsyncSession, workspace_id: UUID, case_ids: set[UUID]
-) -> set[UUID]:
-    child_ids: set[UUID] = set()
-    for batch in split_into_batches(list(case_ids)):
-        statement = select(Item.id).where(
-            Item.workspace_id == workspace_id, col(Item.parent_case_id).in_(batch)
-        )
-        child_ids.update(await session.exec(statement))
-    return child_ids
+    item_ids = (id_ for ids in await session.exec(select_lists) for id_ in parse_ids(ids))
+    return await expand_cases(session, shoot.workspace_id, item_ids)
 
 
 async def load_extra_gear(session: AsyncSession, shoot: Shoot) -> ExtraGear:
