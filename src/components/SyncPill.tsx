@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useAppSelector} from '../hooks/useSession';
 import {useSyncCounts} from '../hooks/useSyncCounts';
+import {RouteName} from '../navigation/routeNames';
 import {sizes} from '../theme';
 import {joinDetails} from './ListRow';
 import {Pill, type PillProps} from './Pill';
@@ -81,7 +82,7 @@ export function SyncPill({isHiddenWhenSynced}: {isHiddenWhenSynced?: boolean}) {
   return (
     <Touchable
       aria-label={`${t('sync.title')}: ${pillProps.label}`}
-      onPress={() => navigation.navigate('Sync')}
+      onPress={() => navigation.navigate(RouteName.Sync)}
       style={styles.target}>
       <Pill {...pillProps} label={isIconOnly ? '' : pillProps.label} />
     </Touchable>

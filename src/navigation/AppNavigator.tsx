@@ -12,10 +12,11 @@ import type {ComponentType} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {useIsAdmin} from '../hooks/useData';
 import {radii, useColors} from '../theme';
+import {NavigatorName, type TabName} from './routeNames';
 import {SCREENS} from './screens';
 import {SideMenu} from './SideMenu';
 import {TabBar} from './TabBar';
-import {findTab, TAB_NAMES, TAB_SCREENS, type TabName} from './tabs';
+import {findTab, TAB_NAMES, TAB_SCREENS} from './tabs';
 
 const RootStack = createNativeStackNavigator<ParamListBase>();
 const TabStack = createNativeStackNavigator<ParamListBase>();
@@ -81,7 +82,7 @@ function DrawerNavigator() {
         overlayColor: colors.scrim,
         drawerStyle,
       }}>
-      <Drawer.Screen name="Tabs" component={TabNavigator} />
+      <Drawer.Screen name={NavigatorName.Tabs} component={TabNavigator} />
     </Drawer.Navigator>
   );
 }
@@ -90,7 +91,7 @@ export function AppNavigator() {
   const isAdmin = useIsAdmin();
   return (
     <RootStack.Navigator screenOptions={SCREEN_OPTIONS}>
-      <RootStack.Screen name="Main" component={DrawerNavigator} />
+      <RootStack.Screen name={NavigatorName.Main} component={DrawerNavigator} />
       {SCREENS.filter(
         ({name, isAdminOnly}) => !findTab(name) && (isAdmin || !isAdminOnly),
       ).map(({name, component, getId}) => (

@@ -5,6 +5,7 @@ import {AuthContext} from '../screens/Auth/AuthContext';
 import {ForgotPasswordScreen} from '../screens/Auth/ForgotPasswordScreen';
 import {SignInScreen} from '../screens/Auth/SignInScreen';
 import {SignUpScreen} from '../screens/Auth/SignUpScreen';
+import {AuthRouteName} from './routeNames';
 import type {AuthRoutes} from './types';
 
 const Stack = createNativeStackNavigator<AuthRoutes>();
@@ -30,9 +31,12 @@ export function AuthNavigator({
   return (
     <AuthContext value={value}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
-        <Stack.Screen name="SignIn" component={SignInScreen} />
-        <Stack.Screen name="SignUp" component={SignUpScreen} />
-        <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+        <Stack.Screen name={AuthRouteName.SignIn} component={SignInScreen} />
+        <Stack.Screen name={AuthRouteName.SignUp} component={SignUpScreen} />
+        <Stack.Screen
+          name={AuthRouteName.ForgotPassword}
+          component={ForgotPasswordScreen}
+        />
       </Stack.Navigator>
     </AuthContext>
   );

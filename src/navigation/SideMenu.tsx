@@ -8,31 +8,32 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Avatar, joinDetails, Pill, Text, Touchable} from '../components';
 import {useCurrentMember, useIsNfcSupported, useWorkspace} from '../hooks';
 import {createStyles, radii, sizes, spacing, useColors} from '../theme';
+import {RouteName} from './routeNames';
 import {SECTION_ICONS, type SectionName} from './sections';
 import {openScreen, TAB_NAMES, TAB_SCREENS} from './tabs';
 import {useSectionBadges} from './useSectionBadges';
 
 const FIELD_SECTIONS: SectionName[] = [
-  'Checkouts',
-  'Kits',
-  'Checklists',
-  'Repairs',
-  'Stocktakes',
-  'Crew',
-  'Labels',
+  RouteName.Checkouts,
+  RouteName.Kits,
+  RouteName.Checklists,
+  RouteName.Repairs,
+  RouteName.Stocktakes,
+  RouteName.Crew,
+  RouteName.Labels,
 ];
 const OFFICE_SECTIONS: SectionName[] = [
-  'Customers',
-  'Quotes',
-  'Sales',
-  'Parcels',
-  'Lockbox',
+  RouteName.Customers,
+  RouteName.Quotes,
+  RouteName.Sales,
+  RouteName.Parcels,
+  RouteName.Lockbox,
 ];
 const PHONE_SECTIONS: SectionName[] = [
-  'Notifications',
-  'Sync',
-  'NfcWrite',
-  'Settings',
+  RouteName.Notifications,
+  RouteName.Sync,
+  RouteName.NfcWrite,
+  RouteName.Settings,
 ];
 
 export function SideMenu({navigation}: DrawerContentComponentProps) {
@@ -123,7 +124,7 @@ export function SideMenu({navigation}: DrawerContentComponentProps) {
         {renderGroup(
           t('navigation.groups.phone'),
           PHONE_SECTIONS.filter(
-            section => section !== 'NfcWrite' || isNfcSupported,
+            section => section !== RouteName.NfcWrite || isNfcSupported,
           ),
         )}
       </ScrollView>

@@ -8,8 +8,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text, Touchable} from '../components';
 import {createStyles, radii, shadows, spacing, useColors} from '../theme';
+import {RouteName, type TabName} from './routeNames';
 import {SECTION_ICONS} from './sections';
-import {TAB_SCREENS, type TabName} from './tabs';
+import {TAB_SCREENS} from './tabs';
 
 const SCAN_BUTTON_SIZE = 72;
 const SCAN_BUTTON_RISE = 20;
@@ -73,7 +74,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
       <View style={styles.scanRing}>
         <Touchable
           aria-label={t('navigation.scan')}
-          onPress={() => navigation.navigate('Scanner')}
+          onPress={() => navigation.navigate(RouteName.Scanner)}
           style={styles.scanButton}>
           <ScanLine color={colors.onAccent} size={28} />
         </Touchable>

@@ -1,6 +1,7 @@
 import type {LinkingOptions, ParamListBase} from '@react-navigation/native';
+import {NavigatorName, type TabName} from './routeNames';
 import {SCREENS} from './screens';
-import {findTab, TAB_NAMES, TAB_SCREENS, type TabName} from './tabs';
+import {findTab, TAB_NAMES, TAB_SCREENS} from './tabs';
 
 const PREFIXES = ['kitcall://'];
 
@@ -22,7 +23,10 @@ const tabs = Object.fromEntries(
 export const APP_LINKING = {
   prefixes: PREFIXES,
   config: {
-    initialRouteName: 'Main',
-    screens: {Main: {screens: {Tabs: {screens: tabs}}}, ...getPaths(undefined)},
+    initialRouteName: NavigatorName.Main,
+    screens: {
+      [NavigatorName.Main]: {screens: {[NavigatorName.Tabs]: {screens: tabs}}},
+      ...getPaths(undefined),
+    },
   },
 } as LinkingOptions<ParamListBase>;

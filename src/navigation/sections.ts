@@ -18,29 +18,30 @@ import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import Truck from 'lucide-react-native/icons/truck';
 import Users from 'lucide-react-native/icons/users';
 import Wrench from 'lucide-react-native/icons/wrench';
+import {RouteName} from './routeNames';
 
 /** The icon of each screen that the tab bar or the side menu links to. */
 export const SECTION_ICONS = {
-  Home: House,
-  Inventory: Package,
-  Shoots: Clapperboard,
-  Tasks: SquareCheckBig,
-  Checkouts: ArrowLeftRight,
-  Kits: Briefcase,
-  Checklists: ListChecks,
-  Repairs: Wrench,
-  Stocktakes: ClipboardCheck,
-  Crew: Users,
-  Labels: QrCode,
-  Customers: Contact,
-  Quotes: FileText,
-  Sales: Receipt,
-  Parcels: Truck,
-  Lockbox: Lock,
-  Notifications: Bell,
-  Sync: RefreshCw,
-  NfcWrite: Nfc,
-  Settings,
+  [RouteName.Home]: House,
+  [RouteName.Inventory]: Package,
+  [RouteName.Shoots]: Clapperboard,
+  [RouteName.Tasks]: SquareCheckBig,
+  [RouteName.Checkouts]: ArrowLeftRight,
+  [RouteName.Kits]: Briefcase,
+  [RouteName.Checklists]: ListChecks,
+  [RouteName.Repairs]: Wrench,
+  [RouteName.Stocktakes]: ClipboardCheck,
+  [RouteName.Crew]: Users,
+  [RouteName.Labels]: QrCode,
+  [RouteName.Customers]: Contact,
+  [RouteName.Quotes]: FileText,
+  [RouteName.Sales]: Receipt,
+  [RouteName.Parcels]: Truck,
+  [RouteName.Lockbox]: Lock,
+  [RouteName.Notifications]: Bell,
+  [RouteName.Sync]: RefreshCw,
+  [RouteName.NfcWrite]: Nfc,
+  [RouteName.Settings]: Settings,
 };
 
 export type SectionName = keyof typeof SECTION_ICONS;

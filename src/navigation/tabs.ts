@@ -1,18 +1,16 @@
 import {CommonActions, type NavigationAction} from '@react-navigation/native';
+import {NavigatorName, RouteName, TabName} from './routeNames';
 import type {AppRoutes} from './screens';
-import type {RouteName} from './types';
 
 /** The screens of each tab's stack, first screen first. Every other screen covers the tab bar. */
 export const TAB_SCREENS = {
-  HomeTab: ['Home', 'Checkouts'],
-  InventoryTab: ['Inventory', 'Kits', 'Repairs'],
-  ShootsTab: ['Shoots', 'Crew'],
-  TasksTab: ['Tasks', 'Checklists'],
-} as const satisfies Record<string, readonly RouteName[]>;
+  [TabName.Home]: [RouteName.Home, RouteName.Checkouts],
+  [TabName.Inventory]: [RouteName.Inventory, RouteName.Kits, RouteName.Repairs],
+  [TabName.Shoots]: [RouteName.Shoots, RouteName.Crew],
+  [TabName.Tasks]: [RouteName.Tasks, RouteName.Checklists],
+} as const satisfies Record<TabName, readonly RouteName[]>;
 
-export type TabName = keyof typeof TAB_SCREENS;
-
-export const TAB_NAMES = Object.keys(TAB_SCREENS) as TabName[];
+export const TAB_NAMES = Object.values(TabName);
 
 export function findTab(routeName: RouteName): TabName | undefined {
   return TAB_NAMES.find(tab =>
@@ -31,8 +29,11 @@ export function openScreen<Name extends RouteName>(
   navigation.dispatch(
     tab
       ? CommonActions.navigate(
-          'Main',
-          {screen: 'Tabs', params: {screen: tab, params: stackTarget}},
+          NavigatorName.Main,
+          {
+            screen: NavigatorName.Tabs,
+            params: {screen: tab, params: stackTarget},
+          },
           {pop: true},
         )
       : CommonActions.navigate(name, params),

@@ -1,15 +1,14 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ComponentType} from 'react';
 import type {PendingOp} from '../sync/queue/PendingOp';
+import type {AuthRouteName, RouteName} from './routeNames';
 import type {AppRoutes} from './screens';
 
 export type AuthRoutes = {
-  SignIn: undefined;
-  SignUp: undefined;
-  ForgotPassword: {email?: string} | undefined;
+  [AuthRouteName.SignIn]: undefined;
+  [AuthRouteName.SignUp]: undefined;
+  [AuthRouteName.ForgotPassword]: {email?: string} | undefined;
 };
-
-export type RouteName = keyof AppRoutes;
 
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<
   AppRoutes,

@@ -7,6 +7,7 @@ import {useCollection, useNow, useSyncCounts, useToday} from '../hooks';
 import {isUnresolved} from '../sync/effects/repairEffects';
 import type {Tone} from '../theme';
 import {formatNumber} from '../utils/numbers';
+import {RouteName} from './routeNames';
 import type {SectionName} from './sections';
 
 function buildBadge(
@@ -36,25 +37,25 @@ export function useSectionBadges(): Partial<Record<SectionName, PillProps>> {
       .getAll()
       .filter(parcel => isParcelLate(parcel, today)).length;
     return {
-      Checkouts: buildBadge(
+      [RouteName.Checkouts]: buildBadge(
         overdueCount,
         'danger',
         t('navigation.overdueCount', {count: overdueCount}),
       ),
-      Repairs: buildBadge(
+      [RouteName.Repairs]: buildBadge(
         tickets.getAll().filter(isUnresolved).length,
         'warning',
       ),
-      Parcels: buildBadge(
+      [RouteName.Parcels]: buildBadge(
         lateCount,
         'danger',
         t('navigation.lateCount', {count: lateCount}),
       ),
-      Notifications: buildBadge(
+      [RouteName.Notifications]: buildBadge(
         notifications.getAll().filter(({readAt}) => !readAt).length,
         'info',
       ),
-      Sync: buildBadge(attentionCount, 'danger'),
+      [RouteName.Sync]: buildBadge(attentionCount, 'danger'),
     };
   }, [
     attentionCount,

@@ -5,6 +5,7 @@ import {getCaseContents} from '../../domain/cases';
 import type {Item} from '../../domain/records';
 import {useDataSelector} from '../../hooks/useData';
 import {usePersonName} from '../../hooks/usePeople';
+import {RouteName} from '../../navigation/routeNames';
 import {ListRow, type ListRowProps} from '../ListRow';
 import {ItemStatusPill} from './ItemStatusPill';
 import {ItemThumbnail} from './ItemThumbnail';
@@ -32,7 +33,8 @@ export const ItemRow = memo(function ItemRowView({
   const contentCount = useDataSelector(data =>
     item.isCase ? getCaseContents(data.items, item.id).length : 0,
   );
-  const openItem = () => navigation.navigate('ItemDetail', {itemId: item.id});
+  const openItem = () =>
+    navigation.navigate(RouteName.ItemDetail, {itemId: item.id});
 
   return (
     <ListRow

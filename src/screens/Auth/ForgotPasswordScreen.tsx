@@ -4,6 +4,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 import {Button, Notice, Text} from '../../components';
+import {AuthRouteName} from '../../navigation/routeNames';
 import type {AuthRoutes} from '../../navigation/types';
 import {requestPasswordReset} from '../../services/account.api';
 import {createApiClient} from '../../services/apiClient';
@@ -15,7 +16,7 @@ import {useAuthSubmit} from './useAuthSubmit';
 export function ForgotPasswordScreen({
   navigation,
   route,
-}: NativeStackScreenProps<AuthRoutes, 'ForgotPassword'>) {
+}: NativeStackScreenProps<AuthRoutes, AuthRouteName.ForgotPassword>) {
   const {t} = useTranslation();
   const [recipient, setRecipient] = useState<string>();
 

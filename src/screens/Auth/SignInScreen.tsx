@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {object, string} from 'yup';
 import {Button, FormField, Notice} from '../../components';
 import {useSessionManager} from '../../hooks';
+import {AuthRouteName} from '../../navigation/routeNames';
 import {logIn} from '../../services/auth.api';
 import {buildOptionalEmail} from '../../utils/validation';
 import {useAuthContext} from './AuthContext';
@@ -38,7 +39,7 @@ export function SignInScreen() {
       link={{
         prompt: t('auth.newHere'),
         label: t('auth.createWorkspace'),
-        onPress: () => navigation.navigate('SignUp'),
+        onPress: () => navigation.navigate(AuthRouteName.SignUp),
       }}>
       {signOutReason && signOutReason !== 'requested' && (
         <Notice tone="info" text={t(`auth.signedOut.${signOutReason}`)} />
@@ -65,7 +66,9 @@ export function SignInScreen() {
         variant="plain"
         label={t('auth.forgotPassword')}
         onPress={() =>
-          navigation.navigate('ForgotPassword', {email: form.values.email})
+          navigation.navigate(AuthRouteName.ForgotPassword, {
+            email: form.values.email,
+          })
         }
       />
     </AuthLayout>

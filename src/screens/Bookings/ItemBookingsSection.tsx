@@ -12,6 +12,7 @@ import {
 } from '../../components';
 import {findBookings} from '../../domain/bookings';
 import {useToday} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {formatDateRange} from '../../utils/dates';
 import {useBookingData} from './useBookingData';
 
@@ -58,7 +59,8 @@ export function ItemBookingsSection({itemId}: {itemId: string}) {
             onPress={
               shootName === null
                 ? undefined
-                : () => navigation.navigate('ShootDetail', {shootId: id})
+                : () =>
+                    navigation.navigate(RouteName.ShootDetail, {shootId: id})
             }
           />
         ))}

@@ -15,6 +15,7 @@ import {
 } from '../../components';
 import type {Item} from '../../domain/records';
 import {useAppDispatch, useToday, useWorkspace} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {getDateInTimeZone} from '../../utils/dates';
 import {BookingWarning} from '../Bookings/BookingWarning';
@@ -28,7 +29,7 @@ import {IncludedItemRow} from './IncludedItemRow';
 import {useCart} from './useCart';
 import {useConfirmCart} from './useConfirmCart';
 
-export function CartScreen({navigation}: ScreenProps<'Cart'>) {
+export function CartScreen({navigation}: ScreenProps<RouteName.Cart>) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
@@ -51,7 +52,7 @@ export function CartScreen({navigation}: ScreenProps<'Cart'>) {
 
   const confirmCart = useConfirmCart(() => {
     const isAboveScanner =
-      navigation.getState().routes.at(-2)?.name === 'Scanner';
+      navigation.getState().routes.at(-2)?.name === RouteName.Scanner;
     navigation.pop(isAboveScanner ? 2 : 1);
   });
 
@@ -69,7 +70,7 @@ export function CartScreen({navigation}: ScreenProps<'Cart'>) {
   };
 
   const openScanner = () =>
-    navigation.navigate('Scanner', {mode: cart.mode}, {pop: true});
+    navigation.navigate(RouteName.Scanner, {mode: cart.mode}, {pop: true});
   const toggleCase = ({id}: Item) =>
     setExpandedCaseId(id === expandedCaseId ? null : id);
   const toggleItem = ({id}: Item) =>

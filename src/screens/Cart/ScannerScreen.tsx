@@ -18,6 +18,7 @@ import type {Collection} from '../../domain/Collection';
 import {findItemByCode, findItemByNfcTag} from '../../domain/inventory';
 import type {Item} from '../../domain/records';
 import {useDataSelector, useIsReplicaComplete, useSession} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {spacing} from '../../theme';
 import {CaseContents} from '../Inventory/CaseContents';
@@ -40,7 +41,10 @@ function findScannedItem(
     : findItemByCode(items, code);
 }
 
-export function ScannerScreen({navigation, route}: ScreenProps<'Scanner'>) {
+export function ScannerScreen({
+  navigation,
+  route,
+}: ScreenProps<RouteName.Scanner>) {
   const {t} = useTranslation();
   const {store} = useSession();
   const {cart, plan} = useCart();
@@ -80,7 +84,9 @@ export function ScannerScreen({navigation, route}: ScreenProps<'Scanner'>) {
         plan.entries.length > 0 && (
           <Button
             label={count > 0 ? t('cart.review', {count}) : t('cart.open')}
-            onPress={() => navigation.navigate('Cart', undefined, {pop: true})}
+            onPress={() =>
+              navigation.navigate(RouteName.Cart, undefined, {pop: true})
+            }
           />
         )
       }>

@@ -1,13 +1,14 @@
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenDefinition} from '../../navigation/types';
 import {CartScreen} from './CartScreen';
 import {ScannerScreen} from './ScannerScreen';
 
 export type CartRoutes = {
-  Scanner: {mode?: 'checkout' | 'return'} | undefined;
-  Cart: undefined;
+  [RouteName.Scanner]: {mode?: 'checkout' | 'return'} | undefined;
+  [RouteName.Cart]: undefined;
 };
 
 export const CART_SCREENS: ScreenDefinition[] = [
-  {name: 'Scanner', component: ScannerScreen, path: 'scan'},
-  {name: 'Cart', component: CartScreen, path: 'cart'},
+  {name: RouteName.Scanner, component: ScannerScreen, path: 'scan'},
+  {name: RouteName.Cart, component: CartScreen, path: 'cart'},
 ];

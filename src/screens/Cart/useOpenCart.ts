@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../components';
 import type {Cart} from '../../domain/cart';
 import {useSession} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {cartActions} from './cart.slice';
 
 type CartContent = Pick<Cart, 'mode' | 'itemIds'> & Partial<Cart>;
@@ -28,7 +29,7 @@ export function useOpenCart() {
       }));
     if (canReplace) {
       store.dispatch(cartActions.resetCart(content));
-      navigation.navigate('Cart');
+      navigation.navigate(RouteName.Cart);
     }
   };
 
@@ -40,7 +41,7 @@ export function useOpenCart() {
       return replaceCart({mode, itemIds: [itemId]});
     }
     store.dispatch(cartActions.addItem(itemId));
-    navigation.navigate('Cart');
+    navigation.navigate(RouteName.Cart);
   };
 
   return {addToCart, replaceCart};

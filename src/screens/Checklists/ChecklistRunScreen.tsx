@@ -21,6 +21,7 @@ import {
   usePersonName,
   useRecord,
 } from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {
   deleteChecklistRun,
@@ -33,7 +34,7 @@ import {getTargetName} from './targetName';
 export function ChecklistRunScreen({
   navigation,
   route,
-}: ScreenProps<'ChecklistRun'>) {
+}: ScreenProps<RouteName.ChecklistRun>) {
   const {t} = useTranslation();
   const {runId} = route.params;
   const run = useRecord('checklistRuns', runId);
@@ -49,8 +50,10 @@ export function ChecklistRunScreen({
   const isForShoot = run.targetType === 'shoot';
   const openTarget = () =>
     isForShoot
-      ? navigation.navigate('ShootDetail', {shootId: run.targetId})
-      : navigation.navigate('CheckoutDetail', {checkoutId: run.targetId});
+      ? navigation.navigate(RouteName.ShootDetail, {shootId: run.targetId})
+      : navigation.navigate(RouteName.CheckoutDetail, {
+          checkoutId: run.targetId,
+        });
 
   const confirmDeletion = async () => {
     const isDeleted = await deleteRecord(deleteChecklistRun({runId}), {

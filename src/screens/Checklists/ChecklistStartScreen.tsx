@@ -13,6 +13,7 @@ import {
 } from '../../components';
 import type {ChecklistTemplate} from '../../domain/checklists';
 import {useEnqueue} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {startChecklistRun} from '../../sync/operations/checklists.operations';
 import {generateId} from '../../utils/ids';
@@ -22,7 +23,7 @@ import {useTemplates} from './useTemplates';
 export function ChecklistStartScreen({
   navigation,
   route,
-}: ScreenProps<'ChecklistStart'>) {
+}: ScreenProps<RouteName.ChecklistStart>) {
   const {t} = useTranslation();
   const enqueue = useEnqueue();
   const templates = useTemplates();
@@ -44,14 +45,14 @@ export function ChecklistStartScreen({
     const runId = generateId();
     const run = {id: runId, templateId: id, snapshot: {name, steps}, ...target};
     if (await enqueue(startChecklistRun(run))) {
-      navigation.replace('ChecklistRun', {runId});
+      navigation.replace(RouteName.ChecklistRun, {runId});
     } else {
       setIsStarting(false);
     }
   };
   const newTemplateAction = {
     label: t('checklists.newTemplate'),
-    onPress: () => navigation.navigate('ChecklistTemplateEdit'),
+    onPress: () => navigation.navigate(RouteName.ChecklistTemplateEdit),
   };
 
   return (

@@ -20,6 +20,7 @@ import {
 } from '../../domain/checklists';
 import {sortOldestFirst} from '../../domain/chronology';
 import {useCollection, useIsPending} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {flattenSections} from '../../utils/listSections';
 import {RunRow} from './RunRow';
@@ -27,7 +28,9 @@ import {useTemplates} from './useTemplates';
 
 const VIEWS = ['runs', 'templates'] as const;
 
-export function ChecklistsScreen({navigation}: ScreenProps<'Checklists'>) {
+export function ChecklistsScreen({
+  navigation,
+}: ScreenProps<RouteName.Checklists>) {
   const {t} = useTranslation();
   const [view, setView] = useState<(typeof VIEWS)[number]>('runs');
   const templates = useTemplates();
@@ -37,11 +40,11 @@ export function ChecklistsScreen({navigation}: ScreenProps<'Checklists'>) {
     view === 'runs'
       ? {
           label: t('checklists.start'),
-          onPress: () => navigation.navigate('ChecklistStart'),
+          onPress: () => navigation.navigate(RouteName.ChecklistStart),
         }
       : {
           label: t('checklists.newTemplate'),
-          onPress: () => navigation.navigate('ChecklistTemplateEdit'),
+          onPress: () => navigation.navigate(RouteName.ChecklistTemplateEdit),
         };
 
   return (
@@ -113,7 +116,9 @@ function TemplateRow({template}: {template: ChecklistTemplate}) {
       leading={<IconTile icon={ListChecks} />}
       trailing={isPending && <PendingPill />}
       onPress={() =>
-        navigation.navigate('ChecklistTemplateEdit', {templateId: template.id})
+        navigation.navigate(RouteName.ChecklistTemplateEdit, {
+          templateId: template.id,
+        })
       }
     />
   );

@@ -4,6 +4,7 @@ import {Card, RowCard, SectionHeader, Text} from '../../components';
 import {type ChecklistTarget, runsByTarget} from '../../domain/checklists';
 import {sortOldestFirst} from '../../domain/chronology';
 import {useDataSelector} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {RunRow} from './RunRow';
 
 /** The checklists of a shoot or a checkout. */
@@ -20,7 +21,10 @@ export function ChecklistsSection({targetType, targetId}: ChecklistTarget) {
         action={{
           label: t('common.add'),
           onPress: () =>
-            navigation.navigate('ChecklistStart', {targetType, targetId}),
+            navigation.navigate(RouteName.ChecklistStart, {
+              targetType,
+              targetId,
+            }),
         }}
       />
       {runs.length === 0 ? (

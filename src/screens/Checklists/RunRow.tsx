@@ -15,6 +15,7 @@ import {
   isRunComplete,
 } from '../../domain/checklists';
 import {useDataSelector, useIsPending} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {spacing} from '../../theme';
 import {getTargetName} from './targetName';
 
@@ -28,7 +29,9 @@ export function RunRow({
   const navigation = useNavigation();
   return (
     <Touchable
-      onPress={() => navigation.navigate('ChecklistRun', {runId: run.id})}
+      onPress={() =>
+        navigation.navigate(RouteName.ChecklistRun, {runId: run.id})
+      }
       style={styles.row}>
       <RunProgress run={run} hasTarget={hasTarget} />
     </Touchable>

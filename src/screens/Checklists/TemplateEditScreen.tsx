@@ -10,6 +10,7 @@ import {
   Screen,
 } from '../../components';
 import {useDeleteRecord, useRecord} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {deleteChecklistTemplate} from '../../sync/operations/checklists.operations';
 import {StepsEditor} from './StepsEditor';
@@ -17,7 +18,7 @@ import {type TemplateFormOptions, useTemplateForm} from './useTemplateForm';
 
 export function TemplateEditScreen({
   route,
-}: ScreenProps<'ChecklistTemplateEdit'>) {
+}: ScreenProps<RouteName.ChecklistTemplateEdit>) {
   const {t} = useTranslation();
   const {templateId, operationId} = route.params ?? {};
   const template = useRecord('checklistTemplates', templateId);

@@ -1,4 +1,5 @@
 import type {ChecklistTarget} from '../../domain/checklists';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenDefinition} from '../../navigation/types';
 import {
   createChecklistTemplate,
@@ -11,27 +12,27 @@ import {ChecklistStartScreen} from './ChecklistStartScreen';
 import {TemplateEditScreen} from './TemplateEditScreen';
 
 export type ChecklistsRoutes = {
-  Checklists: undefined;
-  ChecklistRun: {runId: string};
-  ChecklistStart: ChecklistTarget | undefined;
-  ChecklistTemplateEdit:
+  [RouteName.Checklists]: undefined;
+  [RouteName.ChecklistRun]: {runId: string};
+  [RouteName.ChecklistStart]: ChecklistTarget | undefined;
+  [RouteName.ChecklistTemplateEdit]:
     {templateId?: string; operationId?: string} | undefined;
 };
 
 export const CHECKLISTS_SCREENS: ScreenDefinition[] = [
-  {name: 'Checklists', component: ChecklistsScreen, path: 'checklists'},
+  {name: RouteName.Checklists, component: ChecklistsScreen, path: 'checklists'},
   {
-    name: 'ChecklistRun',
+    name: RouteName.ChecklistRun,
     component: ChecklistRunScreen,
     path: 'checklists/:runId',
   },
   {
-    name: 'ChecklistStart',
+    name: RouteName.ChecklistStart,
     component: ChecklistStartScreen,
     path: 'start-checklist',
   },
   {
-    name: 'ChecklistTemplateEdit',
+    name: RouteName.ChecklistTemplateEdit,
     component: TemplateEditScreen,
     path: 'edit-checklist-template/:templateId?',
     getParamsToReopen: createReopenParamsGetter(

@@ -5,6 +5,7 @@ import {Avatar, ListRow} from '../../components';
 import {findPerson} from '../../domain/people';
 import type {Checkout} from '../../domain/records';
 import {useDataSelector, useRecord} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {formatRelativeDate} from '../../utils/dates';
 import {CheckoutStatusPill} from './CheckoutStatusPill';
 
@@ -49,7 +50,7 @@ export const CheckoutRow = memo(function CheckoutRowView({
       leading={<Avatar name={assigneeName} />}
       trailing={<CheckoutStatusPill checkout={checkout} />}
       onPress={() =>
-        navigation.navigate('CheckoutDetail', {checkoutId: checkout.id})
+        navigation.navigate(RouteName.CheckoutDetail, {checkoutId: checkout.id})
       }
     />
   );

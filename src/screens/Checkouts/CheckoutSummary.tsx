@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Avatar, ListRow, RowCard, SelectRow} from '../../components';
 import type {Checkout} from '../../domain/records';
 import {useRecord} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {formatDateTime} from '../../utils/dates';
 import {useAssigneeName} from './CheckoutRow';
 import {CheckoutStatusPill} from './CheckoutStatusPill';
@@ -31,7 +32,9 @@ export function CheckoutSummary({
         leading={<Avatar name={assigneeName} />}
         trailing={<CheckoutStatusPill checkout={checkout} />}
         onPress={() =>
-          navigation.navigate('PersonDetail', {personId: checkout.assigneeId})
+          navigation.navigate(RouteName.PersonDetail, {
+            personId: checkout.assigneeId,
+          })
         }
       />
       {shoot && (
@@ -40,7 +43,7 @@ export function CheckoutSummary({
           label={t('common.shoot')}
           value={shoot.name}
           onPress={() =>
-            navigation.navigate('ShootDetail', {shootId: shoot.id})
+            navigation.navigate(RouteName.ShootDetail, {shootId: shoot.id})
           }
         />
       )}

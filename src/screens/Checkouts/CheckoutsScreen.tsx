@@ -9,11 +9,15 @@ import {
   Skeleton,
   SyncPill,
 } from '../../components';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {CheckoutRow} from './CheckoutRow';
 import {CHECKOUT_FILTERS, useCheckoutList} from './useCheckoutList';
 
-export function CheckoutsScreen({navigation, route}: ScreenProps<'Checkouts'>) {
+export function CheckoutsScreen({
+  navigation,
+  route,
+}: ScreenProps<RouteName.Checkouts>) {
   const {t} = useTranslation();
   const filter =
     CHECKOUT_FILTERS.find(name => name === route.params?.filter) ?? 'mine';
@@ -37,7 +41,7 @@ export function CheckoutsScreen({navigation, route}: ScreenProps<'Checkouts'>) {
         action={{
           label: t('checkouts.scanGear'),
           icon: ScanLine,
-          onPress: () => navigation.navigate('Scanner'),
+          onPress: () => navigation.navigate(RouteName.Scanner),
         }}
       />
     );

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import {useTranslation} from 'react-i18next';
 import {HeaderButton} from '../../components';
+import {RouteName} from '../../navigation/routeNames';
 
 export function ManifestButton({checkoutId}: {checkoutId: string}) {
   const {t} = useTranslation();
@@ -10,7 +11,7 @@ export function ManifestButton({checkoutId}: {checkoutId: string}) {
     <HeaderButton
       icon={FileText}
       label={t('checkouts.manifest')}
-      onPress={() => navigation.navigate('Manifest', {checkoutId})}
+      onPress={() => navigation.navigate(RouteName.Manifest, {checkoutId})}
     />
   );
 }

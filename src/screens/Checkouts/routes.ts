@@ -1,16 +1,18 @@
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenDefinition} from '../../navigation/types';
 import {CheckoutDetailScreen} from './CheckoutDetailScreen';
 import {CheckoutsScreen} from './CheckoutsScreen';
 
 export type CheckoutsRoutes = {
-  Checkouts: {filter?: 'mine' | 'all' | 'overdue' | 'closed'} | undefined;
-  CheckoutDetail: {checkoutId: string};
+  [RouteName.Checkouts]:
+    {filter?: 'mine' | 'all' | 'overdue' | 'closed'} | undefined;
+  [RouteName.CheckoutDetail]: {checkoutId: string};
 };
 
 export const CHECKOUTS_SCREENS: ScreenDefinition[] = [
-  {name: 'Checkouts', component: CheckoutsScreen, path: 'checkouts'},
+  {name: RouteName.Checkouts, component: CheckoutsScreen, path: 'checkouts'},
   {
-    name: 'CheckoutDetail',
+    name: RouteName.CheckoutDetail,
     component: CheckoutDetailScreen,
     path: 'checkouts/:checkoutId',
   },

@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 import {ActionSheet} from '../../components';
 import {useDeleteRecord} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {deleteComment} from '../../sync/operations/comments.operations';
 
 interface CommentActionSheetProps {
@@ -35,7 +36,8 @@ export function CommentActionSheet({
         canEdit && {
           icon: Pencil,
           label: t('comments.edit'),
-          onPress: () => navigation.navigate('CommentEdit', {commentId}),
+          onPress: () =>
+            navigation.navigate(RouteName.CommentEdit, {commentId}),
         },
         {
           icon: Trash,

@@ -15,6 +15,7 @@ import {
   useEnqueue,
   useRecord,
 } from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {updateComment} from '../../sync/operations/comments.operations';
 import {hasChanges, pickChanges} from '../../utils/forms';
@@ -22,7 +23,7 @@ import {MAX_TEXT_LENGTH} from '../../utils/validation';
 import {MentionSuggestions} from './MentionSuggestions';
 import {useCommentDraft} from './useCommentDraft';
 
-export function CommentEditScreen({route}: ScreenProps<'CommentEdit'>) {
+export function CommentEditScreen({route}: ScreenProps<RouteName.CommentEdit>) {
   const {t} = useTranslation();
   const comment = useRecord('comments', route.params.commentId);
   if (!comment) {

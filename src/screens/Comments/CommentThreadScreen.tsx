@@ -17,6 +17,7 @@ import {
 import type {CommentParent} from '../../domain/comments';
 import {notificationsByTarget} from '../../domain/notifications';
 import {useDataSelector, useIsForeground} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {useColors} from '../../theme';
 import {useMarkRead} from '../Notifications/useMarkRead';
@@ -29,7 +30,9 @@ import {useScrollToEnd} from './useScrollToEnd';
 const PAGE_SIZE = 30;
 const PARENT_ICONS = {shoot: Clapperboard, task: SquareCheck, ticket: Wrench};
 
-export function CommentThreadScreen({route}: ScreenProps<'CommentThread'>) {
+export function CommentThreadScreen({
+  route,
+}: ScreenProps<RouteName.CommentThread>) {
   const {t} = useTranslation();
   const {parentType, parentId} = route.params;
   const subject = useDataSelector(data =>
@@ -81,9 +84,11 @@ function ParentCard({
   const colors = useColors();
   const navigation = useNavigation();
   const openParent = {
-    shoot: () => navigation.navigate('ShootDetail', {shootId: parentId}),
-    task: () => navigation.navigate('TaskDetail', {taskId: parentId}),
-    ticket: () => navigation.navigate('RepairDetail', {ticketId: parentId}),
+    shoot: () =>
+      navigation.navigate(RouteName.ShootDetail, {shootId: parentId}),
+    task: () => navigation.navigate(RouteName.TaskDetail, {taskId: parentId}),
+    ticket: () =>
+      navigation.navigate(RouteName.RepairDetail, {ticketId: parentId}),
   }[parentType];
   return (
     <RowCard>

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {SectionHeader} from '../../components';
 import type {CommentParent} from '../../domain/comments';
+import {RouteName} from '../../navigation/routeNames';
 import {CommentsCard} from './CommentsCard';
 import {useComments} from './useComments';
 
@@ -14,7 +15,8 @@ export function CommentsSection({parentType, parentId}: CommentParent) {
   const comments = useComments(parentId);
   const seeAllAction = {
     label: t('comments.seeAll', {count: comments.length}),
-    onPress: () => navigation.navigate('CommentThread', {parentType, parentId}),
+    onPress: () =>
+      navigation.navigate(RouteName.CommentThread, {parentType, parentId}),
   };
   return (
     <>

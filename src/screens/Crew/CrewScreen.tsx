@@ -15,16 +15,17 @@ import {
 } from '../../components';
 import {isMember, searchPeople} from '../../domain/crew';
 import {useCollection} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {buildSection} from '../../utils/sections';
 import {PersonRow} from './PersonRow';
 
-export function CrewScreen({navigation}: ScreenProps<'Crew'>) {
+export function CrewScreen({navigation}: ScreenProps<RouteName.Crew>) {
   const {t} = useTranslation();
   const members = useCollection('members');
   const outsideCrew = useCollection('outsideCrew');
   const [query, setQuery] = useState('');
-  const addPerson = () => navigation.navigate('OutsideCrewEdit');
+  const addPerson = () => navigation.navigate(RouteName.OutsideCrewEdit);
 
   const rows = useMemo(() => {
     const roleLabels = {
@@ -67,7 +68,7 @@ export function CrewScreen({navigation}: ScreenProps<'Crew'>) {
         <PersonRow
           person={person}
           onPress={() =>
-            navigation.navigate('PersonDetail', {personId: person.id})
+            navigation.navigate(RouteName.PersonDetail, {personId: person.id})
           }
         />
       )}

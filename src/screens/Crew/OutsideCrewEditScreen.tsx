@@ -11,13 +11,16 @@ import {
 } from '../../components';
 import {itemsByHolder} from '../../domain/inventory';
 import {useDataSelector, useRecord} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {
   type OutsideCrewFormOptions,
   useOutsideCrewForm,
 } from './useOutsideCrewForm';
 
-export function OutsideCrewEditScreen({route}: ScreenProps<'OutsideCrewEdit'>) {
+export function OutsideCrewEditScreen({
+  route,
+}: ScreenProps<RouteName.OutsideCrewEdit>) {
   const {t} = useTranslation();
   const {crewId, ...options} = route.params ?? {};
   const person = useRecord('outsideCrew', crewId);

@@ -14,6 +14,7 @@ import {isMember} from '../../domain/crew';
 import type {Item} from '../../domain/records';
 import {compareByStart, type Shoot, shootsByPerson} from '../../domain/shoots';
 import {useCollection, useToday} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {buildSection} from '../../utils/sections';
 import {ShootRow} from '../Shoots/ShootRow';
@@ -25,7 +26,7 @@ import {usePeople} from './usePeople';
 export function PersonDetailScreen({
   navigation,
   route,
-}: ScreenProps<'PersonDetail'>) {
+}: ScreenProps<RouteName.PersonDetail>) {
   const {t} = useTranslation();
   const {personId} = route.params;
   const [person] = usePeople([personId]);
@@ -62,7 +63,7 @@ export function PersonDetailScreen({
             icon={Pencil}
             label={t('crew.editPerson')}
             onPress={() =>
-              navigation.navigate('OutsideCrewEdit', {crewId: personId})
+              navigation.navigate(RouteName.OutsideCrewEdit, {crewId: personId})
             }
           />
         )

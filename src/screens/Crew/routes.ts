@@ -1,3 +1,4 @@
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenDefinition} from '../../navigation/types';
 import {CrewScreen} from './CrewScreen';
 import {OutsideCrewEditScreen} from './OutsideCrewEditScreen';
@@ -5,18 +6,22 @@ import {getOutsideCrewEditParams} from './outsideCrewForm';
 import {PersonDetailScreen} from './PersonDetailScreen';
 
 export type CrewRoutes = {
-  Crew: undefined;
-  PersonDetail: {personId: string};
+  [RouteName.Crew]: undefined;
+  [RouteName.PersonDetail]: {personId: string};
   /** `newId` is the id that a new person gets. */
-  OutsideCrewEdit:
+  [RouteName.OutsideCrewEdit]:
     {crewId?: string; newId?: string; operationId?: string} | undefined;
 };
 
 export const CREW_SCREENS: ScreenDefinition[] = [
-  {name: 'Crew', component: CrewScreen, path: 'crew'},
-  {name: 'PersonDetail', component: PersonDetailScreen, path: 'crew/:personId'},
+  {name: RouteName.Crew, component: CrewScreen, path: 'crew'},
   {
-    name: 'OutsideCrewEdit',
+    name: RouteName.PersonDetail,
+    component: PersonDetailScreen,
+    path: 'crew/:personId',
+  },
+  {
+    name: RouteName.OutsideCrewEdit,
     component: OutsideCrewEditScreen,
     path: 'edit-crew/:crewId?',
     getParamsToReopen: getOutsideCrewEditParams,

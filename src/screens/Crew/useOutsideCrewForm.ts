@@ -9,6 +9,7 @@ import {
   useEnqueue,
   usePendingOp,
 } from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {openScreen} from '../../navigation/tabs';
 import {
   createOutsideCrew,
@@ -75,7 +76,7 @@ export function useOutsideCrewForm({
       message: t('crew.delete.message'),
     });
     if (isDeleted) {
-      leave(() => openScreen(navigation, 'Crew'));
+      leave(() => openScreen(navigation, RouteName.Crew));
     }
   };
 

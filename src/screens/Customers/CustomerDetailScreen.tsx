@@ -13,6 +13,7 @@ import {
 import {searchQuotes, searchSales} from '../../domain/office';
 import type {Quote, Sale} from '../../domain/quotes';
 import {useCollection, useDeleteRecord, useRecord} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {deleteCustomer} from '../../sync/operations/customers.operations';
 import {flattenSections} from '../../utils/listSections';
@@ -45,7 +46,7 @@ function useCustomerRows(customerId: string): (Quote | Sale | string)[] {
 export function CustomerDetailScreen({
   navigation,
   route,
-}: ScreenProps<'CustomerDetail'>) {
+}: ScreenProps<RouteName.CustomerDetail>) {
   const {t} = useTranslation();
   const {customerId} = route.params;
   const customer = useRecord('customers', customerId);
@@ -74,7 +75,9 @@ export function CustomerDetailScreen({
           <HeaderButton
             icon={Pencil}
             label={t('customers.edit')}
-            onPress={() => navigation.navigate('CustomerEdit', {customerId})}
+            onPress={() =>
+              navigation.navigate(RouteName.CustomerEdit, {customerId})
+            }
           />
         }
         listHeader={<CustomerCard customer={customer} />}
@@ -107,7 +110,9 @@ export function CustomerDetailScreen({
               icon={Plus}
               label={t('sales.sale')}
               accessibilityLabel={t('sales.new')}
-              onPress={() => navigation.navigate('SaleEdit', {customerId})}
+              onPress={() =>
+                navigation.navigate(RouteName.SaleEdit, {customerId})
+              }
             />
             <Button
               icon={Plus}

@@ -10,6 +10,7 @@ import {
 } from '../../components';
 import type {Customer} from '../../domain/office';
 import {usePendingOp, useRecord, useRecordForm} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {
   createCustomer,
@@ -24,7 +25,9 @@ import {
   toCustomerValues,
 } from './customerForm';
 
-export function CustomerEditScreen({route}: ScreenProps<'CustomerEdit'>) {
+export function CustomerEditScreen({
+  route,
+}: ScreenProps<RouteName.CustomerEdit>) {
   const {t} = useTranslation();
   const {customerId, operationId} = route.params ?? {};
   const customer = useRecord('customers', customerId);

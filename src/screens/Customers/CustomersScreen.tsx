@@ -12,10 +12,13 @@ import {
 } from '../../components';
 import {searchCustomers} from '../../domain/office';
 import {useCollection} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {CustomerRow} from './CustomerRow';
 
-export function CustomersScreen({navigation}: ScreenProps<'Customers'>) {
+export function CustomersScreen({
+  navigation,
+}: ScreenProps<RouteName.Customers>) {
   const {t} = useTranslation();
   const customers = useCollection('customers');
   const [query, setQuery] = useState('');
@@ -24,9 +27,10 @@ export function CustomersScreen({navigation}: ScreenProps<'Customers'>) {
     [customers, query],
   );
 
-  const addCustomer = () => navigation.navigate('CustomerEdit');
+  const addCustomer = () => navigation.navigate(RouteName.CustomerEdit);
   const openCustomer = useCallback(
-    (customerId: string) => navigation.navigate('CustomerDetail', {customerId}),
+    (customerId: string) =>
+      navigation.navigate(RouteName.CustomerDetail, {customerId}),
     [navigation],
   );
 

@@ -1,3 +1,4 @@
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenDefinition} from '../../navigation/types';
 import {
   createCustomer,
@@ -9,26 +10,27 @@ import {CustomerEditScreen} from './CustomerEditScreen';
 import {CustomersScreen} from './CustomersScreen';
 
 export type CustomersRoutes = {
-  Customers: undefined;
-  CustomerDetail: {customerId: string};
-  CustomerEdit: {customerId?: string; operationId?: string} | undefined;
+  [RouteName.Customers]: undefined;
+  [RouteName.CustomerDetail]: {customerId: string};
+  [RouteName.CustomerEdit]:
+    {customerId?: string; operationId?: string} | undefined;
 };
 
 export const CUSTOMERS_SCREENS: ScreenDefinition[] = [
   {
-    name: 'Customers',
+    name: RouteName.Customers,
     component: CustomersScreen,
     path: 'customers',
     isAdminOnly: true,
   },
   {
-    name: 'CustomerDetail',
+    name: RouteName.CustomerDetail,
     component: CustomerDetailScreen,
     path: 'customers/:customerId',
     isAdminOnly: true,
   },
   {
-    name: 'CustomerEdit',
+    name: RouteName.CustomerEdit,
     component: CustomerEditScreen,
     path: 'edit-customer/:customerId?',
     isAdminOnly: true,

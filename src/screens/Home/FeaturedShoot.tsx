@@ -13,6 +13,7 @@ import {
 import {getNextKitAction} from '../../domain/kitProgress';
 import {countDays, getDayNumber, type Shoot} from '../../domain/shoots';
 import {useIsNarrow, useToday} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {spacing, useColors} from '../../theme';
 import {formatDateRange} from '../../utils/dates';
 import {usePeople} from '../Crew/usePeople';
@@ -30,7 +31,7 @@ export function FeaturedShoot({shoot}: {shoot: Shoot}) {
   const dayCount = countDays(shoot);
   const nextAction = getNextKitAction(kits, shoot, today);
   const openShoot = () =>
-    navigation.navigate('ShootDetail', {shootId: shoot.id});
+    navigation.navigate(RouteName.ShootDetail, {shootId: shoot.id});
 
   const schedule = dayNumber
     ? [
@@ -89,7 +90,7 @@ export function FeaturedShoot({shoot}: {shoot: Shoot}) {
             name: nextAction.kit.name,
           })}
           onPress={() =>
-            navigation.navigate('ShootKit', {
+            navigation.navigate(RouteName.ShootKit, {
               shootId: shoot.id,
               kitId: nextAction.kit.id,
               action: nextAction.action,

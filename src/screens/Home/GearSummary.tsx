@@ -6,6 +6,7 @@ import {Text, Touchable} from '../../components';
 import {isOverdue} from '../../domain/checkouts';
 import {countItemsByStatus, itemsByHolder} from '../../domain/inventory';
 import {useCollection, useCurrentMember, useNow} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {openScreen} from '../../navigation/tabs';
 import {spacing, useColors} from '../../theme';
 import {formatNumber} from '../../utils/numbers';
@@ -64,18 +65,22 @@ export function GearSummary() {
       <Figure
         count={itemsByHolder.find(items, member.id).length}
         label={t('home.withMe')}
-        onPress={() => openScreen(navigation, 'Checkouts', {filter: 'mine'})}
+        onPress={() =>
+          openScreen(navigation, RouteName.Checkouts, {filter: 'mine'})
+        }
       />
       <RingDial
         availableCount={statusCounts.get('available') ?? 0}
         outCount={statusCounts.get('checked_out') ?? 0}
         repairCount={statusCounts.get('in_repair') ?? 0}
-        onPress={() => openScreen(navigation, 'Inventory')}
+        onPress={() => openScreen(navigation, RouteName.Inventory)}
       />
       <Figure
         count={overdueCount}
         label={t('home.overdue')}
-        onPress={() => openScreen(navigation, 'Checkouts', {filter: 'overdue'})}
+        onPress={() =>
+          openScreen(navigation, RouteName.Checkouts, {filter: 'overdue'})
+        }
       />
     </View>
   );

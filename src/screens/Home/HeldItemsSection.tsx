@@ -11,6 +11,7 @@ import {
   SectionHeader,
 } from '../../components';
 import {useCurrentMember} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {openScreen} from '../../navigation/tabs';
 import {spacing} from '../../theme';
 import {useOpenCart} from '../Cart/useOpenCart';
@@ -34,7 +35,7 @@ export function HeldItemsSection() {
             title={t('home.nothingHeld.title')}
             subtitle={t('home.nothingHeld.hint')}
             leading={<IconTile icon={ScanLine} />}
-            onPress={() => navigation.navigate('Scanner')}
+            onPress={() => navigation.navigate(RouteName.Scanner)}
           />
         </RowCard>
       </>
@@ -47,7 +48,8 @@ export function HeldItemsSection() {
         title={t('home.withMe')}
         action={{
           label: t('common.seeAll'),
-          onPress: () => openScreen(navigation, 'Checkouts', {filter: 'mine'}),
+          onPress: () =>
+            openScreen(navigation, RouteName.Checkouts, {filter: 'mine'}),
         }}
       />
       <RowCard>

@@ -18,6 +18,7 @@ import {
   useDataSelector,
   useToday,
 } from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {openScreen} from '../../navigation/tabs';
 import {spacing} from '../../theme';
 import {ShootRow} from '../Shoots/ShootRow';
@@ -72,7 +73,7 @@ export function TodaySection() {
       action={{
         label: t('shoots.newShoot'),
         variant: 'secondary',
-        onPress: () => navigation.navigate('ShootEdit'),
+        onPress: () => navigation.navigate(RouteName.ShootEdit),
       }}
     />
   ) : (
@@ -81,7 +82,7 @@ export function TodaySection() {
       hint={t('home.welcome.hint')}
       action={{
         label: t('home.welcome.action'),
-        onPress: () => navigation.navigate('ItemEdit'),
+        onPress: () => navigation.navigate(RouteName.ItemEdit),
       }}
     />
   );
@@ -98,7 +99,7 @@ export function TodaySection() {
             title={t('home.alsoToday')}
             action={{
               label: t('common.seeAll'),
-              onPress: () => openScreen(navigation, 'Shoots'),
+              onPress: () => openScreen(navigation, RouteName.Shoots),
             }}
           />
           <RowCard>

@@ -1,10 +1,11 @@
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenDefinition} from '../../navigation/types';
 import {HomeScreen} from './HomeScreen';
 
 export type HomeRoutes = {
-  Home: undefined;
+  [RouteName.Home]: undefined;
 };
 
 export const HOME_SCREENS: ScreenDefinition[] = [
-  {name: 'Home', component: HomeScreen, path: ''},
+  {name: RouteName.Home, component: HomeScreen, path: ''},
 ];

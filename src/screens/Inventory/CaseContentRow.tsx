@@ -3,6 +3,7 @@ import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ItemRow} from '../../components';
 import {useIsNarrow, usePersonName, useRecord} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 
 interface CaseContentRowProps extends ComponentProps<typeof ItemRow> {
   caseId: string;
@@ -35,7 +36,9 @@ export function CaseContentRow({
       trailing={isStatusInline ? null : undefined}
       // On the case's own screen, `navigate` would replace the case instead of covering it.
       onPress={() =>
-        navigation.dispatch(StackActions.push('ItemDetail', {itemId: item.id}))
+        navigation.dispatch(
+          StackActions.push(RouteName.ItemDetail, {itemId: item.id}),
+        )
       }
       {...rowProps}
     />

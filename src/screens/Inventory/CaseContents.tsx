@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, ListRow, Rows} from '../../components';
+import {RouteName} from '../../navigation/routeNames';
 import {CaseContentRow} from './CaseContentRow';
 import {useCaseContents} from './useCaseContents';
 
@@ -34,7 +35,9 @@ export function CaseContents({caseId, maxRowCount = 24}: CaseContentsProps) {
           <Button
             variant="plain"
             label={t('inventory.case.seeAll', {count: contents.length})}
-            onPress={() => navigation.navigate('CaseContents', {caseId})}
+            onPress={() =>
+              navigation.navigate(RouteName.CaseContents, {caseId})
+            }
           />
         )}
       </Rows>

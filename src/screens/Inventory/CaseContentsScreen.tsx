@@ -14,6 +14,7 @@ import {
 import {wouldFormCycle} from '../../domain/cases';
 import type {Item} from '../../domain/records';
 import {useCollection, useEnqueue} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {
   packItems,
@@ -26,7 +27,7 @@ import {useCaseContents} from './useCaseContents';
 export function CaseContentsScreen({
   navigation,
   route,
-}: ScreenProps<'CaseContents'>) {
+}: ScreenProps<RouteName.CaseContents>) {
   const {t} = useTranslation();
   const {caseId} = route.params;
   const items = useCollection('items');
@@ -83,7 +84,7 @@ export function CaseContentsScreen({
           <Button
             icon={ScanLine}
             label={t('inventory.case.packByScanning')}
-            onPress={() => navigation.navigate('PackCase', {caseId})}
+            onPress={() => navigation.navigate(RouteName.PackCase, {caseId})}
           />
         }
       />

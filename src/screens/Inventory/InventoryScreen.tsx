@@ -13,11 +13,14 @@ import {
 import {searchItems} from '../../domain/inventory';
 import type {Item} from '../../domain/records';
 import {useCollection} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {InventoryFilters, NO_FILTER} from './InventoryFilters';
 import {InventoryRow} from './InventoryRow';
 
-export function InventoryScreen({navigation}: ScreenProps<'Inventory'>) {
+export function InventoryScreen({
+  navigation,
+}: ScreenProps<RouteName.Inventory>) {
   const {t} = useTranslation();
   const items = useCollection('items');
   const [query, setQuery] = useState('');
@@ -35,7 +38,7 @@ export function InventoryScreen({navigation}: ScreenProps<'Inventory'>) {
     );
   }, [items, query, filter]);
 
-  const addItem = () => navigation.navigate('ItemEdit');
+  const addItem = () => navigation.navigate(RouteName.ItemEdit);
   const clearFilters = () => {
     setQuery('');
     setFilter(NO_FILTER);

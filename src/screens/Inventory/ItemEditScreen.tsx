@@ -10,6 +10,7 @@ import {
   Screen,
 } from '../../components';
 import {useRecord} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {PhotoField} from '../Photos/PhotoField';
 import {closeRecordScreens} from './closeRecordScreens';
@@ -18,7 +19,7 @@ import {ItemIdentityFields, ItemValueFields} from './ItemFields';
 import {ItemManagement} from './ItemManagement';
 import {type ItemFormOptions, useItemForm} from './useItemForm';
 
-export function ItemEditScreen({route}: ScreenProps<'ItemEdit'>) {
+export function ItemEditScreen({route}: ScreenProps<RouteName.ItemEdit>) {
   const {t} = useTranslation();
   const {itemId, ...options} = route.params ?? {};
   const item = useRecord('items', itemId);
@@ -34,7 +35,7 @@ function ItemEditor(props: ItemFormOptions) {
   const {form, itemId, photo, extraCodes, leave} = useItemForm(props);
 
   const closeItemScreens = () =>
-    leave(() => closeRecordScreens(navigation, 'ItemDetail'));
+    leave(() => closeRecordScreens(navigation, RouteName.ItemDetail));
 
   return (
     <Screen

@@ -12,6 +12,7 @@ import {
 } from '../../components';
 import {wouldFormCycle} from '../../domain/cases';
 import {useCollection, useEnqueue} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {packItems} from '../../sync/operations/itemCommands.operations';
 import {UnpackButton} from './UnpackButton';
@@ -25,7 +26,10 @@ interface PackedEntry {
 }
 
 /** Each scan is saved at once, so leaving the screen loses nothing. */
-export function PackCaseScreen({navigation, route}: ScreenProps<'PackCase'>) {
+export function PackCaseScreen({
+  navigation,
+  route,
+}: ScreenProps<RouteName.PackCase>) {
   const {t} = useTranslation();
   const {caseId} = route.params;
   const items = useCollection('items');

@@ -14,6 +14,7 @@ import {
 import {isStorableCode} from '../../domain/codes';
 import type {Item} from '../../domain/records';
 import {useEnqueue} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {
   addItemCode,
   linkNfcTag,
@@ -36,7 +37,7 @@ export function UnknownCodeActions({scan, onDone}: UnknownCodeActionsProps) {
   const openEditor = () => {
     onDone();
     navigation.navigate(
-      'ItemEdit',
+      RouteName.ItemEdit,
       scan.source === 'nfc' ? {nfcUid: scan.code} : {scannedCode: scan.code},
     );
   };

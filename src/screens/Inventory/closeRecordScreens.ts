@@ -1,5 +1,5 @@
 import {type NavigationAction, StackActions} from '@react-navigation/native';
-import type {RouteName} from '../../navigation/types';
+import type {RouteName} from '../../navigation/routeNames';
 
 interface StackNavigation {
   getState(): {routes: readonly {name: string}[]} | undefined;

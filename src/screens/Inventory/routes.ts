@@ -1,3 +1,4 @@
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenDefinition} from '../../navigation/types';
 import {ITEM_DETAIL_SCREENS, type ItemDetailRoutes} from '../ItemDetail/routes';
 import {CaseContentsScreen} from './CaseContentsScreen';
@@ -7,10 +8,10 @@ import {getItemEditParams} from './itemForm';
 import {PackCaseScreen} from './PackCaseScreen';
 
 export type InventoryRoutes = ItemDetailRoutes & {
-  Inventory: undefined;
-  CaseContents: {caseId: string};
-  PackCase: {caseId: string};
-  ItemEdit:
+  [RouteName.Inventory]: undefined;
+  [RouteName.CaseContents]: {caseId: string};
+  [RouteName.PackCase]: {caseId: string};
+  [RouteName.ItemEdit]:
     | {
         itemId?: string;
         scannedCode?: string;
@@ -22,13 +23,21 @@ export type InventoryRoutes = ItemDetailRoutes & {
 
 export const INVENTORY_SCREENS: ScreenDefinition[] = [
   ...ITEM_DETAIL_SCREENS,
-  {name: 'Inventory', component: InventoryScreen, path: 'inventory'},
+  {name: RouteName.Inventory, component: InventoryScreen, path: 'inventory'},
   {
-    name: 'ItemEdit',
+    name: RouteName.ItemEdit,
     component: ItemEditScreen,
     path: 'edit-item/:itemId?',
     getParamsToReopen: getItemEditParams,
   },
-  {name: 'CaseContents', component: CaseContentsScreen, path: 'cases/:caseId'},
-  {name: 'PackCase', component: PackCaseScreen, path: 'cases/:caseId/pack'},
+  {
+    name: RouteName.CaseContents,
+    component: CaseContentsScreen,
+    path: 'cases/:caseId',
+  },
+  {
+    name: RouteName.PackCase,
+    component: PackCaseScreen,
+    path: 'cases/:caseId/pack',
+  },
 ];

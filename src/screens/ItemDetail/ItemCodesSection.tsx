@@ -14,6 +14,7 @@ import {
 } from '../../components';
 import type {Item} from '../../domain/records';
 import {useEnqueue} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {OperationRequest} from '../../sync/operations/defineOperation';
 import {
   removeItemCode,
@@ -64,7 +65,8 @@ export function ItemCodesSection({item}: {item: Item}) {
         title={t('inventory.codes.title')}
         action={{
           label: t('inventory.codes.printLabel'),
-          onPress: () => navigation.navigate('Labels', {itemIds: [item.id]}),
+          onPress: () =>
+            navigation.navigate(RouteName.Labels, {itemIds: [item.id]}),
         }}
       />
       <RowCard>

@@ -8,6 +8,7 @@ import {
   SectionHeader,
 } from '../../components';
 import {useRecord} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {ItemBookingsSection} from '../Bookings/ItemBookingsSection';
 import {CaseContents} from '../Inventory/CaseContents';
@@ -24,7 +25,7 @@ const MAX_CONTENT_ROW_COUNT = 12;
 export function ItemDetailScreen({
   navigation,
   route,
-}: ScreenProps<'ItemDetail'>) {
+}: ScreenProps<RouteName.ItemDetail>) {
   const {t} = useTranslation();
   const {itemId} = route.params;
   const item = useRecord('items', itemId);
@@ -42,7 +43,7 @@ export function ItemDetailScreen({
         <HeaderButton
           icon={Pencil}
           label={t('inventory.editItem')}
-          onPress={() => navigation.navigate('ItemEdit', {itemId})}
+          onPress={() => navigation.navigate(RouteName.ItemEdit, {itemId})}
         />
       }
       footer={<ItemPrimaryAction item={item} />}>
@@ -55,7 +56,7 @@ export function ItemDetailScreen({
             action={{
               label: t('inventory.case.pack'),
               onPress: () =>
-                navigation.navigate('CaseContents', {caseId: itemId}),
+                navigation.navigate(RouteName.CaseContents, {caseId: itemId}),
             }}
           />
           <RowCard>

@@ -1,11 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {ErrorState, ListScreen, Skeleton} from '../../components';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {HistoryNotice} from './HistoryNotice';
 import {ItemEventRow} from './ItemEventRow';
 import {useItemHistory} from './useItemHistory';
 
-export function ItemHistoryScreen({route}: ScreenProps<'ItemHistory'>) {
+export function ItemHistoryScreen({route}: ScreenProps<RouteName.ItemHistory>) {
   const {t} = useTranslation();
   const {events = [], query} = useItemHistory(route.params.itemId);
   const fetchNextPage = () => {

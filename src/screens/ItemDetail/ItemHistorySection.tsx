@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {RowCard, SectionHeader, Skeleton} from '../../components';
+import {RouteName} from '../../navigation/routeNames';
 import {HistoryNotice} from './HistoryNotice';
 import {ItemEventRow} from './ItemEventRow';
 import {useItemHistory} from './useItemHistory';
@@ -13,7 +14,7 @@ export function ItemHistorySection({itemId}: {itemId: string}) {
   const {events, query} = useItemHistory(itemId);
   const seeAllAction = {
     label: t('common.seeAll'),
-    onPress: () => navigation.navigate('ItemHistory', {itemId}),
+    onPress: () => navigation.navigate(RouteName.ItemHistory, {itemId}),
   };
 
   return (

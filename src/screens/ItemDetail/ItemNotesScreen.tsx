@@ -15,13 +15,14 @@ import {
   useEnqueue,
   useRecord,
 } from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {deleteNote} from '../../sync/operations/notes.operations';
 import {useColors} from '../../theme';
 import {NoteComposer} from './NoteComposer';
 import {NoteRow} from './NoteRow';
 
-export function ItemNotesScreen({route}: ScreenProps<'ItemNotes'>) {
+export function ItemNotesScreen({route}: ScreenProps<RouteName.ItemNotes>) {
   const {t} = useTranslation();
   const {itemId, isWriting} = route.params;
   const colors = useColors();

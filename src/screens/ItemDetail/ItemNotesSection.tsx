@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {RowCard, SectionHeader} from '../../components';
 import {getItemNotes} from '../../domain/notes';
 import {useCollection} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {NoteRow} from './NoteRow';
 
 const MAX_ROW_COUNT = 2;
@@ -21,7 +22,7 @@ export function ItemNotesSection({itemId}: {itemId: string}) {
         title={t('inventory.notes.count', {count: notes.length})}
         action={{
           label: t('common.seeAll'),
-          onPress: () => navigation.navigate('ItemNotes', {itemId}),
+          onPress: () => navigation.navigate(RouteName.ItemNotes, {itemId}),
         }}
       />
       <RowCard>

@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components';
 import type {Item} from '../../domain/records';
 import {useEnqueue} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {restoreItem} from '../../sync/operations/items.operations';
 import {useOpenCart} from '../Cart/useOpenCart';
 import {useOpenTickets} from './useOpenTickets';
@@ -44,8 +45,10 @@ export function ItemPrimaryAction({item}: {item: Item}) {
           )}
           onPress={() =>
             ticket
-              ? navigation.navigate('RepairDetail', {ticketId: ticket.id})
-              : navigation.navigate('RepairEdit', {itemId: item.id})
+              ? navigation.navigate(RouteName.RepairDetail, {
+                  ticketId: ticket.id,
+                })
+              : navigation.navigate(RouteName.RepairEdit, {itemId: item.id})
           }
         />
       );

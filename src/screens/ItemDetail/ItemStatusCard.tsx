@@ -12,6 +12,7 @@ import {
 import {findPerson} from '../../domain/people';
 import type {Item} from '../../domain/records';
 import {useCurrentMember, useDataSelector, useRecord} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {sizes, useColors} from '../../theme';
 import {formatDateTime, formatRelativeDate} from '../../utils/dates';
 import {useOpenTickets} from './useOpenTickets';
@@ -54,7 +55,9 @@ export function ItemStatusCard({item}: {item: Item}) {
           leading={<Avatar name={holderName} size={sizes.thumbnail} />}
           trailing={chevron}
           onPress={() =>
-            navigation.navigate('CheckoutDetail', {checkoutId: checkout.id})
+            navigation.navigate(RouteName.CheckoutDetail, {
+              checkoutId: checkout.id,
+            })
           }
         />
       )}
@@ -69,7 +72,7 @@ export function ItemStatusCard({item}: {item: Item}) {
           leading={<IconTile icon={Wrench} tone="warning" />}
           trailing={chevron}
           onPress={() =>
-            navigation.navigate('RepairDetail', {ticketId: ticket.id})
+            navigation.navigate(RouteName.RepairDetail, {ticketId: ticket.id})
           }
         />
       ))}
@@ -81,7 +84,7 @@ export function ItemStatusCard({item}: {item: Item}) {
           trailing={chevron}
           onPress={() =>
             navigation.dispatch(
-              StackActions.push('ItemDetail', {itemId: parentCase.id}),
+              StackActions.push(RouteName.ItemDetail, {itemId: parentCase.id}),
             )
           }
         />

@@ -17,6 +17,7 @@ import {
 import {usePhotoSource} from '../../components/Photo';
 import type {Item} from '../../domain/records';
 import {useIsNfcSupported} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {createStyles, spacing} from '../../theme';
 import {PhotoViewer} from '../Photos/PhotoViewer';
 
@@ -79,7 +80,10 @@ export function ItemSummaryCard({item}: {item: Item}) {
             icon={FileText}
             label={t('inventory.detail.note')}
             onPress={() =>
-              navigation.navigate('ItemNotes', {itemId, isWriting: true})
+              navigation.navigate(RouteName.ItemNotes, {
+                itemId,
+                isWriting: true,
+              })
             }
           />
           {isNfcSupported && (
@@ -88,7 +92,7 @@ export function ItemSummaryCard({item}: {item: Item}) {
               variant="secondary"
               icon={Nfc}
               label={t('inventory.detail.writeTag')}
-              onPress={() => navigation.navigate('NfcWrite', {itemId})}
+              onPress={() => navigation.navigate(RouteName.NfcWrite, {itemId})}
             />
           )}
           <Button
@@ -96,7 +100,7 @@ export function ItemSummaryCard({item}: {item: Item}) {
             variant="secondary"
             icon={Wrench}
             label={t('inventory.detail.repair')}
-            onPress={() => navigation.navigate('RepairEdit', {itemId})}
+            onPress={() => navigation.navigate(RouteName.RepairEdit, {itemId})}
           />
         </ButtonRow>
       </Card>

@@ -25,13 +25,14 @@ import {
 import {toggleId} from '../../domain/idLists';
 import {expandCases} from '../../domain/kits';
 import {useCollection, useRecord} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {buildSection} from '../../utils/sections';
 import {KitItemScanner} from './KitItemScanner';
 import {KitShootsSection} from './KitShootsSection';
 import {type KitFormOptions, useKitForm} from './useKitForm';
 
-export function KitEditScreen({route}: ScreenProps<'KitEdit'>) {
+export function KitEditScreen({route}: ScreenProps<RouteName.KitEdit>) {
   const {t} = useTranslation();
   const {kitId, ...options} = route.params ?? {};
   const kit = useRecord('kits', kitId);

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {IconTile, ListRow, PendingPill} from '../../components';
 import {expandCases, type Kit, listKitShoots} from '../../domain/kits';
 import {useDataSelector, useIsPending, useToday} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {KitStatePill} from './KitStatePill';
 
 export function KitRow({kit}: {kit: Kit}) {
@@ -25,7 +26,7 @@ export function KitRow({kit}: {kit: Kit}) {
       trailing={
         isPending ? <PendingPill /> : <KitStatePill state={kit.state} />
       }
-      onPress={() => navigation.navigate('KitEdit', {kitId: kit.id})}
+      onPress={() => navigation.navigate(RouteName.KitEdit, {kitId: kit.id})}
     />
   );
 }

@@ -18,6 +18,7 @@ import {
 } from '../../domain/kitProgress';
 import type {Shoot} from '../../domain/shoots';
 import {useDiscardGuard, useToday, useWorkspace} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {getDateInTimeZone} from '../../utils/dates';
 import {buildSection} from '../../utils/sections';
 import {BookingWarning} from '../Bookings/BookingWarning';
@@ -108,7 +109,7 @@ export function KitTransfer({
           icon={Pencil}
           label={t('kits.editKit')}
           onPress={() =>
-            navigation.navigate('KitEdit', {kitId: progress.kit.id})
+            navigation.navigate(RouteName.KitEdit, {kitId: progress.kit.id})
           }
         />
       }

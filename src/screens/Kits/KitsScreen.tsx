@@ -12,15 +12,16 @@ import {
 } from '../../components';
 import {searchKits} from '../../domain/kits';
 import {useCollection} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {KitRow} from './KitRow';
 
-export function KitsScreen({navigation}: ScreenProps<'Kits'>) {
+export function KitsScreen({navigation}: ScreenProps<RouteName.Kits>) {
   const {t} = useTranslation();
   const kits = useCollection('kits');
   const [query, setQuery] = useState('');
   const matches = useMemo(() => searchKits(kits, query), [kits, query]);
-  const addKit = () => navigation.navigate('KitEdit');
+  const addKit = () => navigation.navigate(RouteName.KitEdit);
 
   return (
     <ListScreen

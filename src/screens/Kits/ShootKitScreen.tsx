@@ -3,12 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {MissingRecordScreen} from '../../components';
 import {getKitProgress} from '../../domain/kitProgress';
 import {useRecord} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {KitTransfer} from './KitTransfer';
 import {useKitData} from './useKitData';
 
 /** One kit on one shoot: its list, to pick up or to return. */
-export function ShootKitScreen({route}: ScreenProps<'ShootKit'>) {
+export function ShootKitScreen({route}: ScreenProps<RouteName.ShootKit>) {
   const {t} = useTranslation();
   const {shootId, kitId, action} = route.params;
   const data = useKitData();

@@ -1,4 +1,5 @@
 import type {KitAction} from '../../domain/kitProgress';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenDefinition} from '../../navigation/types';
 import {KitEditScreen} from './KitEditScreen';
 import {KitsScreen} from './KitsScreen';
@@ -6,22 +7,23 @@ import {ShootKitScreen} from './ShootKitScreen';
 import {getKitEditParams} from './useKitForm';
 
 export type KitsRoutes = {
-  Kits: undefined;
+  [RouteName.Kits]: undefined;
   /** `newId` is the id that a new kit gets. */
-  KitEdit: {kitId?: string; newId?: string; operationId?: string} | undefined;
-  ShootKit: {shootId: string; kitId: string; action?: KitAction};
+  [RouteName.KitEdit]:
+    {kitId?: string; newId?: string; operationId?: string} | undefined;
+  [RouteName.ShootKit]: {shootId: string; kitId: string; action?: KitAction};
 };
 
 export const KITS_SCREENS: ScreenDefinition[] = [
-  {name: 'Kits', component: KitsScreen, path: 'kits'},
+  {name: RouteName.Kits, component: KitsScreen, path: 'kits'},
   {
-    name: 'KitEdit',
+    name: RouteName.KitEdit,
     component: KitEditScreen,
     path: 'edit-kit/:kitId?',
     getParamsToReopen: getKitEditParams,
   },
   {
-    name: 'ShootKit',
+    name: RouteName.ShootKit,
     component: ShootKitScreen,
     path: 'shoots/:shootId/kits/:kitId',
   },

@@ -11,6 +11,7 @@ import {
   useEnqueue,
   usePendingOp,
 } from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {isOperationOf} from '../../sync/operations/defineOperation';
 import {
   changeKitItems,
@@ -91,7 +92,7 @@ export function useKitForm({kit, newId, operationId}: KitFormOptions) {
       message: t('kits.delete.message'),
     });
     if (isDeleted) {
-      leave(() => closeRecordScreens(navigation, 'ShootKit'));
+      leave(() => closeRecordScreens(navigation, RouteName.ShootKit));
     }
   };
 

@@ -16,12 +16,13 @@ import {
 import {getDefaultLayout, MAX_LABEL_COUNT} from '../../domain/labels';
 import {useCollection, useIsOffline, useWorkspace} from '../../hooks';
 import {useShareDocument} from '../../hooks/useShareDocument';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {fetchLabelsPdf} from '../../services/documents.api';
 import {AddItemsButtons} from './AddItemsButtons';
 import {type Paper, PaperCard} from './PaperCard';
 
-export function LabelsScreen({route}: ScreenProps<'Labels'>) {
+export function LabelsScreen({route}: ScreenProps<RouteName.Labels>) {
   const {t} = useTranslation();
   const items = useCollection('items');
   const {currency} = useWorkspace();

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Button, Screen, showErrorToast, showToast} from '../../components';
 import type {LockboxDoc} from '../../domain/lockbox';
 import {useDiscardGuard, useSession} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {deleteLockboxDoc, updateLockboxDoc} from '../../services/lockbox.api';
 import {pickChanges} from '../../utils/forms';
@@ -17,7 +18,9 @@ import {DocumentGate} from './LockboxGate';
 import {OfflineNotice} from './OfflineNotice';
 import {useLockboxAction} from './useLockboxAction';
 
-export function DocumentEditScreen({route}: ScreenProps<'LockboxDocEdit'>) {
+export function DocumentEditScreen({
+  route,
+}: ScreenProps<RouteName.LockboxDocEdit>) {
   return (
     <DocumentGate docId={route.params.docId}>
       {({doc}) => <DocumentEditor doc={doc} />}
@@ -51,7 +54,7 @@ function DocumentEditor({doc}: {doc: LockboxDoc}) {
     async () => {
       await deleteLockboxDoc(api, doc.id);
       showToast(t('lockbox.delete.done'));
-      leave(() => navigation.dispatch(StackActions.popTo('Lockbox')));
+      leave(() => navigation.dispatch(StackActions.popTo(RouteName.Lockbox)));
     },
     {
       title: t('lockbox.delete.title', {title: doc.title}),

@@ -7,6 +7,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button, HeaderButton, LabelledValue, Screen} from '../../components';
 import {buildShareUrl} from '../../domain/lockboxEncryption';
 import {useDevice, usePersonName, useSession} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {createShareLink} from '../../services/lockbox.api';
 import {spacing} from '../../theme';
@@ -18,7 +19,7 @@ import {OfflineNotice} from './OfflineNotice';
 import {ShareLinksSection} from './ShareLinksSection';
 import {useLockboxAction} from './useLockboxAction';
 
-export function DocumentScreen({route}: ScreenProps<'LockboxDoc'>) {
+export function DocumentScreen({route}: ScreenProps<RouteName.LockboxDoc>) {
   return (
     <DocumentGate docId={route.params.docId}>
       {document => <DocumentDetails {...document} />}
@@ -58,7 +59,9 @@ function DocumentDetails({doc, workspaceKey}: UnlockedDocument) {
         <HeaderButton
           icon={Pencil}
           label={t('common.edit')}
-          onPress={() => navigation.navigate('LockboxDocEdit', {docId: doc.id})}
+          onPress={() =>
+            navigation.navigate(RouteName.LockboxDocEdit, {docId: doc.id})
+          }
         />
       }
       footer={
@@ -92,7 +95,9 @@ function DocumentDetails({doc, workspaceKey}: UnlockedDocument) {
           isCompact
           icon={Eye}
           label={t('lockbox.viewer.open')}
-          onPress={() => navigation.navigate('LockboxViewer', {docId: doc.id})}
+          onPress={() =>
+            navigation.navigate(RouteName.LockboxViewer, {docId: doc.id})
+          }
         />
       </IconHeaderCard>
       <OfflineNotice />

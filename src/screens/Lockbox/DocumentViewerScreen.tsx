@@ -19,13 +19,16 @@ import {
 import type {LocalFile} from '../../device/files';
 import {getFileFormat} from '../../domain/lockbox';
 import {useDevice} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {spacing} from '../../theme';
 import {DocumentGate, type UnlockedDocument} from './LockboxGate';
 import {useDecryptedFile} from './useDecryptedFile';
 import {ZoomableImage} from './ZoomableImage';
 
-export function DocumentViewerScreen({route}: ScreenProps<'LockboxViewer'>) {
+export function DocumentViewerScreen({
+  route,
+}: ScreenProps<RouteName.LockboxViewer>) {
   return (
     <DocumentGate docId={route.params.docId}>
       {document => <DocumentViewer key={document.doc.id} {...document} />}

@@ -6,6 +6,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button, Card, IconTile, Screen, Text} from '../../components';
+import {RouteName} from '../../navigation/routeNames';
 import {spacing} from '../../theme';
 import {IconHeaderCard} from './IconHeaderCard';
 import {OfflineNotice} from './OfflineNotice';
@@ -26,7 +27,7 @@ export function LockboxIntroduction() {
       footer={
         <Button
           label={t('lockbox.setUp.start')}
-          onPress={() => navigation.navigate('LockboxSetUp')}
+          onPress={() => navigation.navigate(RouteName.LockboxSetUp)}
         />
       }>
       <IconHeaderCard

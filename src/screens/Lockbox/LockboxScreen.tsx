@@ -22,6 +22,7 @@ import {
   shareLinksByDoc,
 } from '../../domain/lockbox';
 import {useCollection, useIsNarrow, useIsOffline, useNow} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {formatShortDate} from '../../utils/dates';
 import {flattenSections} from '../../utils/listSections';
 import {formatFileSize, getDocumentIcon} from './documentDisplay';
@@ -40,7 +41,7 @@ function DocumentList() {
   const docs = useCollection('lockboxDocs');
   const isOffline = useIsOffline();
   const [query, setQuery] = useState('');
-  const openUpload = () => navigation.navigate('LockboxUpload');
+  const openUpload = () => navigation.navigate(RouteName.LockboxUpload);
 
   const rows = useMemo(() => {
     const matches = searchLockboxDocs(docs, query);
@@ -60,7 +61,7 @@ function DocumentList() {
           <HeaderButton
             icon={KeyRound}
             label={t('lockbox.newCode.title')}
-            onPress={() => navigation.navigate('LockboxRecoveryCode')}
+            onPress={() => navigation.navigate(RouteName.LockboxRecoveryCode)}
           />
           <HeaderButton
             icon={Plus}
@@ -124,7 +125,7 @@ function DocumentRow({doc}: {doc: LockboxDoc}) {
           />
         )
       }
-      onPress={() => navigation.navigate('LockboxDoc', {docId: doc.id})}
+      onPress={() => navigation.navigate(RouteName.LockboxDoc, {docId: doc.id})}
     />
   );
 }

@@ -4,13 +4,16 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState, Screen} from '../../components';
 import {generateKey} from '../../domain/lockboxEncryption';
 import {useCollection, useDevice, useSession} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {createLockboxKey} from '../../services/lockbox.api';
 import {generateId} from '../../utils/ids';
 import {RecoveryCodeSteps} from './RecoveryCodeSteps';
 import {useStoreKey} from './useStoredKey';
 
-export function LockboxSetUpScreen({navigation}: ScreenProps<'LockboxSetUp'>) {
+export function LockboxSetUpScreen({
+  navigation,
+}: ScreenProps<RouteName.LockboxSetUp>) {
   const {t} = useTranslation();
   const {api} = useSession();
   const {cryptography} = useDevice();
@@ -36,7 +39,7 @@ export function LockboxSetUpScreen({navigation}: ScreenProps<'LockboxSetUp'>) {
           action={{
             label: t('lockbox.setUp.enterTheirCode'),
             icon: undefined,
-            onPress: () => navigation.popTo('Lockbox'),
+            onPress: () => navigation.popTo(RouteName.Lockbox),
           }}
         />
       </Screen>

@@ -1,3 +1,4 @@
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenDefinition} from '../../navigation/types';
 import {DocumentEditScreen} from './DocumentEditScreen';
 import {DocumentScreen} from './DocumentScreen';
@@ -8,36 +9,44 @@ import {LockboxSetUpScreen} from './LockboxSetUpScreen';
 import {NewRecoveryCodeScreen} from './NewRecoveryCodeScreen';
 
 export type LockboxRoutes = {
-  Lockbox: undefined;
-  LockboxSetUp: undefined;
-  LockboxRecoveryCode: undefined;
-  LockboxUpload: undefined;
-  LockboxDoc: {docId: string};
-  LockboxDocEdit: {docId: string};
-  LockboxViewer: {docId: string};
+  [RouteName.Lockbox]: undefined;
+  [RouteName.LockboxSetUp]: undefined;
+  [RouteName.LockboxRecoveryCode]: undefined;
+  [RouteName.LockboxUpload]: undefined;
+  [RouteName.LockboxDoc]: {docId: string};
+  [RouteName.LockboxDocEdit]: {docId: string};
+  [RouteName.LockboxViewer]: {docId: string};
 };
 
 const SCREENS: ScreenDefinition[] = [
-  {name: 'Lockbox', component: LockboxScreen, path: 'lockbox'},
-  {name: 'LockboxSetUp', component: LockboxSetUpScreen, path: 'lockbox/set-up'},
+  {name: RouteName.Lockbox, component: LockboxScreen, path: 'lockbox'},
   {
-    name: 'LockboxRecoveryCode',
+    name: RouteName.LockboxSetUp,
+    component: LockboxSetUpScreen,
+    path: 'lockbox/set-up',
+  },
+  {
+    name: RouteName.LockboxRecoveryCode,
     component: NewRecoveryCodeScreen,
     path: 'lockbox/recovery-code',
   },
   {
-    name: 'LockboxUpload',
+    name: RouteName.LockboxUpload,
     component: DocumentUploadScreen,
     path: 'lockbox/upload',
   },
-  {name: 'LockboxDoc', component: DocumentScreen, path: 'lockbox/docs/:docId'},
   {
-    name: 'LockboxDocEdit',
+    name: RouteName.LockboxDoc,
+    component: DocumentScreen,
+    path: 'lockbox/docs/:docId',
+  },
+  {
+    name: RouteName.LockboxDocEdit,
     component: DocumentEditScreen,
     path: 'lockbox/docs/:docId/edit',
   },
   {
-    name: 'LockboxViewer',
+    name: RouteName.LockboxViewer,
     component: DocumentViewerScreen,
     path: 'lockbox/docs/:docId/view',
   },

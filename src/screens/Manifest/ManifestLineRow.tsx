@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useTranslation} from 'react-i18next';
 import {ListRow, Text} from '../../components';
 import {useRecord} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {Schemas} from '../../services/types';
 import {sizes, useColors} from '../../theme';
 import {formatMoney} from '../../utils/numbers';
@@ -35,7 +36,8 @@ export function ManifestLineRow({line, currency}: ManifestLineRowProps) {
           item && <ChevronRight color={colors.mutedText} size={sizes.icon} />
         }
         onPress={
-          item && (() => navigation.navigate('ItemEdit', {itemId: item.id}))
+          item &&
+          (() => navigation.navigate(RouteName.ItemEdit, {itemId: item.id}))
         }
       />
     );
@@ -48,7 +50,8 @@ export function ManifestLineRow({line, currency}: ManifestLineRowProps) {
         <Text variant="strong">{formatMoney(value ?? '0', currency)}</Text>
       }
       onPress={
-        item && (() => navigation.navigate('ItemDetail', {itemId: item.id}))
+        item &&
+        (() => navigation.navigate(RouteName.ItemDetail, {itemId: item.id}))
       }
     />
   );

@@ -16,6 +16,7 @@ import {
 } from '../../components';
 import {useSession, useSyncCounts} from '../../hooks';
 import {useShareDocument} from '../../hooks/useShareDocument';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {ApiError} from '../../services/ApiError';
 import {
@@ -29,7 +30,7 @@ import {flattenSections} from '../../utils/listSections';
 import {ManifestLineRow} from './ManifestLineRow';
 import {ManifestTotals} from './ManifestTotals';
 
-export function ManifestScreen({route}: ScreenProps<'Manifest'>) {
+export function ManifestScreen({route}: ScreenProps<RouteName.Manifest>) {
   const {t} = useTranslation();
   const {api} = useSession();
   const subject = route.params;

@@ -11,11 +11,15 @@ import {
 } from '../../components';
 import type {Item} from '../../domain/records';
 import {useDevice, useIsNfcSupported, useRecord} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {NfcStatus} from './NfcStatus';
 import {useNfcWrite} from './useNfcWrite';
 
-export function NfcWriteScreen({navigation, route}: ScreenProps<'NfcWrite'>) {
+export function NfcWriteScreen({
+  navigation,
+  route,
+}: ScreenProps<RouteName.NfcWrite>) {
   const {t} = useTranslation();
   const {nfc} = useDevice();
   const isNfcSupported = useIsNfcSupported();

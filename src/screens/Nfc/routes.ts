@@ -1,10 +1,15 @@
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenDefinition} from '../../navigation/types';
 import {NfcWriteScreen} from './NfcWriteScreen';
 
 export type NfcRoutes = {
-  NfcWrite: {itemId?: string} | undefined;
+  [RouteName.NfcWrite]: {itemId?: string} | undefined;
 };
 
 export const NFC_SCREENS: ScreenDefinition[] = [
-  {name: 'NfcWrite', component: NfcWriteScreen, path: 'write-nfc/:itemId?'},
+  {
+    name: RouteName.NfcWrite,
+    component: NfcWriteScreen,
+    path: 'write-nfc/:itemId?',
+  },
 ];

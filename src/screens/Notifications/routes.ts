@@ -1,13 +1,14 @@
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenDefinition} from '../../navigation/types';
 import {NotificationsScreen} from './NotificationsScreen';
 
 export type NotificationsRoutes = {
-  Notifications: undefined;
+  [RouteName.Notifications]: undefined;
 };
 
 export const NOTIFICATIONS_SCREENS: ScreenDefinition[] = [
   {
-    name: 'Notifications',
+    name: RouteName.Notifications,
     component: NotificationsScreen,
     path: 'notifications',
   },

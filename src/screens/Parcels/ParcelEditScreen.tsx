@@ -20,6 +20,7 @@ import {
 import {getTrackingUrl} from '../../domain/carriers';
 import {isParcelLate} from '../../domain/parcels';
 import {useRecord, useToday} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {deleteParcel} from '../../sync/operations/parcels.operations';
 import {useColors} from '../../theme';
@@ -30,7 +31,7 @@ import {ParcelStatusRow} from './ParcelStatusRow';
 import {TrackingScanner} from './TrackingScanner';
 import {type ParcelFormOptions, useParcelForm} from './useParcelForm';
 
-export function ParcelEditScreen({route}: ScreenProps<'ParcelEdit'>) {
+export function ParcelEditScreen({route}: ScreenProps<RouteName.ParcelEdit>) {
   const {t} = useTranslation();
   const {parcelId, operationId} = route.params ?? {};
   const parcel = useRecord('parcels', parcelId);

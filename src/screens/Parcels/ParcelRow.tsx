@@ -16,6 +16,7 @@ import {
   type ParcelState,
 } from '../../domain/parcels';
 import {useIsNarrow, useIsPending} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {Tone} from '../../theme';
 import {formatDateRange} from '../../utils/dates';
 
@@ -61,7 +62,9 @@ export const ParcelRow = memo(function ParcelRowView({
           <Pill label={t(`parcels.state.${state}`)} tone={STATE_TONES[state]} />
         )
       }
-      onPress={() => navigation.navigate('ParcelEdit', {parcelId: parcel.id})}
+      onPress={() =>
+        navigation.navigate(RouteName.ParcelEdit, {parcelId: parcel.id})
+      }
     />
   );
 });

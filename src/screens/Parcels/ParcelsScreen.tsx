@@ -17,6 +17,7 @@ import {
   type ParcelState,
 } from '../../domain/parcels';
 import {useCollection, useToday} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {flattenSections} from '../../utils/listSections';
 import {ParcelRow} from './ParcelRow';
@@ -46,14 +47,14 @@ function useParcelRows(query: string, today: string): (Parcel | string)[] {
   }, [parcels, query, t, today]);
 }
 
-export function ParcelsScreen({navigation}: ScreenProps<'Parcels'>) {
+export function ParcelsScreen({navigation}: ScreenProps<RouteName.Parcels>) {
   const {t} = useTranslation();
   const today = useToday();
   const hasParcels = useCollection('parcels').size > 0;
   const [query, setQuery] = useState('');
   const rows = useParcelRows(query, today);
 
-  const addParcel = () => navigation.navigate('ParcelEdit');
+  const addParcel = () => navigation.navigate(RouteName.ParcelEdit);
 
   return (
     <ListScreen<Parcel>

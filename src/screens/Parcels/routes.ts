@@ -1,3 +1,4 @@
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenDefinition} from '../../navigation/types';
 import {
   createParcel,
@@ -8,19 +9,19 @@ import {ParcelEditScreen} from './ParcelEditScreen';
 import {ParcelsScreen} from './ParcelsScreen';
 
 export type ParcelsRoutes = {
-  Parcels: undefined;
-  ParcelEdit: {parcelId?: string; operationId?: string} | undefined;
+  [RouteName.Parcels]: undefined;
+  [RouteName.ParcelEdit]: {parcelId?: string; operationId?: string} | undefined;
 };
 
 export const PARCELS_SCREENS: ScreenDefinition[] = [
   {
-    name: 'Parcels',
+    name: RouteName.Parcels,
     component: ParcelsScreen,
     path: 'parcels',
     isAdminOnly: true,
   },
   {
-    name: 'ParcelEdit',
+    name: RouteName.ParcelEdit,
     component: ParcelEditScreen,
     path: 'edit-parcel/:parcelId?',
     isAdminOnly: true,

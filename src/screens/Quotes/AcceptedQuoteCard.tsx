@@ -7,6 +7,7 @@ import {Button, ButtonRow, Card, Text} from '../../components';
 import {salesByQuote} from '../../domain/office';
 import {getLineItemIds, getRentalDueAt} from '../../domain/quotes';
 import {useCollection, useDataSelector, useWorkspace} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {useOpenCart} from '../Cart/useOpenCart';
 import {OutsideCrewSheet} from '../Crew/OutsideCrewSheet';
 import type {QuoteValues} from './quoteForm';
@@ -47,7 +48,10 @@ export function AcceptedQuoteCard({
 
   const openSale = async () => {
     if (await saveForm()) {
-      navigation.navigate('SaleEdit', sale ? {saleId: sale.id} : {quoteId});
+      navigation.navigate(
+        RouteName.SaleEdit,
+        sale ? {saleId: sale.id} : {quoteId},
+      );
     }
   };
 

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ActionSheet} from '../../components';
+import {RouteName} from '../../navigation/routeNames';
 import {QUOTE_KIND_ICONS} from './quoteDisplay';
 
 export function NewQuoteSheet({
@@ -19,7 +20,8 @@ export function NewQuoteSheet({
         icon: QUOTE_KIND_ICONS[kind],
         label: t(`quotes.kind.${kind}`),
         description: t(`quotes.kindHint.${kind}`),
-        onPress: () => navigation.navigate('QuoteEdit', {kind, customerId}),
+        onPress: () =>
+          navigation.navigate(RouteName.QuoteEdit, {kind, customerId}),
       }))}
       onClose={onClose}
     />

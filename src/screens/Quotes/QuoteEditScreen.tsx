@@ -15,6 +15,7 @@ import {
 import {expandCases} from '../../domain/kits';
 import {getLineItemIds} from '../../domain/quotes';
 import {useCollection, useIsNarrow, useRecord} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {deleteQuote} from '../../sync/operations/quotes.operations';
 import {BookingWarning} from '../Bookings/BookingWarning';
@@ -30,7 +31,7 @@ import {QuoteStatusButton} from './QuoteStatusButton';
 import {type QuoteFormOptions, useQuoteForm} from './useQuoteForm';
 import {useShareQuotePdf} from './useShareQuotePdf';
 
-export function QuoteEditScreen({route}: ScreenProps<'QuoteEdit'>) {
+export function QuoteEditScreen({route}: ScreenProps<RouteName.QuoteEdit>) {
   const {t} = useTranslation();
   const {quoteId, ...options} = route.params ?? {};
   const quote = useRecord('quotes', quoteId);

@@ -8,6 +8,7 @@ import {
   UNASSIGNED_NUMBER,
 } from '../../domain/quotes';
 import {useIsNarrow, useRecord} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {formatDateRange, formatShortDate} from '../../utils/dates';
 import {AmountWithPill} from '../Office/AmountWithPill';
 import {
@@ -58,7 +59,9 @@ export const QuoteRow = memo(function QuoteRowView({
           }
         />
       }
-      onPress={() => navigation.navigate('QuoteEdit', {quoteId: quote.id})}
+      onPress={() =>
+        navigation.navigate(RouteName.QuoteEdit, {quoteId: quote.id})
+      }
     />
   );
 });

@@ -1,4 +1,5 @@
 import type {Quote} from '../../domain/quotes';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenDefinition} from '../../navigation/types';
 import {
   createQuote,
@@ -9,8 +10,8 @@ import {QuoteEditScreen} from './QuoteEditScreen';
 import {QuotesScreen} from './QuotesScreen';
 
 export type QuotesRoutes = {
-  Quotes: undefined;
-  QuoteEdit:
+  [RouteName.Quotes]: undefined;
+  [RouteName.QuoteEdit]:
     | {
         quoteId?: string;
         kind?: Quote['kind'];
@@ -21,9 +22,14 @@ export type QuotesRoutes = {
 };
 
 export const QUOTES_SCREENS: ScreenDefinition[] = [
-  {name: 'Quotes', component: QuotesScreen, path: 'quotes', isAdminOnly: true},
   {
-    name: 'QuoteEdit',
+    name: RouteName.Quotes,
+    component: QuotesScreen,
+    path: 'quotes',
+    isAdminOnly: true,
+  },
+  {
+    name: RouteName.QuoteEdit,
     component: QuoteEditScreen,
     path: 'edit-quote/:quoteId?',
     isAdminOnly: true,

@@ -17,6 +17,7 @@ import {
 import {PhotoTile} from '../../components/items/ItemThumbnail';
 import {usePhotoSource} from '../../components/Photo';
 import {useEnqueue, useIsPending, usePersonName, useRecord} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {updateTicket} from '../../sync/operations/repairs.operations';
 import {spacing} from '../../theme';
@@ -32,7 +33,7 @@ const PHOTO_SIZE = 84;
 export function RepairDetailScreen({
   navigation,
   route,
-}: ScreenProps<'RepairDetail'>) {
+}: ScreenProps<RouteName.RepairDetail>) {
   const {t} = useTranslation();
   const {ticketId} = route.params;
   const enqueue = useEnqueue();
@@ -54,7 +55,7 @@ export function RepairDetailScreen({
         <HeaderButton
           icon={Pencil}
           label={t('repairs.editTicket')}
-          onPress={() => navigation.navigate('RepairEdit', {ticketId})}
+          onPress={() => navigation.navigate(RouteName.RepairEdit, {ticketId})}
         />
       }
       scrollRef={scrollRef}

@@ -17,6 +17,7 @@ import {
   useConfirm,
 } from '../../components';
 import {useEnqueue, useRecord} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {deleteTicket} from '../../sync/operations/repairs.operations';
 import {closeRecordScreens} from '../Inventory/closeRecordScreens';
@@ -24,7 +25,7 @@ import {PhotoField} from '../Photos/PhotoField';
 import {TicketStatusField} from './TicketStatusField';
 import {type TicketFormOptions, useTicketForm} from './useTicketForm';
 
-export function RepairEditScreen({route}: ScreenProps<'RepairEdit'>) {
+export function RepairEditScreen({route}: ScreenProps<RouteName.RepairEdit>) {
   const {t} = useTranslation();
   const {ticketId, ...options} = route.params ?? {};
   const ticket = useRecord('tickets', ticketId);
@@ -51,7 +52,7 @@ function TicketEditor(props: TicketFormOptions) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      leave(() => closeRecordScreens(navigation, 'RepairDetail'));
+      leave(() => closeRecordScreens(navigation, RouteName.RepairDetail));
       await enqueue(deleteTicket({ticketId}));
     }
   };

@@ -13,6 +13,7 @@ import {
   SyncPill,
 } from '../../components';
 import {useCollection} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {isUnresolved} from '../../sync/effects/repairEffects';
 import {searchTickets} from './searchTickets';
@@ -20,7 +21,7 @@ import {TicketRow} from './TicketRow';
 
 const FILTERS = ['unresolved', 'resolved'] as const;
 
-export function RepairsScreen({navigation}: ScreenProps<'Repairs'>) {
+export function RepairsScreen({navigation}: ScreenProps<RouteName.Repairs>) {
   const {t} = useTranslation();
   const tickets = useCollection('tickets');
   const items = useCollection('items');
@@ -33,7 +34,7 @@ export function RepairsScreen({navigation}: ScreenProps<'Repairs'>) {
       resolved: matches.filter(ticket => !isUnresolved(ticket)),
     };
   }, [tickets, items, query]);
-  const addTicket = () => navigation.navigate('RepairEdit');
+  const addTicket = () => navigation.navigate(RouteName.RepairEdit);
 
   return (
     <ListScreen

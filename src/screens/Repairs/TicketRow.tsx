@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {ItemRow, PendingPill, Pill} from '../../components';
 import type {RepairTicket} from '../../domain/records';
 import {useIsPending, useRecord} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {Tone} from '../../theme';
 import {formatShortDate} from '../../utils/dates';
 
@@ -33,7 +34,9 @@ export const TicketRow = memo(({ticket}: {ticket: RepairTicket}) => {
           />
         )
       }
-      onPress={() => navigation.navigate('RepairDetail', {ticketId: ticket.id})}
+      onPress={() =>
+        navigation.navigate(RouteName.RepairDetail, {ticketId: ticket.id})
+      }
     />
   ) : null;
 });

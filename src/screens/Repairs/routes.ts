@@ -1,3 +1,4 @@
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenDefinition} from '../../navigation/types';
 import {RepairDetailScreen} from './RepairDetailScreen';
 import {RepairEditScreen} from './RepairEditScreen';
@@ -5,21 +6,21 @@ import {RepairsScreen} from './RepairsScreen';
 import {getRepairEditParams} from './ticketForm';
 
 export type RepairsRoutes = {
-  Repairs: undefined;
-  RepairDetail: {ticketId: string};
-  RepairEdit:
+  [RouteName.Repairs]: undefined;
+  [RouteName.RepairDetail]: {ticketId: string};
+  [RouteName.RepairEdit]:
     {ticketId?: string; itemId?: string; operationId?: string} | undefined;
 };
 
 export const REPAIRS_SCREENS: ScreenDefinition[] = [
-  {name: 'Repairs', component: RepairsScreen, path: 'repairs'},
+  {name: RouteName.Repairs, component: RepairsScreen, path: 'repairs'},
   {
-    name: 'RepairDetail',
+    name: RouteName.RepairDetail,
     component: RepairDetailScreen,
     path: 'repairs/:ticketId',
   },
   {
-    name: 'RepairEdit',
+    name: RouteName.RepairEdit,
     component: RepairEditScreen,
     path: 'edit-repair/:ticketId?',
     getParamsToReopen: getRepairEditParams,

@@ -14,6 +14,7 @@ import {
   SelectRow,
 } from '../../components';
 import {useRecord} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {deleteSale} from '../../sync/operations/sales.operations';
 import {CustomerPickerRow} from '../Customers/CustomerPickerRow';
@@ -25,7 +26,7 @@ import {TotalsSummary} from '../Office/TotalsSummary';
 import {formatQuoteTitle} from '../Quotes/quoteDisplay';
 import {type SaleFormOptions, useSaleForm} from './useSaleForm';
 
-export function SaleEditScreen({route}: ScreenProps<'SaleEdit'>) {
+export function SaleEditScreen({route}: ScreenProps<RouteName.SaleEdit>) {
   const {t} = useTranslation();
   const {saleId, quoteId, ...options} = route.params ?? {};
   const sale = useRecord('sales', saleId);
@@ -96,7 +97,11 @@ function SaleEditor(options: SaleFormOptions) {
             label={t('sales.source')}
             value={formatQuoteTitle(t, quote, {omitsKind: true})}
             onPress={() =>
-              navigation.navigate('QuoteEdit', {quoteId: quote.id}, {pop: true})
+              navigation.navigate(
+                RouteName.QuoteEdit,
+                {quoteId: quote.id},
+                {pop: true},
+              )
             }
           />
         )}

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {IconTile, ListRow} from '../../components';
 import type {Sale} from '../../domain/quotes';
 import {useIsNarrow, useRecord} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {formatShortDate} from '../../utils/dates';
 import {AmountWithPill} from '../Office/AmountWithPill';
 
@@ -34,7 +35,7 @@ export const SaleRow = memo(function SaleRowView({
       subtitle={[formatShortDate(sale.soldAt), customer && summary]}
       leading={!isNarrow && <IconTile icon={Receipt} />}
       trailing={<AmountWithPill record={sale} />}
-      onPress={() => navigation.navigate('SaleEdit', {saleId: sale.id})}
+      onPress={() => navigation.navigate(RouteName.SaleEdit, {saleId: sale.id})}
     />
   );
 });

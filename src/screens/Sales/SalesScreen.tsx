@@ -12,10 +12,11 @@ import {
 } from '../../components';
 import {searchSales, searchWithCustomers} from '../../domain/office';
 import {useCollection} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {SaleRow} from './SaleRow';
 
-export function SalesScreen({navigation}: ScreenProps<'Sales'>) {
+export function SalesScreen({navigation}: ScreenProps<RouteName.Sales>) {
   const {t} = useTranslation();
   const sales = useCollection('sales');
   const customers = useCollection('customers');
@@ -25,7 +26,7 @@ export function SalesScreen({navigation}: ScreenProps<'Sales'>) {
     [customers, query, sales],
   );
 
-  const addSale = () => navigation.navigate('SaleEdit');
+  const addSale = () => navigation.navigate(RouteName.SaleEdit);
 
   return (
     <ListScreen

@@ -1,3 +1,4 @@
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenDefinition} from '../../navigation/types';
 import {createSale, updateSale} from '../../sync/operations/sales.operations';
 import {createReopenParamsGetter} from '../../utils/rejectedOperations';
@@ -5,8 +6,8 @@ import {SaleEditScreen} from './SaleEditScreen';
 import {SalesScreen} from './SalesScreen';
 
 export type SalesRoutes = {
-  Sales: undefined;
-  SaleEdit:
+  [RouteName.Sales]: undefined;
+  [RouteName.SaleEdit]:
     | {
         saleId?: string;
         quoteId?: string;
@@ -17,9 +18,14 @@ export type SalesRoutes = {
 };
 
 export const SALES_SCREENS: ScreenDefinition[] = [
-  {name: 'Sales', component: SalesScreen, path: 'sales', isAdminOnly: true},
   {
-    name: 'SaleEdit',
+    name: RouteName.Sales,
+    component: SalesScreen,
+    path: 'sales',
+    isAdminOnly: true,
+  },
+  {
+    name: RouteName.SaleEdit,
     component: SaleEditScreen,
     path: 'edit-sale/:saleId?',
     isAdminOnly: true,

@@ -15,13 +15,14 @@ import {
   useConfirm,
 } from '../../components';
 import {useIsAdmin, useSessionManager, useSyncCounts} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {useColors} from '../../theme';
 import {PreferencesCard} from './PreferencesCard';
 import {ProfileCard} from './ProfileCard';
 import {useOpenWebPage} from './useOpenWebPage';
 
-export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
+export function SettingsScreen({navigation}: ScreenProps<RouteName.Settings>) {
   const {t} = useTranslation();
   const colors = useColors();
   const isAdmin = useIsAdmin();
@@ -46,7 +47,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
 
   return (
     <Screen title={t('settings.title')} hasGradient>
-      <ProfileCard onEdit={() => navigation.navigate('ProfileEdit')} />
+      <ProfileCard onEdit={() => navigation.navigate(RouteName.ProfileEdit)} />
       <RowCard>
         <ListRow
           leading={<IconTile icon={Monitor} />}
@@ -65,12 +66,12 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
         <SelectRow
           icon={KeyRound}
           label={t('settings.password.change')}
-          onPress={() => navigation.navigate('ChangePassword')}
+          onPress={() => navigation.navigate(RouteName.ChangePassword)}
         />
         <SelectRow
           icon={UserX}
           label={t('settings.deletion.title')}
-          onPress={() => navigation.navigate('DeleteAccount')}
+          onPress={() => navigation.navigate(RouteName.DeleteAccount)}
         />
       </RowCard>
       <Button

@@ -1,3 +1,4 @@
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenDefinition} from '../../navigation/types';
 import {ChangePasswordScreen} from './ChangePasswordScreen';
 import {DeleteAccountScreen} from './DeleteAccountScreen';
@@ -5,22 +6,26 @@ import {ProfileEditScreen} from './ProfileEditScreen';
 import {SettingsScreen} from './SettingsScreen';
 
 export type SettingsRoutes = {
-  Settings: undefined;
-  ProfileEdit: undefined;
-  ChangePassword: undefined;
-  DeleteAccount: undefined;
+  [RouteName.Settings]: undefined;
+  [RouteName.ProfileEdit]: undefined;
+  [RouteName.ChangePassword]: undefined;
+  [RouteName.DeleteAccount]: undefined;
 };
 
 export const SETTINGS_SCREENS: ScreenDefinition[] = [
-  {name: 'Settings', component: SettingsScreen, path: 'settings'},
-  {name: 'ProfileEdit', component: ProfileEditScreen, path: 'settings/profile'},
+  {name: RouteName.Settings, component: SettingsScreen, path: 'settings'},
   {
-    name: 'ChangePassword',
+    name: RouteName.ProfileEdit,
+    component: ProfileEditScreen,
+    path: 'settings/profile',
+  },
+  {
+    name: RouteName.ChangePassword,
     component: ChangePasswordScreen,
     path: 'settings/password',
   },
   {
-    name: 'DeleteAccount',
+    name: RouteName.DeleteAccount,
     component: DeleteAccountScreen,
     path: 'settings/delete-account',
   },

@@ -3,6 +3,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import {useTranslation} from 'react-i18next';
 import {Button, ListRow, RowCard} from '../../components';
 import type {Shoot} from '../../domain/shoots';
+import {RouteName} from '../../navigation/routeNames';
 import {useExtraGear} from './useExtraGear';
 
 export function ExtraGearCard({shoot}: {shoot: Shoot}) {
@@ -24,7 +25,9 @@ export function ExtraGearCard({shoot}: {shoot: Shoot}) {
               onPress={returnAll}
             />
           }
-          onPress={() => navigation.navigate('ExtraGear', {shootId: shoot.id})}
+          onPress={() =>
+            navigation.navigate(RouteName.ExtraGear, {shootId: shoot.id})
+          }
         />
       ) : (
         <ListRow

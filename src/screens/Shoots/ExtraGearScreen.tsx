@@ -13,11 +13,12 @@ import {
 } from '../../components';
 import type {Shoot} from '../../domain/shoots';
 import {useRecord} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {buildSection} from '../../utils/sections';
 import {useExtraGear} from './useExtraGear';
 
-export function ExtraGearScreen({route}: ScreenProps<'ExtraGear'>) {
+export function ExtraGearScreen({route}: ScreenProps<RouteName.ExtraGear>) {
   const {t} = useTranslation();
   const shoot = useRecord('shoots', route.params.shootId);
   return shoot ? (

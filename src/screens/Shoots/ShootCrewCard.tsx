@@ -11,6 +11,7 @@ import {
   Touchable,
 } from '../../components';
 import {countDays, getTravelTotal, type Shoot} from '../../domain/shoots';
+import {RouteName} from '../../navigation/routeNames';
 import {sizes, spacing, useColors} from '../../theme';
 import {formatMoney} from '../../utils/numbers';
 import {PersonRow} from '../Crew/PersonRow';
@@ -54,7 +55,7 @@ export function ShootCrewCard({shoot}: {shoot: Shoot}) {
 
   const openPerson = (personId: string) => {
     setIsListOpen(false);
-    navigation.navigate('PersonDetail', {personId});
+    navigation.navigate(RouteName.PersonDetail, {personId});
   };
 
   return (
@@ -64,7 +65,7 @@ export function ShootCrewCard({shoot}: {shoot: Shoot}) {
           onPress={() =>
             crew.length > 0
               ? setIsListOpen(true)
-              : navigation.navigate('ShootEdit', {shootId: shoot.id})
+              : navigation.navigate(RouteName.ShootEdit, {shootId: shoot.id})
           }
           style={[styles.column, styles.crew]}>
           <Text variant="caption" isMuted>

@@ -15,6 +15,7 @@ import {
 } from '../../components';
 import type {Shoot} from '../../domain/shoots';
 import {useIsPending, useRecord} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {spacing, useColors} from '../../theme';
 import {formatDateRange} from '../../utils/dates';
@@ -28,7 +29,7 @@ import {ExtraGearCard} from './ExtraGearCard';
 import {ShootCrewCard} from './ShootCrewCard';
 import {ShootKitsCard} from './ShootKitsCard';
 
-export function ShootDetailScreen({route}: ScreenProps<'ShootDetail'>) {
+export function ShootDetailScreen({route}: ScreenProps<RouteName.ShootDetail>) {
   const {t} = useTranslation();
   const shoot = useRecord('shoots', route.params.shootId);
   return shoot ? (
@@ -57,7 +58,7 @@ function ShootDetail({shoot}: {shoot: Shoot}) {
           <HeaderButton
             icon={Pencil}
             label={t('shoots.editShoot')}
-            onPress={() => navigation.navigate('ShootEdit', {shootId})}
+            onPress={() => navigation.navigate(RouteName.ShootEdit, {shootId})}
           />
         </>
       }
@@ -94,7 +95,7 @@ function ShootDetail({shoot}: {shoot: Shoot}) {
         <SelectRow
           icon={FileSpreadsheet}
           label={t('shoots.manifest')}
-          onPress={() => navigation.navigate('Manifest', {shootId})}
+          onPress={() => navigation.navigate(RouteName.Manifest, {shootId})}
         />
       </RowCard>
       <TasksSection shootId={shootId} />

@@ -14,13 +14,14 @@ import {
 import {DateRangeRow} from '../../components/DateRangeRow';
 import {countDays, getTravelTotal} from '../../domain/shoots';
 import {useIsNarrow, useRecord} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {formatMoney} from '../../utils/numbers';
 import {ShootAssignmentFields} from './ShootAssignmentFields';
 import {CURRENCY_CODE, type ShootFormValues, toShoot} from './shootForm';
 import {type ShootFormOptions, useShootForm} from './useShootForm';
 
-export function ShootEditScreen({route}: ScreenProps<'ShootEdit'>) {
+export function ShootEditScreen({route}: ScreenProps<RouteName.ShootEdit>) {
   const {t} = useTranslation();
   const {shootId, ...options} = route.params ?? {};
   const shoot = useRecord('shoots', shootId);

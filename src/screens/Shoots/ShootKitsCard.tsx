@@ -16,6 +16,7 @@ import {
 } from '../../components';
 import {isActionPossible, type KitAction} from '../../domain/kitProgress';
 import type {Shoot} from '../../domain/shoots';
+import {RouteName} from '../../navigation/routeNames';
 import {KitProgressSummary} from '../Kits/KitProgressSummary';
 import {useShootKits} from '../Kits/useKitData';
 
@@ -32,7 +33,9 @@ export function ShootKitsCard({shoot}: {shoot: Shoot}) {
           title={t('shoots.noKits.title')}
           subtitle={t('shoots.noKits.hint')}
           leading={<IconTile icon={Briefcase} />}
-          onPress={() => navigation.navigate('ShootEdit', {shootId: shoot.id})}
+          onPress={() =>
+            navigation.navigate(RouteName.ShootEdit, {shootId: shoot.id})
+          }
         />
       </RowCard>
     );
@@ -41,7 +44,7 @@ export function ShootKitsCard({shoot}: {shoot: Shoot}) {
   const getCandidates = (action: KitAction) =>
     kits.filter(progress => isActionPossible(progress, action));
   const openKit = (kitId: string, action?: KitAction) =>
-    navigation.navigate('ShootKit', {shootId: shoot.id, kitId, action});
+    navigation.navigate(RouteName.ShootKit, {shootId: shoot.id, kitId, action});
   const renderButton = (action: KitAction, isPrimary: boolean) => {
     const [firstCandidate, ...otherCandidates] = getCandidates(action);
     return (

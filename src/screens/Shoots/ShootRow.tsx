@@ -9,6 +9,7 @@ import {buildShootQuery, findBookings} from '../../domain/bookings';
 import {checkoutsByShoot} from '../../domain/kits';
 import {countDays, getDayNumber, type Shoot} from '../../domain/shoots';
 import {useDataSelector, useIsPending, useToday} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {createStyles, radii, sizes, useColors} from '../../theme';
 import {formatDateRange} from '../../utils/dates';
 import {useBookingData} from '../Bookings/useBookingData';
@@ -100,7 +101,9 @@ export function ShootRow({shoot}: {shoot: Shoot}) {
         />
       }
       trailing={<ShootPill shoot={shoot} />}
-      onPress={() => navigation.navigate('ShootDetail', {shootId: shoot.id})}
+      onPress={() =>
+        navigation.navigate(RouteName.ShootDetail, {shootId: shoot.id})
+      }
     />
   );
 }

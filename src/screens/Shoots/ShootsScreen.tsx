@@ -16,6 +16,7 @@ import {
   SyncPill,
 } from '../../components';
 import {useDataSelector} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {formatDate} from '../../utils/dates';
 import {ShootCalendar} from './ShootCalendar';
@@ -24,7 +25,7 @@ import {SHOOT_VIEWS, type ShootView, useShootRows} from './useShootRows';
 
 const MAX_SHOOT_COUNT_WITHOUT_SEARCH = 8;
 
-export function ShootsScreen({navigation}: ScreenProps<'Shoots'>) {
+export function ShootsScreen({navigation}: ScreenProps<RouteName.Shoots>) {
   const {t} = useTranslation();
   const shootCount = useDataSelector(data => data.shoots.size);
   const [chosenView, setView] = useState<ShootView>('upcoming');
@@ -35,7 +36,7 @@ export function ShootsScreen({navigation}: ScreenProps<'Shoots'>) {
   const hasSearch =
     view !== 'calendar' &&
     (shootCount > MAX_SHOOT_COUNT_WITHOUT_SEARCH || query !== '');
-  const addShoot = () => navigation.navigate('ShootEdit', {day});
+  const addShoot = () => navigation.navigate(RouteName.ShootEdit, {day});
 
   const renderEmptyState = () => {
     if (view === 'calendar') {

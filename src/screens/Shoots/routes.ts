@@ -1,3 +1,4 @@
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenDefinition} from '../../navigation/types';
 import {ExtraGearScreen} from './ExtraGearScreen';
 import {ShootDetailScreen} from './ShootDetailScreen';
@@ -6,24 +7,29 @@ import {getShootEditParams} from './shootForm';
 import {ShootsScreen} from './ShootsScreen';
 
 export type ShootsRoutes = {
-  Shoots: undefined;
-  ShootDetail: {shootId: string};
+  [RouteName.Shoots]: undefined;
+  [RouteName.ShootDetail]: {shootId: string};
   /** `day` is the first day of a new shoot. */
-  ShootEdit: {shootId?: string; day?: string; operationId?: string} | undefined;
-  ExtraGear: {shootId: string};
+  [RouteName.ShootEdit]:
+    {shootId?: string; day?: string; operationId?: string} | undefined;
+  [RouteName.ExtraGear]: {shootId: string};
 };
 
 export const SHOOTS_SCREENS: ScreenDefinition[] = [
-  {name: 'Shoots', component: ShootsScreen, path: 'shoots'},
-  {name: 'ShootDetail', component: ShootDetailScreen, path: 'shoots/:shootId'},
+  {name: RouteName.Shoots, component: ShootsScreen, path: 'shoots'},
   {
-    name: 'ShootEdit',
+    name: RouteName.ShootDetail,
+    component: ShootDetailScreen,
+    path: 'shoots/:shootId',
+  },
+  {
+    name: RouteName.ShootEdit,
     component: ShootEditScreen,
     path: 'edit-shoot/:shootId?',
     getParamsToReopen: getShootEditParams,
   },
   {
-    name: 'ExtraGear',
+    name: RouteName.ExtraGear,
     component: ExtraGearScreen,
     path: 'shoots/:shootId/extra-gear',
   },

@@ -5,6 +5,7 @@ import {showToast, useConfirm} from '../../components';
 import {getExtraGear} from '../../domain/kitProgress';
 import type {Shoot} from '../../domain/shoots';
 import {useAppDispatch, useEnqueue} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {returnExtraGear} from '../../sync/operations/shoots.operations';
 import {groupBy} from '../../utils/groupBy';
 import {cartActions} from '../Cart/cart.slice';
@@ -23,7 +24,7 @@ export function useExtraGear(shoot: Shoot) {
 
   const scanExtraGear = () => {
     dispatch(cartActions.changeCart({shootId: shoot.id}));
-    navigation.navigate('Scanner', {mode: 'checkout'});
+    navigation.navigate(RouteName.Scanner, {mode: 'checkout'});
   };
 
   /** Asks first, and resolves with whether the return was queued. */

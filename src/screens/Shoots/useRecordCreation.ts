@@ -1,11 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useRecord} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {generateId} from '../../utils/ids';
 
 const EDITOR_ROUTES = {
-  kits: 'KitEdit',
-  outsideCrew: 'OutsideCrewEdit',
+  kits: RouteName.KitEdit,
+  outsideCrew: RouteName.OutsideCrewEdit,
 } as const;
 
 /** Returns a function that opens the editor of a new record. `onCreate` runs if it is saved. */

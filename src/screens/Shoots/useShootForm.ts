@@ -12,6 +12,7 @@ import {
   useToday,
   useWorkspace,
 } from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {openScreen} from '../../navigation/tabs';
 import {
   createShoot,
@@ -70,7 +71,7 @@ export function useShootForm({shoot, day = '', operationId}: ShootFormOptions) {
         : [createShoot(edited)];
       const showNewShoot = () =>
         navigation.dispatch(
-          StackActions.replace('ShootDetail', {shootId: edited.id}),
+          StackActions.replace(RouteName.ShootDetail, {shootId: edited.id}),
         );
       if (await enqueue(...requests)) {
         leave(shoot ? undefined : showNewShoot);
@@ -85,7 +86,7 @@ export function useShootForm({shoot, day = '', operationId}: ShootFormOptions) {
       message: t('shoots.delete.message'),
     });
     if (isDeleted) {
-      leave(() => openScreen(navigation, 'Shoots'));
+      leave(() => openScreen(navigation, RouteName.Shoots));
     }
   };
 

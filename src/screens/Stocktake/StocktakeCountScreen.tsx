@@ -17,6 +17,7 @@ import {
 import {searchItems} from '../../domain/inventory';
 import {isCountable, type Outcome} from '../../domain/stocktakes';
 import {useIsReplicaComplete} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {CountSummary} from './CountSummary';
 import {isCountedOutcome} from './outcomeDisplay';
@@ -26,7 +27,7 @@ import {useDraftActions} from './useDraftActions';
 import {useDraftOutcomes} from './useDraftOutcomes';
 import {useDraft} from './useDrafts';
 
-type Props = ScreenProps<'StocktakeCount'>;
+type Props = ScreenProps<RouteName.StocktakeCount>;
 
 export function StocktakeCountScreen({navigation, route}: Props) {
   const {t} = useTranslation();
@@ -156,7 +157,9 @@ function CountList({
             icon={ScanLine}
             label={t('stocktake.scan.action')}
             onPress={() =>
-              navigation.navigate('StocktakeScan', {stocktakeId: draft.id})
+              navigation.navigate(RouteName.StocktakeScan, {
+                stocktakeId: draft.id,
+              })
             }
           />
         </ButtonRow>

@@ -27,6 +27,7 @@ import {
   usePersonName,
   useRecord,
 } from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {
   deleteStocktake,
@@ -47,7 +48,7 @@ const SECTION_ORDER: Outcome[] = [
 export function StocktakeResultScreen({
   navigation,
   route,
-}: ScreenProps<'StocktakeResult'>) {
+}: ScreenProps<RouteName.StocktakeResult>) {
   const {t} = useTranslation();
   const stocktake = useRecord('stocktakes', route.params.stocktakeId);
   return stocktake ? (

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {IconTile, ListRow, PendingPill, Pill} from '../../components';
 import {countExpectedOnSite, type Stocktake} from '../../domain/stocktakes';
 import {useIsNarrow, useIsPending, usePersonName} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {formatRelativeDate} from '../../utils/dates';
 import {getScopeIcon} from './outcomeDisplay';
 import type {StocktakeDraft} from './stocktake.slice';
@@ -23,7 +24,7 @@ export function DraftRow({draft}: {draft: StocktakeDraft}) {
       leading={!isNarrow && <IconTile icon={getScopeIcon(draft)} />}
       trailing={<Pill tone="info" label={t('stocktake.continue')} />}
       onPress={() =>
-        navigation.navigate('StocktakeCount', {stocktakeId: draft.id})
+        navigation.navigate(RouteName.StocktakeCount, {stocktakeId: draft.id})
       }
     />
   );
@@ -52,7 +53,9 @@ export function ResultRow({stocktake}: {stocktake: Stocktake}) {
       leading={!isNarrow && <IconTile icon={getScopeIcon(stocktake)} />}
       trailing={isPending ? <PendingPill /> : resultPill}
       onPress={() =>
-        navigation.navigate('StocktakeResult', {stocktakeId: stocktake.id})
+        navigation.navigate(RouteName.StocktakeResult, {
+          stocktakeId: stocktake.id,
+        })
       }
     />
   );

@@ -10,6 +10,7 @@ import {
 } from '../../components';
 import {getCaseContents} from '../../domain/cases';
 import {countExpectedOnSite, isCountable} from '../../domain/stocktakes';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {isCountedOutcome} from './outcomeDisplay';
 import {OutcomeRow} from './OutcomeRow';
@@ -22,7 +23,7 @@ const MAX_ROW_COUNT = 20;
 export function StocktakeScanScreen({
   navigation,
   route,
-}: ScreenProps<'StocktakeScan'>) {
+}: ScreenProps<RouteName.StocktakeScan>) {
   const {t} = useTranslation();
   const draft = useDraft(route.params.stocktakeId);
   return draft ? (

@@ -14,6 +14,7 @@ import {countItemsByLocation, searchItems} from '../../domain/inventory';
 import {getExpectedItems, type StocktakeScope} from '../../domain/stocktakes';
 import {foldText, splitSearchTerms} from '../../domain/text';
 import {useAppDispatch, useCollection} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {generateId} from '../../utils/ids';
 import {flattenSections} from '../../utils/listSections';
@@ -28,7 +29,7 @@ interface ScopeRow extends StocktakeScope {
 
 export function StocktakeStartScreen({
   navigation,
-}: ScreenProps<'StocktakeStart'>) {
+}: ScreenProps<RouteName.StocktakeStart>) {
   const {t} = useTranslation();
   const items = useCollection('items');
   const drafts = useDrafts();
@@ -65,7 +66,7 @@ export function StocktakeStartScreen({
     if (!draft) {
       dispatch(stocktakeActions.startDraft({id, name, caseId}));
     }
-    navigation.replace('StocktakeCount', {stocktakeId: id});
+    navigation.replace(RouteName.StocktakeCount, {stocktakeId: id});
   };
 
   return (
@@ -105,7 +106,7 @@ export function StocktakeStartScreen({
             hint={t('stocktake.start.empty.hint')}
             action={{
               label: t('inventory.newItem'),
-              onPress: () => navigation.navigate('ItemEdit'),
+              onPress: () => navigation.navigate(RouteName.ItemEdit),
             }}
           />
         )

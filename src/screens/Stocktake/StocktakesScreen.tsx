@@ -5,13 +5,16 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState, HeaderButton, ListScreen, SyncPill} from '../../components';
 import type {Stocktake} from '../../domain/stocktakes';
 import {useCollection} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {flattenSections} from '../../utils/listSections';
 import type {StocktakeDraft} from './stocktake.slice';
 import {DraftRow, ResultRow} from './StocktakeRows';
 import {useDrafts} from './useDrafts';
 
-export function StocktakesScreen({navigation}: ScreenProps<'Stocktakes'>) {
+export function StocktakesScreen({
+  navigation,
+}: ScreenProps<RouteName.Stocktakes>) {
   const {t} = useTranslation();
   const drafts = useDrafts();
   const stocktakes = useCollection('stocktakes');
@@ -27,7 +30,7 @@ export function StocktakesScreen({navigation}: ScreenProps<'Stocktakes'>) {
     {title: t('stocktake.inProgress'), rows: drafts},
     {title: t('stocktake.finished'), rows: results},
   ]);
-  const startStocktake = () => navigation.navigate('StocktakeStart');
+  const startStocktake = () => navigation.navigate(RouteName.StocktakeStart);
 
   return (
     <ListScreen

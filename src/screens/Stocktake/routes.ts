@@ -1,3 +1,4 @@
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenDefinition} from '../../navigation/types';
 import {StocktakeCountScreen} from './StocktakeCountScreen';
 import {StocktakeResultScreen} from './StocktakeResultScreen';
@@ -6,32 +7,32 @@ import {StocktakesScreen} from './StocktakesScreen';
 import {StocktakeStartScreen} from './StocktakeStartScreen';
 
 export type StocktakeRoutes = {
-  Stocktakes: undefined;
-  StocktakeStart: undefined;
-  StocktakeCount: {stocktakeId: string};
-  StocktakeScan: {stocktakeId: string};
-  StocktakeResult: {stocktakeId: string};
+  [RouteName.Stocktakes]: undefined;
+  [RouteName.StocktakeStart]: undefined;
+  [RouteName.StocktakeCount]: {stocktakeId: string};
+  [RouteName.StocktakeScan]: {stocktakeId: string};
+  [RouteName.StocktakeResult]: {stocktakeId: string};
 };
 
 export const STOCKTAKE_SCREENS: ScreenDefinition[] = [
-  {name: 'Stocktakes', component: StocktakesScreen, path: 'stocktakes'},
+  {name: RouteName.Stocktakes, component: StocktakesScreen, path: 'stocktakes'},
   {
-    name: 'StocktakeStart',
+    name: RouteName.StocktakeStart,
     component: StocktakeStartScreen,
     path: 'new-stocktake',
   },
   {
-    name: 'StocktakeCount',
+    name: RouteName.StocktakeCount,
     component: StocktakeCountScreen,
     path: 'stocktakes/:stocktakeId/count',
   },
   {
-    name: 'StocktakeScan',
+    name: RouteName.StocktakeScan,
     component: StocktakeScanScreen,
     path: 'stocktakes/:stocktakeId/scan',
   },
   {
-    name: 'StocktakeResult',
+    name: RouteName.StocktakeResult,
     component: StocktakeResultScreen,
     path: 'stocktakes/:stocktakeId',
   },

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../components';
 import type {ItemIdsByOutcome} from '../../domain/stocktakes';
 import {useAppDispatch, useEnqueue} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {createStocktake} from '../../sync/operations/stocktakes.operations';
 import {stocktakeActions, type StocktakeDraft} from './stocktake.slice';
@@ -10,7 +11,7 @@ import {stocktakeActions, type StocktakeDraft} from './stocktake.slice';
 export function useDraftActions(
   {id, name, caseId, countedIds}: StocktakeDraft,
   groups: ItemIdsByOutcome,
-  navigation: ScreenProps<'StocktakeCount'>['navigation'],
+  navigation: ScreenProps<RouteName.StocktakeCount>['navigation'],
 ) {
   const {t} = useTranslation();
   const confirm = useConfirm();
@@ -33,7 +34,7 @@ export function useDraftActions(
     }
     setIsFinishing(true);
     if (await enqueue(createStocktake({id, name, caseId, ...groups}))) {
-      navigation.replace('StocktakeResult', {stocktakeId: id});
+      navigation.replace(RouteName.StocktakeResult, {stocktakeId: id});
       dispatch(stocktakeActions.removeDraft(id));
     } else {
       setIsFinishing(false);

@@ -1,10 +1,11 @@
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenDefinition} from '../../navigation/types';
 import {SyncScreen} from './SyncScreen';
 
 export type SyncRoutes = {
-  Sync: undefined;
+  [RouteName.Sync]: undefined;
 };
 
 export const SYNC_SCREENS: ScreenDefinition[] = [
-  {name: 'Sync', component: SyncScreen, path: 'sync'},
+  {name: RouteName.Sync, component: SyncScreen, path: 'sync'},
 ];

@@ -10,6 +10,7 @@ import {
   SelectRow,
 } from '../../components';
 import {useDeleteRecord, useRecord} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {deleteTask} from '../../sync/operations/tasks.operations';
 import {CommentComposer} from '../Comments/CommentComposer';
@@ -20,7 +21,7 @@ import {TaskSummary} from './TaskSummary';
 export function TaskDetailScreen({
   navigation,
   route,
-}: ScreenProps<'TaskDetail'>) {
+}: ScreenProps<RouteName.TaskDetail>) {
   const {t} = useTranslation();
   const {taskId} = route.params;
   const task = useRecord('tasks', taskId);
@@ -56,7 +57,7 @@ export function TaskDetailScreen({
           <HeaderButton
             icon={Pencil}
             label={t('tasks.editTask')}
-            onPress={() => navigation.navigate('TaskEdit', {taskId})}
+            onPress={() => navigation.navigate(RouteName.TaskEdit, {taskId})}
           />
         </>
       }
@@ -76,7 +77,7 @@ export function TaskDetailScreen({
             label={t('common.shoot')}
             value={shoot.name}
             onPress={() =>
-              navigation.navigate('ShootDetail', {shootId: shoot.id})
+              navigation.navigate(RouteName.ShootDetail, {shootId: shoot.id})
             }
           />
         </RowCard>

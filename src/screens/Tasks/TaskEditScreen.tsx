@@ -14,10 +14,11 @@ import {
   ShootPickerRow,
 } from '../../components';
 import {usePersonName, useRecord} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {type TaskFormOptions, useTaskForm} from './useTaskForm';
 
-export function TaskEditScreen({route}: ScreenProps<'TaskEdit'>) {
+export function TaskEditScreen({route}: ScreenProps<RouteName.TaskEdit>) {
   const {t} = useTranslation();
   const {taskId, ...options} = route.params ?? {};
   const task = useRecord('tasks', taskId);

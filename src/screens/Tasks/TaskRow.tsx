@@ -18,6 +18,7 @@ import {
   usePersonName,
   useRecord,
 } from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {setTaskDone} from '../../sync/operations/tasks.operations';
 import {spacing} from '../../theme';
 import {
@@ -67,7 +68,7 @@ export const TaskRow = memo(function TaskRowContent({
         }}
       />
       <Touchable
-        onPress={() => navigation.navigate('TaskDetail', {taskId})}
+        onPress={() => navigation.navigate(RouteName.TaskDetail, {taskId})}
         style={styles.content}>
         <View style={styles.text}>
           <Text

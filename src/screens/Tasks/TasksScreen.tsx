@@ -19,13 +19,14 @@ import {
   type TaskFilter,
 } from '../../domain/tasks';
 import {useCollection, useCurrentMember, useNow} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {groupBy} from '../../utils/groupBy';
 import {flattenSections} from '../../utils/listSections';
 import {TaskRow} from './TaskRow';
 import {useTaskList} from './useTaskList';
 
-export function TasksScreen({navigation}: ScreenProps<'Tasks'>) {
+export function TasksScreen({navigation}: ScreenProps<RouteName.Tasks>) {
   const {t} = useTranslation();
   const now = useNow();
   const memberId = useCurrentMember().id;
@@ -54,7 +55,7 @@ export function TasksScreen({navigation}: ScreenProps<'Tasks'>) {
     );
   }, [filter, now, t, tasks]);
 
-  const addTask = () => navigation.navigate('TaskEdit');
+  const addTask = () => navigation.navigate(RouteName.TaskEdit);
 
   return (
     <ListScreen

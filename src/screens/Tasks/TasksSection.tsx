@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Button, Card, RowCard, SectionHeader, Text} from '../../components';
 import {matchesTaskFilter, type Task, tasksByShoot} from '../../domain/tasks';
 import {useCurrentMember, useDataSelector} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {openScreen} from '../../navigation/tabs';
 import {TaskRow} from './TaskRow';
 import {useTaskList} from './useTaskList';
@@ -26,7 +27,7 @@ export function TasksSection({shootId}: {shootId?: string}) {
     [memberId, shootId],
   );
   const {tasks, pinTask} = useTaskList(allTasks, isIncluded);
-  const addTask = () => navigation.navigate('TaskEdit', {shootId});
+  const addTask = () => navigation.navigate(RouteName.TaskEdit, {shootId});
 
   return (
     <>
@@ -37,7 +38,7 @@ export function TasksSection({shootId}: {shootId?: string}) {
             ? {label: t('common.add'), onPress: addTask}
             : {
                 label: t('common.seeAll'),
-                onPress: () => openScreen(navigation, 'Tasks'),
+                onPress: () => openScreen(navigation, RouteName.Tasks),
               }
         }
       />

@@ -1,3 +1,4 @@
+import {RouteName} from '../../navigation/routeNames';
 import type {ScreenDefinition} from '../../navigation/types';
 import {createTask, updateTask} from '../../sync/operations/tasks.operations';
 import {createReopenParamsGetter} from '../../utils/rejectedOperations';
@@ -6,17 +7,21 @@ import {TaskEditScreen} from './TaskEditScreen';
 import {TasksScreen} from './TasksScreen';
 
 export type TasksRoutes = {
-  Tasks: undefined;
-  TaskDetail: {taskId: string};
-  TaskEdit:
+  [RouteName.Tasks]: undefined;
+  [RouteName.TaskDetail]: {taskId: string};
+  [RouteName.TaskEdit]:
     {taskId?: string; shootId?: string; operationId?: string} | undefined;
 };
 
 export const TASKS_SCREENS: ScreenDefinition[] = [
-  {name: 'Tasks', component: TasksScreen, path: 'tasks'},
-  {name: 'TaskDetail', component: TaskDetailScreen, path: 'tasks/:taskId'},
+  {name: RouteName.Tasks, component: TasksScreen, path: 'tasks'},
   {
-    name: 'TaskEdit',
+    name: RouteName.TaskDetail,
+    component: TaskDetailScreen,
+    path: 'tasks/:taskId',
+  },
+  {
+    name: RouteName.TaskEdit,
     component: TaskEditScreen,
     path: 'edit-task/:taskId?',
     getParamsToReopen: createReopenParamsGetter(
