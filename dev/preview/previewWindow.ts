@@ -13,5 +13,7 @@ declare global {
     phone: Phone;
     /** Called with the device before the app starts. */
     prepareDevice?: (device: FakeDevice) => void;
+    /** The phone's text size setting, read before the app starts. */
+    fontScale?: number;
   }
 }

@@ -1,7 +1,9 @@
 import type {Browser} from 'playwright-core';
+import {sizes} from '../../src/theme/metrics';
 import '../preview/previewWindow';
 import {setFaults} from '../serverControls';
 import type {Accounts} from './accounts';
+import {findAccessibilityProblems} from './findAccessibilityProblems';
 import {type ColorScheme, DEFAULT_LANGUAGE, type Options} from './options';
 import {PhonePage} from './phonePage';
 import {scaleText} from './scaleText';
@@ -57,6 +59,13 @@ export async function runScenario(
       await phone.waitUntilSettled();
       onScreenshot(name, colorScheme, await page.screenshot());
     }
+    const problems = await page.evaluate(
+      findAccessibilityProblems,
+      sizes.touchTarget,
+    );
+    for (const problem of new Set(problems)) {
+      console.error(`  accessibility: ${name}: ${problem}`);
+    }
     await setLanguage('en-GB');
   }
 
@@ -90,6 +99,7 @@ export async function runScenario(
   };
 
   await page.addInitScript(`window.prepareDevice = ${scenario.prepareDevice}`);
+  await page.addInitScript(`window.fontScale = ${options.textScale}`);
   await page.emulateMedia({colorScheme: options.schemes[0]});
 
   try {
