@@ -5,7 +5,7 @@ import {StyleSheet, TextInput, View} from 'react-native';
 import {fonts, radii, sizes, spacing, useColors} from '../theme';
 import {IconButton} from './IconButton';
 
-interface SearchFieldProps {
+export interface SearchFieldProps {
   value: string;
   onChange: (value: string) => void;
   placeholder: string;

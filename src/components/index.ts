@@ -34,6 +34,7 @@ export {ScanHint} from './scanning/ScanHint';
 export {ScanScreen} from './scanning/ScanScreen';
 export {Screen} from './Screen';
 export {ScreenFrame, useContentPadding} from './ScreenFrame';
+export {SearchableListScreen} from './SearchableListScreen';
 export {SearchField} from './SearchField';
 export {SectionHeader} from './SectionHeader';
 export {SegmentedControl} from './SegmentedControl';

@@ -1,15 +1,7 @@
 import Package from 'lucide-react-native/icons/package';
-import Plus from 'lucide-react-native/icons/plus';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  EmptyState,
-  HeaderButton,
-  ListScreen,
-  NoResultsState,
-  SearchField,
-  SyncPill,
-} from '../../components';
+import {SearchableListScreen} from '../../components';
 import {searchItems} from '../../domain/inventory';
 import type {Item} from '../../domain/records';
 import {useCollection} from '../../hooks';
@@ -39,52 +31,26 @@ export function InventoryScreen({
   }, [items, query, filter]);
 
   const addItem = () => navigation.navigate(RouteName.ItemEdit);
-  const clearFilters = () => {
-    setQuery('');
-    setFilter(NO_FILTER);
-  };
 
   return (
-    <ListScreen
+    <SearchableListScreen
       title={t('inventory.title')}
-      actions={
-        <>
-          <SyncPill isHiddenWhenSynced />
-          <HeaderButton
-            icon={Plus}
-            label={t('inventory.newItem')}
-            onPress={addItem}
-          />
-        </>
-      }
-      accessory={
-        items.size > 0 && (
-          <SearchField
-            value={query}
-            onChange={setQuery}
-            placeholder={t('common.searchItems')}
-          />
-        )
-      }
-      listHeader={
-        items.size > 0 && (
-          <InventoryFilters filter={filter} onChange={setFilter} />
-        )
-      }
+      hasRecords={items.size > 0}
+      search={{
+        value: query,
+        onChange: setQuery,
+        placeholder: t('common.searchItems'),
+      }}
+      filters={<InventoryFilters filter={filter} onChange={setFilter} />}
+      onClearFilters={() => setFilter(NO_FILTER)}
+      createAction={{label: t('inventory.newItem'), onPress: addItem}}
       rows={matches}
       renderRow={item => <InventoryRow item={item} />}
-      emptyState={
-        items.size > 0 ? (
-          <NoResultsState onClear={clearFilters} />
-        ) : (
-          <EmptyState
-            icon={Package}
-            title={t('inventory.empty.title')}
-            hint={t('inventory.empty.hint')}
-            action={{label: t('inventory.newItem'), onPress: addItem}}
-          />
-        )
-      }
+      emptyState={{
+        icon: Package,
+        title: t('inventory.empty.title'),
+        hint: t('inventory.empty.hint'),
+      }}
     />
   );
 }
