@@ -145,27 +145,11 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    name: 'repairs',
-    async run({open, press, capture}) {
-      await open('/repairs');
-      await capture('list');
-      await press('Atomos Shogun 7');
-      await capture('detail');
-      await press('Edit ticket');
-      await capture('edit');
-      await open('/edit-repair');
-      await press('Save');
-      await capture('errors');
-    },
-  },
-  {
     name: 'new-workspace',
     account: 'newWorkspace',
     async run({api, open, capture}) {
       await open('/inventory');
       await capture('inventory-empty');
-      await open('/repairs');
-      await capture('repairs-empty');
       const item = await api.send('POST', '/items', {
         name: LONG_NAME,
         assetTag: 'CAMERA-2027-000001',

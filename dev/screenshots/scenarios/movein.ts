@@ -1,4 +1,3 @@
-import type {Schemas} from '../../../src/services/types';
 import type {Scenario} from '../scenario';
 
 export const scenarios: Scenario[] = [
@@ -36,43 +35,6 @@ export const scenarios: Scenario[] = [
       await capture('chosen');
       await press(/Avery/);
       await capture('paper');
-    },
-  },
-  {
-    name: 'manifest',
-    account: 'newWorkspace',
-    async run({api, open, capture}) {
-      await open('/stocktakes');
-      await capture('no-stocktakes');
-
-      const details = {weightGrams: 900, originCountry: 'JP'};
-      const items = [
-        {
-          name: 'Sony FX6',
-          serial: '4021877',
-          replacementValue: '6500',
-          ...details,
-        },
-        {name: 'V-mount battery', replacementValue: '290', ...details},
-        {name: 'V-mount battery', replacementValue: '290', ...details},
-        {
-          name: 'Sachtler flowtech 75 tripod with mid-level spreader, rubber feet and padded bag',
-        },
-      ];
-      const itemIds: string[] = [];
-      for (const [index, item] of items.entries()) {
-        const body = {assetTag: `M-${index + 1}`, ...item};
-        itemIds.push((await api.send('POST', '/items', body)).id);
-      }
-      const {id: assigneeId} = await api.send<Schemas['Profile']>('GET', '/me');
-      await api.send('POST', '/checkouts', {
-        itemIds,
-        assigneeId,
-        assigneeType: 'member',
-      });
-      const checkout = await api.findRecord('checkouts');
-      await open(`/manifest?checkoutId=${checkout.id}`);
-      await capture('incomplete');
     },
   },
 ];
