@@ -5,7 +5,7 @@ export function findAccessibilityProblems(minSize: number): string[] {
     ['input', 'textarea', ...roles.map(role => `[role="${role}"]`)].join(),
   );
   return [...controls]
-    .filter(control => control.checkVisibility())
+    .filter(control => control.checkVisibility({visibilityProperty: true}))
     .filter(control => !control.closest('[aria-hidden="true"], [inert]'))
     .flatMap(control => {
       const {offsetWidth: width, offsetHeight: height} = control;
