@@ -6,24 +6,9 @@ import {
   type PermissionStatus,
   VisionCamera,
 } from 'react-native-vision-camera';
-import {
-  type TargetBarcodeFormat,
-  useBarcodeScannerOutput,
-} from 'react-native-vision-camera-barcode-scanner';
 import type {CameraPermission, CameraScanner, CameraViewProps} from '../camera';
 import {crashReporter} from './crashReporter';
-
-// A constant, because a new array would rebuild the scanner output.
-const BARCODE_FORMATS: TargetBarcodeFormat[] = [
-  'qr-code',
-  'code-128',
-  'code-39',
-  'data-matrix',
-  'ean-13',
-  'ean-8',
-  'upc-a',
-  'upc-e',
-];
+import {useCodeOutput} from './useCodeOutput';
 
 const PERMISSIONS: Record<PermissionStatus, CameraPermission> = {
   authorized: 'granted',
@@ -59,13 +44,7 @@ function CameraView({
   const device = useBackCamera(onUnavailable);
   const [isRunning, setIsRunning] = useState(false);
   const hasStarted = useRef(false);
-
-  const output = useBarcodeScannerOutput({
-    barcodeFormats: BARCODE_FORMATS,
-    onBarcodeScanned: barcodes =>
-      barcodes.forEach(({rawValue}) => rawValue && onCodeScanned(rawValue)),
-    onError: crashReporter.reportError,
-  });
+  const output = useCodeOutput(onCodeScanned);
 
   function handleStarted() {
     hasStarted.current = true;

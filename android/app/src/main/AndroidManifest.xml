@@ -53,5 +53,10 @@
             <data android:scheme="kitcall" />
         </intent-filter>
       </activity>
+      <!-- Kitcall does not use this provider, and its authority is also the photo picker's. -->
+      <provider
+        android:name="com.ReactNativeBlobUtil.Utils.FileProvider"
+        android:authorities="${applicationId}.provider"
+        tools:node="remove" />
     </application>
 </manifest>
