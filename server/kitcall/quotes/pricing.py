@@ -2,11 +2,12 @@
 
 from uuid import UUID
 
+from kitcall.core.errors import ConflictError
 from kitcall.core.records import get_existing_ids
 from kitcall.customers.models import Customer
 from kitcall.items.models import Item
 from kitcall.quotes.models import PricedRecord
-from kitcall.quotes.schemas import PricedLine
+from kitcall.quotes.schemas import PricedLine, PricedRecordUpdate
 from kitcall.quotes.totals import compute_totals
 from kitcall.writes.transaction import Transaction
 
@@ -18,6 +19,26 @@ def parse_lines(record: PricedRecord) -> list[PricedLine]:
 def get_item_ids(record: PricedRecord) -> list[UUID]:
     """Return the distinct inventory items of the record's lines, in order."""
     return list(dict.fromkeys(line.item_id for line in parse_lines(record) if line.item_id))
+
+
+def is_same_line(first: PricedLine, second: PricedLine) -> bool:
+    """A null item_id matches any, because price_record clears that of a deleted item."""
+    if first.item_id and second.item_id and first.item_id != second.item_id:
+        return False
+    return first.model_dump(exclude={"item_id"}) == second.model_dump(exclude={"item_id"})
+
+
+def has_lines(record: PricedRecord, lines: list[PricedLine]) -> bool:
+    return len(record.lines) == len(lines) and all(map(is_same_line, parse_lines(record), lines))
+
+
+def check_base_lines(record: PricedRecord, request: PricedRecordUpdate) -> None:
+    """Refuse an edit that would replace lines which its author has not seen."""
+    if request.base_lines is None or "lines" not in request.model_fields_set:
+        return
+    if not has_lines(record, request.base_lines) and not has_lines(record, request.lines):
+        message = f"the lines of {record.id} differ from baseLines"
+        raise ConflictError("lines_changed", message, field="lines")
 
 
 async def price_record(transaction: Transaction, record: PricedRecord) -> None:

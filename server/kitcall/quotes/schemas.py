@@ -45,6 +45,16 @@ class PricedRecordCreate(CreateModel):
     currency: Currency | None = Field(default=None, description="Defaults to the workspace's.")
 
 
+class PricedRecordUpdate(UpdateModel, PricingInput):
+    customer_id: UUID = OMITTED
+    base_lines: PricedLines | None = Field(
+        default=None,
+        exclude=True,
+        description="The lines that the edit of `lines` started from. If the record has other"
+        " lines by now, the request is refused with `lines_changed`.",
+    )
+
+
 class QuoteDetails(PricingInput):
     kind: QuoteKind = QuoteKind.QUOTE
     status: QuoteStatus = QuoteStatus.DRAFT
@@ -57,8 +67,8 @@ class QuoteCreate(PricedRecordCreate, QuoteDetails):
     pass
 
 
-class QuoteUpdate(UpdateModel, QuoteDetails):
-    customer_id: UUID = OMITTED
+class QuoteUpdate(PricedRecordUpdate, QuoteDetails):
+    pass
 
 
 class PricedLinePublic(ApiModel):

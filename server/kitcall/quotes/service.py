@@ -7,7 +7,7 @@ from kitcall.core.errors import InvalidInputError
 from kitcall.core.pagination import Page, PageRequest, fetch_page
 from kitcall.quotes.bookings import delete_booking, is_accepted_rental, refresh_booking
 from kitcall.quotes.models import Quote, QuoteCounter
-from kitcall.quotes.pricing import price_record
+from kitcall.quotes.pricing import check_base_lines, price_record
 from kitcall.quotes.schemas import QuoteCreate, QuotePublic, QuoteUpdate
 from kitcall.writes.transaction import Transaction
 
@@ -42,6 +42,7 @@ async def update_quote(
     transaction: Transaction, quote_id: UUID, request: QuoteUpdate
 ) -> QuotePublic:
     quote = await transaction.get_record_or_raise(Quote, quote_id)
+    check_base_lines(quote, request)
     quote.sqlmodel_update(request.get_changes())
     check_window(quote)
     await price_record(transaction, quote)

@@ -4,8 +4,14 @@ from uuid import UUID
 from pydantic import Field
 
 from kitcall.core.fields import Timestamp
-from kitcall.core.schemas import OMITTED, UpdateModel
-from kitcall.quotes.schemas import PricedLines, PricedRecordCreate, PricedRecordPublic, PricingInput
+from kitcall.core.schemas import OMITTED
+from kitcall.quotes.schemas import (
+    PricedLines,
+    PricedRecordCreate,
+    PricedRecordPublic,
+    PricedRecordUpdate,
+    PricingInput,
+)
 
 
 class SaleCreate(PricedRecordCreate, PricingInput):
@@ -14,8 +20,7 @@ class SaleCreate(PricedRecordCreate, PricingInput):
     sold_at: Timestamp | None = Field(default=None, description="Defaults to when the user acted.")
 
 
-class SaleUpdate(UpdateModel, PricingInput):
-    customer_id: UUID = OMITTED
+class SaleUpdate(PricedRecordUpdate):
     lines: PricedLines = Field(default=OMITTED, min_length=1)
     sold_at: Timestamp = OMITTED
 

@@ -7,7 +7,7 @@ from kitcall.core.pagination import Page, PageRequest, fetch_page
 from kitcall.items.models import ItemEventKind
 from kitcall.items.retirement import retire_items
 from kitcall.quotes.models import Quote
-from kitcall.quotes.pricing import get_item_ids, price_record
+from kitcall.quotes.pricing import check_base_lines, get_item_ids, price_record
 from kitcall.sales.models import Sale
 from kitcall.sales.schemas import SaleCreate, SalePublic, SaleUpdate
 from kitcall.writes.transaction import Transaction
@@ -39,6 +39,7 @@ async def create_sale(transaction: Transaction, request: SaleCreate) -> SalePubl
 
 async def update_sale(transaction: Transaction, sale_id: UUID, request: SaleUpdate) -> SalePublic:
     sale = await transaction.get_record_or_raise(Sale, sale_id)
+    check_base_lines(sale, request)
     previous_item_ids = set(get_item_ids(sale))
     sale.sqlmodel_update(request.get_changes())
     await price_record(transaction, sale)

@@ -219,6 +219,47 @@ describe('when another admin changes the lines of an open quote', () => {
   });
 });
 
+describe('when another admin changes the lines during an offline edit', () => {
+  async function syncConflictingEdit() {
+    const admin = await createWorkspace();
+    const quote = await createQuote(admin);
+    const phone = await openQuote(admin, quote);
+    await press('Prep');
+    phone.goOffline();
+    await typeInto('Quantity', '4');
+    await press('Done');
+    await screen.findByLabelText('Total: €400.00');
+    await press('Save');
+    await admin.put(`/quotes/${quote.id}`, {
+      lines: [CUSTOM_LINE, {...CUSTOM_LINE, label: 'Delivery'}],
+    });
+    await phone.goOnline();
+    await openPath('sync');
+    await screen.findByText(/Someone else changed these lines first/);
+    return () => admin.get(`/quotes/${quote.id}`);
+  }
+
+  test('their lines are not replaced', async () => {
+    const fetchQuote = await syncConflictingEdit();
+
+    expect(await fetchQuote()).toMatchObject({
+      lines: [{label: 'Prep', qty: 1}, {label: 'Delivery'}],
+    });
+  });
+
+  test('saving the reopened edit stores both changes', async () => {
+    const fetchQuote = await syncConflictingEdit();
+
+    await press('Edit');
+    await screen.findByText('Both edits combined');
+    await press('Save');
+
+    await waitForServer(fetchQuote, {
+      lines: [{label: 'Delivery'}, {label: 'Prep', qty: 4}],
+    });
+  });
+});
+
 test("the user's own save does not mark the editor as outdated", async () => {
   const admin = await createWorkspace();
   const {shareSheet} = (await openQuote(admin, await createQuote(admin)))

@@ -23,6 +23,7 @@ import {CustomerPickerRow} from '../Customers/CustomerPickerRow';
 import {AdjustmentsCard} from '../Office/AdjustmentsCard';
 import {LineScanner} from '../Office/LineScanner';
 import {LinesCard} from '../Office/LinesCard';
+import {MergedLinesNotice} from '../Office/MergedLinesNotice';
 import {OutdatedNotice} from '../Office/OutdatedNotice';
 import {TotalsSummary} from '../Office/TotalsSummary';
 import {AcceptedQuoteCard} from './AcceptedQuoteCard';
@@ -46,7 +47,9 @@ function QuoteEditor(options: QuoteFormOptions) {
   const {
     form,
     quoteId,
+    storedQuote,
     currency,
+    hasMergedLines,
     lineEditor,
     changeWindow,
     toggleKind,
@@ -56,8 +59,6 @@ function QuoteEditor(options: QuoteFormOptions) {
     saveAndLeave,
     deleteAndLeave,
   } = useQuoteForm(options);
-  // Sharing saves a new quote without leaving, after which it has a record and a number.
-  const storedQuote = useRecord('quotes', quoteId);
   const {sharePdf, isSharing} = useShareQuotePdf(quoteId);
   const [isScanning, setIsScanning] = useState(false);
   const {kind, status, start, end, lines, customerId} = form.values;
@@ -120,6 +121,7 @@ function QuoteEditor(options: QuoteFormOptions) {
           </ButtonRow>
         </>
       }>
+      {hasMergedLines && <MergedLinesNotice />}
       {isOutdated && <OutdatedNotice onReload={reloadForm} />}
       {status === 'accepted' && (
         <AcceptedQuoteCard

@@ -1,12 +1,18 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {addBaseLines} from '../../domain/lineEdits';
 import {
   applyRentalWindow,
   countRentalDays,
   type Quote,
   type RentalWindow,
 } from '../../domain/quotes';
-import {usePendingOp, useRecordForm, useWorkspace} from '../../hooks';
+import {
+  usePendingOp,
+  useRecord,
+  useRecordForm,
+  useWorkspace,
+} from '../../hooks';
 import {
   createQuote,
   updateQuote,
@@ -15,7 +21,7 @@ import {generateId} from '../../utils/ids';
 import {getRejectedInput} from '../../utils/rejectedOperations';
 import type {LineEditor} from '../Office/LinesCard';
 import {buildGearLine} from '../Office/pricingForm';
-
+import {useLineMerge} from '../Office/useLineMerge';
 import {buildQuoteSchema, toQuoteFields, toQuoteValues} from './quoteForm';
 
 export interface QuoteFormOptions {
@@ -34,23 +40,30 @@ export function useQuoteForm({
 }: QuoteFormOptions) {
   const {t} = useTranslation();
   const workspace = useWorkspace();
-  const input = {
-    kind,
-    customerId,
-    ...quote,
-    ...getRejectedInput(usePendingOp(operationId), createQuote, updateQuote),
-  };
+  const rejectedInput = getRejectedInput(
+    usePendingOp(operationId),
+    createQuote,
+    updateQuote,
+  );
+  const mergedLines = useLineMerge(rejectedInput, quote?.lines);
+  const input = {kind, customerId, ...quote, ...rejectedInput};
   const [quoteId] = useState(() => input.id ?? generateId());
   const currency = input.currency ?? workspace.currency;
+  // Sharing saves a new quote without leaving, after which it has a record and a number.
+  const storedQuote = useRecord('quotes', quoteId);
 
   const recordForm = useRecordForm({
-    storedValues: quote && toQuoteValues(quote),
-    initialValues: toQuoteValues(input),
+    storedValues: storedQuote && toQuoteValues(storedQuote),
+    initialValues: toQuoteValues({...input, lines: mergedLines ?? input.lines}),
     validationSchema: buildQuoteSchema(t),
     operationId,
     toFields: toQuoteFields,
     buildCreation: fields => createQuote({id: quoteId, currency, ...fields}),
-    buildUpdate: changes => updateQuote({quoteId, changes}),
+    buildUpdate: changes =>
+      updateQuote({
+        quoteId,
+        changes: addBaseLines(changes, storedQuote?.lines),
+      }),
   });
   const {values, setValues, setFieldValue} = recordForm.form;
 
@@ -79,7 +92,9 @@ export function useQuoteForm({
   return {
     ...recordForm,
     quoteId,
+    storedQuote,
     currency,
+    hasMergedLines: !!mergedLines,
     lineEditor,
     changeWindow,
     toggleKind,

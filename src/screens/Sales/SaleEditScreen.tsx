@@ -21,6 +21,7 @@ import {CustomerPickerRow} from '../Customers/CustomerPickerRow';
 import {AdjustmentsCard} from '../Office/AdjustmentsCard';
 import {LineScanner} from '../Office/LineScanner';
 import {LinesCard} from '../Office/LinesCard';
+import {MergedLinesNotice} from '../Office/MergedLinesNotice';
 import {OutdatedNotice} from '../Office/OutdatedNotice';
 import {TotalsSummary} from '../Office/TotalsSummary';
 import {formatQuoteTitle} from '../Quotes/quoteDisplay';
@@ -45,6 +46,7 @@ function SaleEditor(options: SaleFormOptions) {
     saleId,
     quoteId,
     currency,
+    hasMergedLines,
     lineEditor,
     isOutdated,
     reloadForm,
@@ -78,6 +80,7 @@ function SaleEditor(options: SaleFormOptions) {
           />
         </>
       }>
+      {hasMergedLines && <MergedLinesNotice />}
       {isOutdated && <OutdatedNotice onReload={reloadForm} />}
       <RowCard>
         <CustomerPickerRow

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../components';
+import {addBaseLines} from '../../domain/lineEdits';
 import {getAddedItemIds, type Quote, type Sale} from '../../domain/quotes';
 import type {PricedLine} from '../../domain/totals';
 import {
@@ -14,7 +15,7 @@ import {generateId} from '../../utils/ids';
 import {getRejectedInput} from '../../utils/rejectedOperations';
 import type {LineEditor} from '../Office/LinesCard';
 import {buildGearLine} from '../Office/pricingForm';
-
+import {useLineMerge} from '../Office/useLineMerge';
 import {
   buildSaleSchema,
   copyQuoteToSale,
@@ -48,6 +49,7 @@ export function useSaleForm({
     createSale,
     updateSale,
   );
+  const mergedLines = useLineMerge(rejectedInput, sale?.lines);
   const [input] = useState(() => ({
     id: generateId(),
     currency: workspace.currency,
@@ -85,13 +87,14 @@ export function useSaleForm({
 
   const recordForm = useRecordForm({
     storedValues: sale && toSaleValues(sale),
-    initialValues: toSaleValues(input),
+    initialValues: toSaleValues({...input, lines: mergedLines ?? input.lines}),
     validationSchema: buildSaleSchema(t, getItemsToSell),
     operationId,
     toFields: toSaleFields,
     buildCreation: fields =>
       createSale({id: saleId, currency, quoteId, ...fields}),
-    buildUpdate: changes => updateSale({saleId, changes}),
+    buildUpdate: changes =>
+      updateSale({saleId, changes: addBaseLines(changes, sale?.lines)}),
     confirmSave: confirmRetirement,
   });
 
@@ -103,5 +106,12 @@ export function useSaleForm({
     onChange: lines => recordForm.form.setFieldValue('lines', lines),
   };
 
-  return {...recordForm, saleId, quoteId, currency, lineEditor};
+  return {
+    ...recordForm,
+    saleId,
+    quoteId,
+    currency,
+    hasMergedLines: !!mergedLines,
+    lineEditor,
+  };
 }

@@ -1,3 +1,4 @@
+import {hasLineConflict, type LineEdit} from '../../domain/lineEdits';
 import {type Quote, UNASSIGNED_NUMBER} from '../../domain/quotes';
 import type {Collections} from '../../domain/records';
 import {saveQuote} from '../effects/pricingEffects';
@@ -34,7 +35,7 @@ export const createQuote = defineOperation<NewQuote>({
 
 export const updateQuote = defineOperation<{
   quoteId: string;
-  changes: Partial<QuoteFields>;
+  changes: Partial<QuoteFields> & LineEdit;
 }>({
   type: 'quote.update',
   collection: 'quotes',
@@ -43,9 +44,9 @@ export const updateQuote = defineOperation<{
     path: `/quotes/${quoteId}`,
     body: changes,
   }),
-  apply(draft, {quoteId, changes}) {
+  apply(draft, {quoteId, changes: {baseLines, ...changes}}) {
     const quote = draft.getRecord('quotes', quoteId);
-    if (quote) {
+    if (quote && !hasLineConflict({...changes, baseLines}, quote.lines)) {
       saveQuote(draft, {...quote, ...changes});
     }
   },

@@ -1,3 +1,4 @@
+import {hasLineConflict, type LineEdit} from '../../domain/lineEdits';
 import type {Sale} from '../../domain/quotes';
 import type {Collections} from '../../domain/records';
 import {saveSale} from '../effects/pricingEffects';
@@ -33,7 +34,7 @@ export const createSale = defineOperation<NewSale>({
 
 export const updateSale = defineOperation<{
   saleId: string;
-  changes: Partial<SaleFields>;
+  changes: Partial<SaleFields> & LineEdit;
 }>({
   type: 'sale.update',
   collection: 'sales',
@@ -42,9 +43,9 @@ export const updateSale = defineOperation<{
     path: `/sales/${saleId}`,
     body: changes,
   }),
-  apply(draft, {saleId, changes}) {
+  apply(draft, {saleId, changes: {baseLines, ...changes}}) {
     const sale = draft.getRecord('sales', saleId);
-    if (sale) {
+    if (sale && !hasLineConflict({...changes, baseLines}, sale.lines)) {
       saveSale(draft, {...sale, ...changes});
     }
   },
