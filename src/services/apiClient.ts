@@ -1,4 +1,9 @@
-import axios, {type AxiosInstance, isAxiosError} from 'axios';
+import {utf8} from '@scure/base';
+import axios, {
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  isAxiosError,
+} from 'axios';
 import {ApiError} from './ApiError';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -48,4 +53,21 @@ export function createApiClient(
     throw apiError;
   });
   return client;
+}
+
+/** Requests a file. */
+export async function fetchBytes(
+  api: ApiClient,
+  request: AxiosRequestConfig,
+): Promise<Uint8Array> {
+  const response = await api.request<Uint8Array>({
+    ...request,
+    responseType: 'arraybuffer',
+    // An error's JSON body also arrives as bytes.
+    transformResponse: (body: ArrayBuffer, headers) =>
+      headers['content-type'] === 'application/json'
+        ? JSON.parse(utf8.encode(new Uint8Array(body)))
+        : new Uint8Array(body),
+  });
+  return response.data;
 }

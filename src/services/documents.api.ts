@@ -1,5 +1,4 @@
-import type {AxiosRequestConfig} from 'axios';
-import type {ApiClient} from './apiClient';
+import {type ApiClient, fetchBytes} from './apiClient';
 import type {Schemas} from './types';
 
 // A thousand labels take the server longer than an ordinary request.
@@ -8,23 +7,16 @@ const DOCUMENT_TIMEOUT_MS = 60_000;
 export type ManifestSubject = {shootId: string} | {checkoutId: string};
 export type DocumentFormat = 'pdf' | 'csv';
 
-async function fetchBytes(
-  api: ApiClient,
-  request: AxiosRequestConfig,
-): Promise<Uint8Array> {
-  const response = await api.request<ArrayBuffer>({
-    ...request,
-    responseType: 'arraybuffer',
-    timeout: DOCUMENT_TIMEOUT_MS,
-  });
-  return new Uint8Array(response.data);
-}
-
 export function fetchLabelsPdf(
   api: ApiClient,
   data: Schemas['LabelsRequest'],
 ): Promise<Uint8Array> {
-  return fetchBytes(api, {method: 'POST', url: '/labels', data});
+  return fetchBytes(api, {
+    method: 'POST',
+    url: '/labels',
+    data,
+    timeout: DOCUMENT_TIMEOUT_MS,
+  });
 }
 
 function getManifestPath(subject: ManifestSubject): string {
@@ -45,5 +37,8 @@ export function fetchManifestFile(
   subject: ManifestSubject,
   format: DocumentFormat,
 ): Promise<Uint8Array> {
-  return fetchBytes(api, {url: `${getManifestPath(subject)}/${format}`});
+  return fetchBytes(api, {
+    url: `${getManifestPath(subject)}/${format}`,
+    timeout: DOCUMENT_TIMEOUT_MS,
+  });
 }

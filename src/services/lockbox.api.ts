@@ -1,7 +1,6 @@
-import {utf8} from '@scure/base';
 import type {AxiosProgressEvent, AxiosRequestConfig} from 'axios';
 import {generateId} from '../utils/ids';
-import type {ApiClient} from './apiClient';
+import {type ApiClient, fetchBytes} from './apiClient';
 import type {Page, Schemas} from './types';
 
 // 25 MB at about 350 kbit/s. The user can cancel sooner.
@@ -71,25 +70,16 @@ export async function createLockboxDoc(
   });
 }
 
-export async function fetchCiphertext(
+export function fetchCiphertext(
   api: ApiClient,
   docId: string,
   transfer: Transfer,
 ): Promise<Uint8Array> {
-  const {data} = await api.get<Uint8Array>(
-    `/lockbox/docs/${docId}/ciphertext`,
-    {
-      ...buildTransferConfig(transfer),
-      responseType: 'arraybuffer',
-      onDownloadProgress: forwardProgress(transfer),
-      // An error's JSON body also arrives as bytes.
-      transformResponse: (body: ArrayBuffer, headers) =>
-        headers['content-type'] === 'application/json'
-          ? JSON.parse(utf8.encode(new Uint8Array(body)))
-          : new Uint8Array(body),
-    },
-  );
-  return data;
+  return fetchBytes(api, {
+    url: `/lockbox/docs/${docId}/ciphertext`,
+    ...buildTransferConfig(transfer),
+    onDownloadProgress: forwardProgress(transfer),
+  });
 }
 
 export async function updateLockboxDoc(

@@ -1,13 +1,9 @@
-import type {ApiClient} from './apiClient';
+import {type ApiClient, fetchBytes} from './apiClient';
 
-export async function fetchQuotePdf(
+export function fetchQuotePdf(
   api: ApiClient,
   quoteId: string,
   language: string,
 ): Promise<Uint8Array> {
-  const response = await api.get<ArrayBuffer>(`/quotes/${quoteId}/pdf`, {
-    params: {language},
-    responseType: 'arraybuffer',
-  });
-  return new Uint8Array(response.data);
+  return fetchBytes(api, {url: `/quotes/${quoteId}/pdf`, params: {language}});
 }
