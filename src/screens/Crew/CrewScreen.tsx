@@ -17,7 +17,7 @@ import {isMember, searchPeople} from '../../domain/crew';
 import {useCollection} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
-import {buildSection} from '../../utils/sections';
+import {buildSection} from '../../utils/listSections';
 import {PersonRow} from './PersonRow';
 
 export function CrewScreen({navigation}: ScreenProps<RouteName.Crew>) {

@@ -1,25 +1,16 @@
-import Mail from 'lucide-react-native/icons/mail';
-import Phone from 'lucide-react-native/icons/phone';
 import {useTranslation} from 'react-i18next';
-import {Linking, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   Avatar,
-  Button,
-  ButtonRow,
   Card,
+  ContactButtons,
   joinDetails,
   LabelledValue,
   PendingPill,
   Pill,
-  showToast,
   Text,
 } from '../../components';
-import {
-  buildMailUrl,
-  buildPhoneUrl,
-  isMember,
-  type Person,
-} from '../../domain/crew';
+import {isMember, type Person} from '../../domain/crew';
 import {useIsPending} from '../../hooks';
 import {spacing} from '../../theme';
 import {getRoleLabel} from './PersonRow';
@@ -32,10 +23,6 @@ export function PersonCard({person}: {person: Person}) {
     : person;
   const email = isMember(person) && !person.isActive ? null : person.email;
   const occupation = joinDetails([person.jobTitle, company]);
-  const openUrl = (url: string) =>
-    Linking.openURL(url).catch(() =>
-      showToast(t('crew.noAppForLink'), 'error'),
-    );
 
   return (
     <Card>
@@ -68,26 +55,7 @@ export function PersonCard({person}: {person: Person}) {
               <LabelledValue label={t('crew.fields.email')} value={email} />
             )}
           </View>
-          <ButtonRow>
-            {!!phone && (
-              <Button
-                isCompact
-                variant="secondary"
-                icon={Phone}
-                label={t('crew.call')}
-                onPress={() => openUrl(buildPhoneUrl(phone))}
-              />
-            )}
-            {!!email && (
-              <Button
-                isCompact
-                variant="secondary"
-                icon={Mail}
-                label={t('crew.sendEmail')}
-                onPress={() => openUrl(buildMailUrl(email))}
-              />
-            )}
-          </ButtonRow>
+          <ContactButtons phone={phone} email={email} />
         </>
       )}
     </Card>

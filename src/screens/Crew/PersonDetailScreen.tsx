@@ -16,7 +16,7 @@ import {compareByStart, type Shoot, shootsByPerson} from '../../domain/shoots';
 import {useCollection, useToday} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
-import {buildSection} from '../../utils/sections';
+import {buildSection} from '../../utils/listSections';
 import {ShootRow} from '../Shoots/ShootRow';
 import {HeldItemRow} from './HeldItemRow';
 import {PersonCard} from './PersonCard';

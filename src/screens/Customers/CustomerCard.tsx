@@ -1,24 +1,17 @@
-import Mail from 'lucide-react-native/icons/mail';
-import Phone from 'lucide-react-native/icons/phone';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   Avatar,
-  Button,
-  ButtonRow,
   Card,
+  ContactButtons,
   Divider,
   PendingPill,
   Text,
 } from '../../components';
-import {buildMailUrl, buildPhoneUrl} from '../../domain/crew';
 import type {Customer} from '../../domain/office';
 import {useIsPending} from '../../hooks';
 import {spacing} from '../../theme';
-import {openLink} from '../Office/openLink';
 
 export function CustomerCard({customer}: {customer: Customer}) {
-  const {t} = useTranslation();
   const isPending = useIsPending(customer.id);
   const {name, email, phone, address, notes} = customer;
   const contactDetails = [address, email, phone].filter(Boolean).join('\n');
@@ -35,28 +28,7 @@ export function CustomerCard({customer}: {customer: Customer}) {
         </View>
       </View>
       {!!contactDetails && <Text selectable>{contactDetails}</Text>}
-      {!!(phone || email) && (
-        <ButtonRow>
-          {!!phone && (
-            <Button
-              isCompact
-              variant="secondary"
-              icon={Phone}
-              label={t('customers.call')}
-              onPress={() => openLink(buildPhoneUrl(phone))}
-            />
-          )}
-          {!!email && (
-            <Button
-              isCompact
-              variant="secondary"
-              icon={Mail}
-              label={t('customers.write')}
-              onPress={() => openLink(buildMailUrl(email))}
-            />
-          )}
-        </ButtonRow>
-      )}
+      <ContactButtons phone={phone} email={email} />
       {!!notes && (
         <>
           <Divider />

@@ -1,15 +1,7 @@
 import Contact from 'lucide-react-native/icons/contact';
-import Plus from 'lucide-react-native/icons/plus';
 import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  EmptyState,
-  HeaderButton,
-  ListScreen,
-  NoResultsState,
-  SearchField,
-  SyncPill,
-} from '../../components';
+import {SearchableListScreen} from '../../components';
 import {searchCustomers} from '../../domain/office';
 import {useCollection} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
@@ -35,43 +27,24 @@ export function CustomersScreen({
   );
 
   return (
-    <ListScreen
+    <SearchableListScreen
       title={t('customers.title')}
-      actions={
-        <>
-          <SyncPill isHiddenWhenSynced />
-          <HeaderButton
-            icon={Plus}
-            label={t('customers.new')}
-            onPress={addCustomer}
-          />
-        </>
-      }
-      accessory={
-        customers.size > 0 && (
-          <SearchField
-            value={query}
-            onChange={setQuery}
-            placeholder={t('customers.search')}
-          />
-        )
-      }
+      hasRecords={customers.size > 0}
+      search={{
+        value: query,
+        onChange: setQuery,
+        placeholder: t('customers.search'),
+      }}
+      createAction={{label: t('customers.new'), onPress: addCustomer}}
       rows={matches}
       renderRow={customer => (
         <CustomerRow customer={customer} onPress={openCustomer} />
       )}
-      emptyState={
-        customers.size > 0 ? (
-          <NoResultsState onClear={() => setQuery('')} />
-        ) : (
-          <EmptyState
-            icon={Contact}
-            title={t('customers.empty.title')}
-            hint={t('customers.empty.hint')}
-            action={{label: t('customers.new'), onPress: addCustomer}}
-          />
-        )
-      }
+      emptyState={{
+        icon: Contact,
+        title: t('customers.empty.title'),
+        hint: t('customers.empty.hint'),
+      }}
     />
   );
 }

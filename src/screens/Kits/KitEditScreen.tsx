@@ -27,7 +27,7 @@ import {expandCases} from '../../domain/kits';
 import {useCollection, useRecord} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
-import {buildSection} from '../../utils/sections';
+import {buildSection} from '../../utils/listSections';
 import {KitItemScanner} from './KitItemScanner';
 import {KitShootsSection} from './KitShootsSection';
 import {type KitFormOptions, useKitForm} from './useKitForm';

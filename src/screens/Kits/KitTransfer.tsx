@@ -20,7 +20,7 @@ import type {Shoot} from '../../domain/shoots';
 import {useDiscardGuard, useToday, useWorkspace} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import {getDateInTimeZone} from '../../utils/dates';
-import {buildSection} from '../../utils/sections';
+import {buildSection} from '../../utils/listSections';
 import {BookingWarning} from '../Bookings/BookingWarning';
 import {useOpenCart} from '../Cart/useOpenCart';
 import {KitChecklistRow, UnlistedItemRow} from './KitChecklistRow';

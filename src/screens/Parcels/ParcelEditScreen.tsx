@@ -13,6 +13,7 @@ import {
   InvalidFormHint,
   MissingRecordScreen,
   Notice,
+  openLink,
   RowCard,
   Screen,
   SegmentedControl,
@@ -25,7 +26,6 @@ import type {ScreenProps} from '../../navigation/types';
 import {deleteParcel} from '../../sync/operations/parcels.operations';
 import {useColors} from '../../theme';
 import {formatDate} from '../../utils/dates';
-import {openLink} from '../Office/openLink';
 import {OutdatedNotice} from '../Office/OutdatedNotice';
 import {ParcelStatusRow} from './ParcelStatusRow';
 import {TrackingScanner} from './TrackingScanner';

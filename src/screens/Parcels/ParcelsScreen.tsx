@@ -1,15 +1,7 @@
-import Plus from 'lucide-react-native/icons/plus';
 import Truck from 'lucide-react-native/icons/truck';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  EmptyState,
-  HeaderButton,
-  ListScreen,
-  NoResultsState,
-  SearchField,
-  SyncPill,
-} from '../../components';
+import {SearchableListScreen} from '../../components';
 import {searchParcels} from '../../domain/office';
 import {
   getParcelState,
@@ -57,41 +49,22 @@ export function ParcelsScreen({navigation}: ScreenProps<RouteName.Parcels>) {
   const addParcel = () => navigation.navigate(RouteName.ParcelEdit);
 
   return (
-    <ListScreen<Parcel>
+    <SearchableListScreen<Parcel>
       title={t('parcels.title')}
-      actions={
-        <>
-          <SyncPill isHiddenWhenSynced />
-          <HeaderButton
-            icon={Plus}
-            label={t('parcels.new')}
-            onPress={addParcel}
-          />
-        </>
-      }
-      accessory={
-        hasParcels && (
-          <SearchField
-            value={query}
-            onChange={setQuery}
-            placeholder={t('parcels.search')}
-          />
-        )
-      }
+      hasRecords={hasParcels}
+      search={{
+        value: query,
+        onChange: setQuery,
+        placeholder: t('parcels.search'),
+      }}
+      createAction={{label: t('parcels.new'), onPress: addParcel}}
       rows={rows}
       renderRow={parcel => <ParcelRow parcel={parcel} today={today} />}
-      emptyState={
-        hasParcels ? (
-          <NoResultsState onClear={() => setQuery('')} />
-        ) : (
-          <EmptyState
-            icon={Truck}
-            title={t('parcels.empty.title')}
-            hint={t('parcels.empty.hint')}
-            action={{label: t('parcels.new'), onPress: addParcel}}
-          />
-        )
-      }
+      emptyState={{
+        icon: Truck,
+        title: t('parcels.empty.title'),
+        hint: t('parcels.empty.hint'),
+      }}
     />
   );
 }

@@ -1,17 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
-import Plus from 'lucide-react-native/icons/plus';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Chip,
-  ChipRow,
-  EmptyState,
-  HeaderButton,
-  ListScreen,
-  NoResultsState,
-  SearchField,
-  SyncPill,
-} from '../../components';
+import {Chip, ChipRow, SearchableListScreen} from '../../components';
 import {searchQuotes, searchWithCustomers} from '../../domain/office';
 import type {Quote} from '../../domain/quotes';
 import {useCollection} from '../../hooks';
@@ -28,7 +18,6 @@ export function QuotesScreen() {
     null,
   );
   const [isChoosingKind, setIsChoosingKind] = useState(false);
-  const hasQuotes = quotes.size > 0;
 
   const matches = useMemo(
     () =>
@@ -38,68 +27,45 @@ export function QuotesScreen() {
     [customers, query, quotes, statusFilter],
   );
 
-  const addQuote = () => setIsChoosingKind(true);
-  const clearFilters = () => {
-    setQuery('');
-    setStatusFilter(null);
-  };
-
   return (
     <>
-      <ListScreen
+      <SearchableListScreen
         title={t('quotes.title')}
-        actions={
-          <>
-            <SyncPill isHiddenWhenSynced />
-            <HeaderButton
-              icon={Plus}
-              label={t('quotes.new.quote')}
-              onPress={addQuote}
+        hasRecords={quotes.size > 0}
+        search={{
+          value: query,
+          onChange: setQuery,
+          placeholder: t('quotes.search'),
+        }}
+        createAction={{
+          label: t('quotes.new.quote'),
+          onPress: () => setIsChoosingKind(true),
+        }}
+        onClearFilters={() => setStatusFilter(null)}
+        filters={
+          <ChipRow>
+            <Chip
+              label={t('common.all')}
+              isSelected={!statusFilter}
+              onPress={() => setStatusFilter(null)}
             />
-          </>
-        }
-        accessory={
-          hasQuotes && (
-            <SearchField
-              value={query}
-              onChange={setQuery}
-              placeholder={t('quotes.search')}
-            />
-          )
-        }
-        listHeader={
-          hasQuotes && (
-            <ChipRow>
+            {QUOTE_STATUSES.map(status => (
               <Chip
-                label={t('common.all')}
-                isSelected={!statusFilter}
-                onPress={() => setStatusFilter(null)}
+                key={status}
+                label={t(`quotes.status.${status}`)}
+                isSelected={status === statusFilter}
+                onPress={() => setStatusFilter(status)}
               />
-              {QUOTE_STATUSES.map(status => (
-                <Chip
-                  key={status}
-                  label={t(`quotes.status.${status}`)}
-                  isSelected={status === statusFilter}
-                  onPress={() => setStatusFilter(status)}
-                />
-              ))}
-            </ChipRow>
-          )
+            ))}
+          </ChipRow>
         }
         rows={matches}
         renderRow={quote => <QuoteRow quote={quote} />}
-        emptyState={
-          hasQuotes ? (
-            <NoResultsState onClear={clearFilters} />
-          ) : (
-            <EmptyState
-              icon={FileText}
-              title={t('quotes.empty.title')}
-              hint={t('quotes.empty.hint')}
-              action={{label: t('quotes.new.quote'), onPress: addQuote}}
-            />
-          )
-        }
+        emptyState={{
+          icon: FileText,
+          title: t('quotes.empty.title'),
+          hint: t('quotes.empty.hint'),
+        }}
       />
       {isChoosingKind && (
         <NewQuoteSheet onClose={() => setIsChoosingKind(false)} />

@@ -1,15 +1,7 @@
-import Plus from 'lucide-react-native/icons/plus';
 import Receipt from 'lucide-react-native/icons/receipt';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  EmptyState,
-  HeaderButton,
-  ListScreen,
-  NoResultsState,
-  SearchField,
-  SyncPill,
-} from '../../components';
+import {SearchableListScreen} from '../../components';
 import {searchSales, searchWithCustomers} from '../../domain/office';
 import {useCollection} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
@@ -29,37 +21,22 @@ export function SalesScreen({navigation}: ScreenProps<RouteName.Sales>) {
   const addSale = () => navigation.navigate(RouteName.SaleEdit);
 
   return (
-    <ListScreen
+    <SearchableListScreen
       title={t('sales.title')}
-      actions={
-        <>
-          <SyncPill isHiddenWhenSynced />
-          <HeaderButton icon={Plus} label={t('sales.new')} onPress={addSale} />
-        </>
-      }
-      accessory={
-        sales.size > 0 && (
-          <SearchField
-            value={query}
-            onChange={setQuery}
-            placeholder={t('sales.search')}
-          />
-        )
-      }
+      hasRecords={sales.size > 0}
+      search={{
+        value: query,
+        onChange: setQuery,
+        placeholder: t('sales.search'),
+      }}
+      createAction={{label: t('sales.new'), onPress: addSale}}
       rows={matches}
       renderRow={sale => <SaleRow sale={sale} />}
-      emptyState={
-        sales.size > 0 ? (
-          <NoResultsState onClear={() => setQuery('')} />
-        ) : (
-          <EmptyState
-            icon={Receipt}
-            title={t('sales.empty.title')}
-            hint={t('sales.empty.hint')}
-            action={{label: t('sales.new'), onPress: addSale}}
-          />
-        )
-      }
+      emptyState={{
+        icon: Receipt,
+        title: t('sales.empty.title'),
+        hint: t('sales.empty.hint'),
+      }}
     />
   );
 }

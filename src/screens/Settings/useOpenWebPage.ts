@@ -1,17 +1,10 @@
-import {Linking} from 'react-native';
-import {showErrorToast} from '../../components';
+import {openLink} from '../../components';
 import {useSession} from '../../hooks';
 
+type WebPage = '' | 'team' | 'import-export';
+
 /** Returns a function that opens a page of the web workspace in the phone's browser. */
-export function useOpenWebPage(): (
-  page: '' | 'team' | 'import-export',
-) => Promise<void> {
+export function useOpenWebPage(): (page: WebPage) => void {
   const {publicUrl} = useSession().account.profile;
-  return async page => {
-    try {
-      await Linking.openURL(`${publicUrl}/app/${page}`);
-    } catch (error) {
-      showErrorToast(error);
-    }
-  };
+  return page => openLink(`${publicUrl}/app/${page}`);
 }

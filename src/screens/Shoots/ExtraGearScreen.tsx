@@ -15,7 +15,7 @@ import type {Shoot} from '../../domain/shoots';
 import {useRecord} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
-import {buildSection} from '../../utils/sections';
+import {buildSection} from '../../utils/listSections';
 import {useExtraGear} from './useExtraGear';
 
 export function ExtraGearScreen({route}: ScreenProps<RouteName.ExtraGear>) {

@@ -10,7 +10,7 @@ import {
 import {useCollection, useToday} from '../../hooks';
 import {formatDate} from '../../utils/dates';
 import {groupBy} from '../../utils/groupBy';
-import {buildSection} from '../../utils/sections';
+import {buildSection} from '../../utils/listSections';
 import {formatMonthHeading, getMonthRange} from './months';
 
 export const SHOOT_VIEWS = ['upcoming', 'calendar', 'past'] as const;

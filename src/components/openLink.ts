@@ -1,10 +1,10 @@
 import i18next from 'i18next';
 import {Linking} from 'react-native';
-import {showToast} from '../../components';
+import {showToast} from './Toast';
 
 /** Opens `url` in the app that handles it. A tablet, for one, has none for `tel:`. */
 export function openLink(url: string): void {
   Linking.openURL(url).catch(() =>
-    showToast(i18next.t('office.linkFailed'), 'error'),
+    showToast(i18next.t('common.noAppForLink'), 'error'),
   );
 }
