@@ -114,6 +114,16 @@ describe('extra gear', () => {
     expect(getExtraGear(builder.build(), shoot)).toEqual([extraItem]);
   });
 
+  test('it is sorted by name across checkouts', () => {
+    const {builder, shoot} = buildProduction();
+    const tripod = builder.addItem({name: 'Tripod'});
+    const boom = builder.addItem({name: 'Boom'});
+    builder.checkOut([tripod], {shootId: shoot.id});
+    builder.checkOut([boom], {shootId: shoot.id});
+
+    expect(getExtraGear(builder.build(), shoot)).toEqual([boom, tripod]);
+  });
+
   test('it leaves out an item that is flagged as missing', () => {
     const {builder, shoot} = buildProduction();
     const missingItem = builder.addItem();

@@ -106,7 +106,7 @@ export function getNextKitAction(
 }
 
 /**
- * Returns what is out for `shoot`, did not go out in a kit pickup, and is in none of its kits.
+ * Returns, by name, what is out for `shoot`, did not go out in a kit pickup, and is in none of its kits.
  * An item that is flagged as missing is left out, because nobody can bring it back unseen.
  */
 export function getExtraGear(data: KitData, shoot: Shoot): Item[] {
@@ -123,5 +123,10 @@ export function getExtraGear(data: KitData, shoot: Shoot): Item[] {
         getOpenItemIds(checkout).filter(itemId => !missingIds.has(itemId)),
       );
     })
-    .filter(item => !kitItems.has(item));
+    .filter(item => !kitItems.has(item))
+    .sort(
+      (first, second) =>
+        first.name.localeCompare(second.name) ||
+        first.assetTag.localeCompare(second.assetTag),
+    );
 }

@@ -20,6 +20,7 @@ export class ProductionBuilder {
     const item = {
       id: generateId(),
       name: 'Sony FX6',
+      assetTag: `A-${this.items.length + 1}`,
       status: 'available',
       isCase: false,
       parentCaseId: null,
