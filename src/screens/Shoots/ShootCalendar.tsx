@@ -1,22 +1,23 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import moment from 'moment';
-import {useMemo} from 'react';
+import {createContext, useContext, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Calendar} from 'react-native-calendars';
-import {Card, IconButton, Text} from '../../components';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import {Calendar, type DateData} from 'react-native-calendars';
+import {Card} from '../../components';
+import {CalendarCell} from '../../components/CalendarCell';
+import {CalendarHeader} from '../../components/CalendarHeader';
 import {
   addDays,
   countShootsByDay,
   type DayRange,
   type Shoot,
 } from '../../domain/shoots';
-import {spacing, useColors} from '../../theme';
-import {CalendarDay, type DayMarking} from './CalendarDay';
-import {formatMonthHeading, getMonthRange} from './months';
+import {useToday} from '../../hooks';
+import {sizes, spacing} from '../../theme';
+import {getMonthRange} from '../../utils/months';
 
 const THEME = {calendarBackground: 'transparent', weekVerticalMargin: 0};
+const MIN_GRID_WIDTH = 7 * sizes.touchTarget;
 
 interface ShootCalendarProps {
   month: DayRange;
@@ -27,24 +28,9 @@ interface ShootCalendarProps {
   onDayPress: (day: string) => void;
 }
 
-/** Replaces the library's header, which has its own locale data and unlabelled arrows. */
-function WeekdayHeader() {
-  return (
-    <View aria-hidden style={styles.weekdays}>
-      {moment.weekdaysMin(true).map(weekday => (
-        <Text
-          key={weekday}
-          variant="caption"
-          isMuted
-          align="center"
-          maxFontSizeMultiplier={1.2}
-          style={styles.fill}>
-          {weekday}
-        </Text>
-      ))}
-    </View>
-  );
-}
+const ShootCountsContext = createContext<ReadonlyMap<string, number>>(
+  new Map(),
+);
 
 export function ShootCalendar({
   month,
@@ -53,68 +39,84 @@ export function ShootCalendar({
   onMonthChange,
   onDayPress,
 }: ShootCalendarProps) {
-  const {t, i18n} = useTranslation();
-  const {accent} = useColors();
-  const firstWeekday = moment.localeData().firstDayOfWeek();
-
-  const markedDates = useMemo(() => {
-    const counts = countShootsByDay(shoots, month);
-    const markings: Record<string, DayMarking> = {};
-    counts.forEach((count, day) => {
-      const column = moment(day).weekday();
-      markings[day] = {
-        dots: Array.from({length: count}, () => ({color: accent})),
-        startingDay: column === 0 || !counts.has(addDays(day, -1)),
-        endingDay: column === 6 || !counts.has(addDays(day, 1)),
-      };
-    });
-    return selectedDay
-      ? {...markings, [selectedDay]: {...markings[selectedDay], selected: true}}
-      : markings;
-  }, [accent, month, selectedDay, shoots]);
+  const {i18n} = useTranslation();
+  const shootCounts = useMemo(
+    () => countShootsByDay(shoots, month),
+    [shoots, month],
+  );
+  // On a narrow phone the card extends into the page margins, so that each day is a touch target.
+  const pageWidth = useWindowDimensions().width - 2 * sizes.pageMargin;
+  const marginHorizontal = Math.min(pageWidth - MIN_GRID_WIDTH, 0) / 2;
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.heading}>
-        <IconButton
-          icon={ChevronLeft}
-          label={t('common.calendar.previousMonth')}
-          onPress={() => onMonthChange(getMonthRange(month.start, -1))}
-        />
-        <Text
-          role="heading"
-          aria-live="polite"
-          variant="row"
-          align="center"
-          style={styles.fill}>
-          {formatMonthHeading(month.start)}
-        </Text>
-        <IconButton
-          icon={ChevronRight}
-          label={t('common.calendar.nextMonth')}
-          onPress={() => onMonthChange(getMonthRange(month.start, 1))}
-        />
-      </View>
-      <Calendar
-        // A new instance does not announce the month, which the library does in English only.
-        key={`${month.start} ${i18n.language}`}
-        current={month.start}
-        firstDay={firstWeekday}
-        hideExtraDays
-        disableMonthChange
-        markedDates={markedDates}
-        customHeader={WeekdayHeader}
-        dayComponent={CalendarDay}
-        theme={THEME}
-        onDayPress={({dateString}) => onDayPress(dateString)}
+    <Card style={[styles.card, {marginHorizontal}]}>
+      <CalendarHeader
+        day={month.start}
+        onShiftMonth={monthOffset =>
+          onMonthChange(getMonthRange(month.start, monthOffset))
+        }
       />
+      <ShootCountsContext value={shootCounts}>
+        <Calendar
+          // A new instance does not announce the month, which the library does in English only.
+          key={`${month.start} ${i18n.language}`}
+          current={month.start}
+          firstDay={moment.localeData().firstDayOfWeek()}
+          hideExtraDays
+          disableMonthChange
+          markedDates={selectedDay ? {[selectedDay]: {selected: true}} : {}}
+          customHeader={EmptyHeader}
+          dayComponent={DayCell}
+          style={styles.grid}
+          theme={THEME}
+          onDayPress={({dateString}) => onDayPress(dateString)}
+        />
+      </ShootCountsContext>
     </Card>
   );
 }
 
+/** The real header is outside the Calendar, so that it keeps the focus when the month changes. */
+function EmptyHeader() {
+  return null;
+}
+
+interface DayCellProps {
+  date?: DateData;
+  marking?: {selected?: boolean};
+  onPress?: (date?: DateData) => void;
+}
+
+function DayCell({date, marking, onPress}: DayCellProps) {
+  const {t} = useTranslation();
+  const today = useToday();
+  const shootCounts = useContext(ShootCountsContext);
+  const day = date?.dateString ?? today;
+  const count = shootCounts.get(day) ?? 0;
+  const column = moment(day).weekday();
+  const band = {
+    isStart: column === 0 || !shootCounts.has(addDays(day, -1)),
+    isEnd: column === 6 || !shootCounts.has(addDays(day, 1)),
+  };
+  return (
+    <CalendarCell
+      dayOfMonth={date?.day}
+      accessibilityLabel={`${moment(day).format('dddd, LL')}: ${t('shoots.shootCount', {count})}`}
+      band={count > 0 ? band : undefined}
+      dotCount={count}
+      isSelected={!!marking?.selected}
+      isToday={day === today}
+      onPress={() => onPress?.(date)}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
-  card: {padding: spacing.sm, paddingBottom: spacing.md, gap: 0},
-  heading: {flexDirection: 'row', alignItems: 'center'},
-  weekdays: {flexDirection: 'row', paddingVertical: spacing.xs},
-  fill: {flex: 1},
+  card: {
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+    paddingHorizontal: 0,
+    gap: 0,
+  },
+  grid: {paddingLeft: 0, paddingRight: 0},
 });

@@ -11,7 +11,7 @@ import {useCollection, useToday} from '../../hooks';
 import {formatDate} from '../../utils/dates';
 import {groupBy} from '../../utils/groupBy';
 import {buildSection} from '../../utils/listSections';
-import {formatMonthHeading, getMonthRange} from './months';
+import {formatMonthHeading, getMonthRange} from '../../utils/months';
 
 export const SHOOT_VIEWS = ['upcoming', 'calendar', 'past'] as const;
 

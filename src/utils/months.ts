@@ -1,6 +1,6 @@
 import moment from 'moment';
-import type {DayRange} from '../../domain/shoots';
-import {toCalendarDate} from '../../utils/dates';
+import type {DayRange} from '../domain/shoots';
+import {toCalendarDate} from './dates';
 
 export function getMonthRange(day: string, monthOffset = 0): DayRange {
   const month = moment(day).add(monthOffset, 'month');
