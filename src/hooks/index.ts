@@ -11,6 +11,7 @@ export {useNow, useToday} from './useNow';
 export {usePendingOp} from './usePendingOp';
 export {usePersonName} from './usePeople';
 export {usePreferences} from './usePreferences';
+export {useRecordCreation} from './useRecordCreation';
 export {useRecordForm} from './useRecordForm';
 export {
   useAppDispatch,

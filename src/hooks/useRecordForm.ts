@@ -9,6 +9,8 @@ import {type DeletionPrompt, useDeleteRecord} from './useDeleteRecord';
 import {buildDiscardConfirmation, useDiscardGuard} from './useDiscardGuard';
 import {useEnqueue} from './useEnqueue';
 
+type Requests = OperationRequest | OperationRequest[];
+
 interface RecordFormOptions<Values, Fields> {
   /** The values of the stored record, or undefined for a new one. */
   storedValues: Values | undefined;
@@ -17,8 +19,16 @@ interface RecordFormOptions<Values, Fields> {
   /** The rejected operation that the editor reopens. */
   operationId: string | undefined;
   toFields(values: Values): Fields;
-  buildCreation(fields: Fields): OperationRequest;
-  buildUpdate(changes: Partial<Fields>): OperationRequest;
+  buildCreation(fields: Fields): Requests;
+  /** `baseFields` are the fields as the user saw them before the edit. */
+  buildUpdate(changes: Partial<Fields>, baseFields: Fields): Requests;
+  /** Fields whose concurrent edits merge, such as id lists. They never cause the overwrite prompt. */
+  mergedFields?: (keyof Fields)[];
+  /** Input that Formik does not hold, such as a photo. `save` wraps the queueing of the record. */
+  attachment?: {
+    isChanged: boolean;
+    save(values: Values, saveRecord: () => Promise<boolean>): Promise<boolean>;
+  };
   /** Runs after validation. If it resolves with false, nothing is saved. */
   confirmSave?(values: Values): Promise<boolean>;
 }
@@ -37,7 +47,7 @@ export function useRecordForm<
   });
   const enqueue = useEnqueue(baseline.operationId);
   const deleteRecord = useDeleteRecord(baseline.operationId);
-  const {storedValues, toFields} = options;
+  const {storedValues, toFields, mergedFields = [], attachment} = options;
 
   const diffValues = (
     from: Values | undefined,
@@ -50,7 +60,10 @@ export function useRecordForm<
   const confirmOverwrite = async (values: Values): Promise<boolean> => {
     const unstoredChanges = diffValues(storedValues, values);
     const hasConflict = Object.keys(diffValues(baseline.values, values)).some(
-      name => name in remoteChanges && name in unstoredChanges,
+      name =>
+        name in remoteChanges &&
+        name in unstoredChanges &&
+        !mergedFields.includes(name as keyof Fields),
     );
     return (
       !hasConflict ||
@@ -66,10 +79,12 @@ export function useRecordForm<
 
   const buildRequests = (values: Values): OperationRequest[] => {
     if (!baseline.values) {
-      return [options.buildCreation(toFields(values))];
+      return [options.buildCreation(toFields(values))].flat();
     }
     const changes = diffValues(baseline.values, values);
-    return hasChanges(changes) ? [options.buildUpdate(changes)] : [];
+    return hasChanges(changes)
+      ? [options.buildUpdate(changes, toFields(baseline.values))].flat()
+      : [];
   };
 
   const form = useFormik({
@@ -79,7 +94,12 @@ export function useRecordForm<
       const isConfirmed =
         (await confirmOverwrite(values)) &&
         ((await options.confirmSave?.(values)) ?? true);
-      const isSaved = isConfirmed && (await enqueue(...buildRequests(values)));
+      const saveRecord = () => enqueue(...buildRequests(values));
+      const isSaved =
+        isConfirmed &&
+        (await (attachment
+          ? attachment.save(values, saveRecord)
+          : saveRecord()));
       if (isSaved) {
         setBaseline({values, operationId: undefined});
         resetForm({values});
@@ -87,25 +107,27 @@ export function useRecordForm<
       return isSaved;
     },
   });
-  const leave = useDiscardGuard(form.dirty);
+  const leave = useDiscardGuard(form.dirty || !!attachment?.isChanged);
 
   /** Resolves with whether the record is stored. */
   const saveForm = async (): Promise<boolean> =>
     // Formik resolves with the result of onSubmit, or with undefined if a field is invalid.
     (await form.submitForm()) === true;
 
-  const saveAndLeave = async (): Promise<void> => {
+  /** Leaves by going back, or by running `navigate`. So does `deleteAndLeave`. */
+  const saveAndLeave = async (navigate?: () => void): Promise<void> => {
     if (await saveForm()) {
-      leave();
+      leave(navigate);
     }
   };
 
   const deleteAndLeave = async (
     request: OperationRequest,
     prompt: DeletionPrompt,
+    navigate?: () => void,
   ): Promise<void> => {
     if (await deleteRecord(request, prompt)) {
-      leave();
+      leave(navigate);
     }
   };
 

@@ -63,6 +63,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
       style={styles.container}
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}>
       <View
+        role="tablist"
         style={[
           styles.bar,
           {paddingBottom: Math.max(insets.bottom, spacing.sm)},

@@ -11,6 +11,7 @@ import {
   RowCard,
   Screen,
   SelectRow,
+  SyncPill,
   Text,
   Touchable,
 } from '../../components';
@@ -70,11 +71,14 @@ export function ChecklistRunScreen({
       hasGradient
       title={t('checklists.checklist')}
       actions={
-        <HeaderButton
-          icon={Trash}
-          label={t('checklists.deleteRun.action')}
-          onPress={confirmDeletion}
-        />
+        <>
+          <SyncPill isHiddenWhenSynced />
+          <HeaderButton
+            icon={Trash}
+            label={t('checklists.deleteRun.action')}
+            onPress={confirmDeletion}
+          />
+        </>
       }>
       <Card>
         <RunProgress isHeading run={run} />

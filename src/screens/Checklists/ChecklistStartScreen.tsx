@@ -12,7 +12,7 @@ import {
   SectionHeader,
 } from '../../components';
 import type {ChecklistTemplate} from '../../domain/checklists';
-import {useEnqueue} from '../../hooks';
+import {useEnqueue, useRecordCreation} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {startChecklistRun} from '../../sync/operations/checklists.operations';
@@ -50,9 +50,13 @@ export function ChecklistStartScreen({
       setIsStarting(false);
     }
   };
+  const openTemplateEditor = useRecordCreation(
+    'checklistTemplates',
+    setTemplateId,
+  );
   const newTemplateAction = {
     label: t('checklists.newTemplate'),
-    onPress: () => navigation.navigate(RouteName.ChecklistTemplateEdit),
+    onPress: openTemplateEditor,
   };
 
   return (

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {IconTile, joinDetails, SelectRow, SelectSheet} from '../../components';
 import type {ChecklistTarget} from '../../domain/checklists';
 import {sortOldestFirst} from '../../domain/chronology';
+import {listUpcomingShoots} from '../../domain/shoots';
 import {useData, useDataSelector, useToday} from '../../hooks';
 import {formatDateRange, formatShortDate} from '../../utils/dates';
 import {getTargetName} from './targetName';
@@ -57,16 +58,14 @@ function TargetSheet({
   const data = useData();
   const today = useToday();
 
-  const shootOptions = data.shoots
-    .getAll()
-    .filter(shoot => shoot.end >= today)
-    .sort((first, second) => first.start.localeCompare(second.start))
-    .map(({id, name, start, end}) => ({
+  const shootOptions = listUpcomingShoots(data.shoots, today).map(
+    ({id, name, start, end}) => ({
       value: id,
       label: name,
       description: formatDateRange(start, end),
       leading: <IconTile icon={Clapperboard} size={40} />,
-    }));
+    }),
+  );
   const checkoutOptions = sortOldestFirst(data.checkouts.getAll())
     .reverse()
     .map(({id, itemIds, createdAt}) => ({

@@ -9,10 +9,10 @@ import {
   MissingRecordScreen,
   Screen,
 } from '../../components';
-import {useDeleteRecord, useRecord} from '../../hooks';
+import {useRecord} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
-import {deleteChecklistTemplate} from '../../sync/operations/checklists.operations';
+import {OutdatedNotice} from '../Office/OutdatedNotice';
 import {StepsEditor} from './StepsEditor';
 import {type TemplateFormOptions, useTemplateForm} from './useTemplateForm';
 
@@ -20,31 +20,19 @@ export function TemplateEditScreen({
   route,
 }: ScreenProps<RouteName.ChecklistTemplateEdit>) {
   const {t} = useTranslation();
-  const {templateId, operationId} = route.params ?? {};
+  const {templateId, ...options} = route.params ?? {};
   const template = useRecord('checklistTemplates', templateId);
   if (templateId && !template) {
     return <MissingRecordScreen title={t('checklists.editTemplate')} />;
   }
-  return <TemplateEditor template={template} operationId={operationId} />;
+  return <TemplateEditor template={template} {...options} />;
 }
 
-function TemplateEditor({template, operationId}: TemplateFormOptions) {
+function TemplateEditor(options: TemplateFormOptions) {
   const {t} = useTranslation();
-  const deleteRecord = useDeleteRecord();
-  const {form, leave} = useTemplateForm({template, operationId});
-
-  const confirmDeletion = async (templateId: string) => {
-    const isDeleted = await deleteRecord(
-      deleteChecklistTemplate({templateId}),
-      {
-        title: t('checklists.deleteTemplate.title'),
-        message: t('checklists.deleteTemplate.message'),
-      },
-    );
-    if (isDeleted) {
-      leave();
-    }
-  };
+  const {template} = options;
+  const {form, isOutdated, reloadForm, saveAndLeave, confirmDeletion} =
+    useTemplateForm(options);
 
   return (
     <Screen
@@ -54,7 +42,7 @@ function TemplateEditor({template, operationId}: TemplateFormOptions) {
           <HeaderButton
             icon={Trash}
             label={t('checklists.deleteTemplate.action')}
-            onPress={() => confirmDeletion(template.id)}
+            onPress={confirmDeletion}
           />
         )
       }
@@ -62,9 +50,10 @@ function TemplateEditor({template, operationId}: TemplateFormOptions) {
         <Button
           label={t('common.save')}
           isDisabled={form.isSubmitting}
-          onPress={form.submitForm}
+          onPress={saveAndLeave}
         />
       }>
+      {isOutdated && <OutdatedNotice onReload={reloadForm} />}
       <Card>
         <FormField
           form={form}

@@ -154,3 +154,18 @@ describe('a run', () => {
     await waitForRun({checkedBy: [mara.id, null, jon.id]});
   });
 });
+
+test('a template that is created while starting a checklist is the one that starts', async () => {
+  await createTemplate();
+  const shoot = await createShoot();
+  await launchApp(mara);
+  await openPath(`start-checklist?targetType=shoot&targetId=${shoot.id}`);
+
+  await press(/New template/);
+  await typeInto('Name', 'Load-out');
+  await typeInto('Step 1', 'Count cases');
+  await press('Save');
+  await press('Start checklist');
+
+  await waitForRun({name: 'Load-out'});
+});

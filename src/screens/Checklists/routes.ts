@@ -15,8 +15,9 @@ export type ChecklistsRoutes = {
   [RouteName.Checklists]: undefined;
   [RouteName.ChecklistRun]: {runId: string};
   [RouteName.ChecklistStart]: ChecklistTarget | undefined;
+  /** `newId` is the id that a new template gets. */
   [RouteName.ChecklistTemplateEdit]:
-    {templateId?: string; operationId?: string} | undefined;
+    {templateId?: string; newId?: string; operationId?: string} | undefined;
 };
 
 export const CHECKLISTS_SCREENS: ScreenDefinition[] = [

@@ -1,15 +1,14 @@
-import {type FormikProps, useFormik} from 'formik';
 import type {TFunction} from 'i18next';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {mixed, object} from 'yup';
 import {type ChecklistTemplate, MAX_STEP_COUNT} from '../../domain/checklists';
-import {useDiscardGuard, useEnqueue, usePendingOp} from '../../hooks';
+import {usePendingOp, useRecordForm} from '../../hooks';
 import {
   createChecklistTemplate,
+  deleteChecklistTemplate,
   updateChecklistTemplate,
 } from '../../sync/operations/checklists.operations';
-import {hasChanges, pickChanges} from '../../utils/forms';
 import {generateId} from '../../utils/ids';
 import {getRejectedInput} from '../../utils/rejectedOperations';
 import {buildRequiredText} from '../../utils/validation';
@@ -29,6 +28,7 @@ interface TemplateFormValues {
 
 export interface TemplateFormOptions {
   template: ChecklistTemplate | undefined;
+  newId?: string;
   operationId?: string;
 }
 
@@ -61,59 +61,58 @@ function buildTemplateSchema(t: TFunction) {
   });
 }
 
-export function useTemplateForm({template, operationId}: TemplateFormOptions): {
-  form: FormikProps<TemplateFormValues>;
-  leave: () => void;
-} {
-  const {t} = useTranslation();
-  const enqueue = useEnqueue(operationId);
-  const rejectedInput = getRejectedInput(
-    usePendingOp(operationId),
-    createChecklistTemplate,
-    updateChecklistTemplate,
-  );
-  // Changes are measured against the template as the user saw it, so a teammate's edit survives.
-  const [original] = useState(template);
-  const [initialValues] = useState(() => {
-    const {name = '', steps = ['']} = {...template, ...rejectedInput};
-    return {name, steps: steps.map(createStepField)};
-  });
-
-  const buildRequests = (values: TemplateFormValues) => {
-    const fields = {
-      name: values.name.trim(),
-      steps: getStepTexts(values.steps),
-    };
-    if (!original) {
-      return [
-        createChecklistTemplate({
-          id: rejectedInput.id ?? generateId(),
-          ...fields,
-        }),
-      ];
-    }
-    const changes = pickChanges(
-      {name: original.name, steps: original.steps},
-      fields,
-    );
-    const request = updateChecklistTemplate({
-      templateId: original.id,
-      changes: changes.steps
-        ? {...changes, baseSteps: original.steps}
-        : changes,
-    });
-    return hasChanges(changes) ? [request] : [];
+function toTemplateValues({
+  name = '',
+  steps = [''],
+}: Partial<ChecklistTemplate>): TemplateFormValues {
+  return {
+    name,
+    steps: steps.map((text, index) => ({key: String(index), text})),
   };
+}
 
-  const form = useFormik({
-    initialValues,
+export function useTemplateForm({
+  template,
+  newId,
+  operationId,
+}: TemplateFormOptions) {
+  const {t} = useTranslation();
+  const input = {
+    ...template,
+    ...getRejectedInput(
+      usePendingOp(operationId),
+      createChecklistTemplate,
+      updateChecklistTemplate,
+    ),
+  };
+  const [templateId] = useState(() => input.id ?? newId ?? generateId());
+
+  const recordForm = useRecordForm({
+    storedValues: template && toTemplateValues(template),
+    initialValues: toTemplateValues(input),
     validationSchema: buildTemplateSchema(t),
-    async onSubmit(values) {
-      if (await enqueue(...buildRequests(values))) {
-        leave();
-      }
-    },
+    operationId,
+    toFields: ({name, steps}) => ({
+      name: name.trim(),
+      steps: getStepTexts(steps),
+    }),
+    mergedFields: ['steps'],
+    buildCreation: fields =>
+      createChecklistTemplate({id: templateId, ...fields}),
+    buildUpdate: (changes, baseFields) =>
+      updateChecklistTemplate({
+        templateId,
+        changes: changes.steps
+          ? {...changes, baseSteps: baseFields.steps}
+          : changes,
+      }),
   });
-  const leave = useDiscardGuard(form.dirty);
-  return {form, leave};
+
+  const confirmDeletion = () =>
+    recordForm.deleteAndLeave(deleteChecklistTemplate({templateId}), {
+      title: t('checklists.deleteTemplate.title'),
+      message: t('checklists.deleteTemplate.message'),
+    });
+
+  return {...recordForm, confirmDeletion};
 }

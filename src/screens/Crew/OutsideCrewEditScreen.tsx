@@ -13,6 +13,7 @@ import {itemsByHolder} from '../../domain/inventory';
 import {useDataSelector, useRecord} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
+import {OutdatedNotice} from '../Office/OutdatedNotice';
 import {
   type OutsideCrewFormOptions,
   useOutsideCrewForm,
@@ -33,7 +34,8 @@ export function OutsideCrewEditScreen({
 function OutsideCrewEditor(options: OutsideCrewFormOptions) {
   const {t} = useTranslation();
   const {person} = options;
-  const {form, confirmDeletion} = useOutsideCrewForm(options);
+  const {form, isOutdated, reloadForm, saveAndLeave, confirmDeletion} =
+    useOutsideCrewForm(options);
   const heldCount = useDataSelector(
     data => itemsByHolder.find(data.items, person?.id).length,
   );
@@ -47,10 +49,11 @@ function OutsideCrewEditor(options: OutsideCrewFormOptions) {
           <Button
             label={t('common.save')}
             isDisabled={form.isSubmitting}
-            onPress={form.submitForm}
+            onPress={saveAndLeave}
           />
         </>
       }>
+      {isOutdated && <OutdatedNotice onReload={reloadForm} />}
       <Card>
         <FormField
           form={form}

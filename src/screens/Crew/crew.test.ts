@@ -100,3 +100,19 @@ test('the picker does not offer to add a name that exists', async () => {
   await waitFor(() => expect(screen.queryByText(/^Add “/)).toBeNull());
   expect(screen.getByText('José Núñez')).toBeOnTheScreen();
 });
+
+test("saving over a teammate's change to the same field asks first", async () => {
+  const admin = await createWorkspace();
+  const person = await admin.post('/outside-crew', {name: 'Noor Haddad'});
+  await launchApp(admin);
+
+  await openPath(`edit-crew/${person.id}`);
+  await typeInto('Company', 'Spree Grip');
+  await admin.put(`/outside-crew/${person.id}`, {company: 'Havel Light'});
+  await screen.findByText('Changed since you opened it');
+  await press('Save');
+
+  expect(
+    await screen.findByText("Replace your teammate's changes?"),
+  ).toBeOnTheScreen();
+});

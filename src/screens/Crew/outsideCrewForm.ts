@@ -1,12 +1,6 @@
 import type {TFunction} from 'i18next';
 import {object} from 'yup';
 import type {Schemas} from '../../services/types';
-import {
-  createOutsideCrew,
-  updateOutsideCrew,
-} from '../../sync/operations/crew.operations';
-import {isOperationOf} from '../../sync/operations/defineOperation';
-import type {PendingOp} from '../../sync/queue/PendingOp';
 import {trimToNull} from '../../utils/forms';
 import {
   buildOptionalEmail,
@@ -16,7 +10,7 @@ import {
 
 const MAX_PHONE_LENGTH = 50;
 
-export type OutsideCrewFormValues = ReturnType<typeof toFormValues>;
+type OutsideCrewFormValues = ReturnType<typeof toFormValues>;
 
 export function toFormValues(person: Schemas['OutsideCrewUpdate']) {
   return {
@@ -46,25 +40,4 @@ export function buildOutsideCrewSchema(t: TFunction) {
     phone: buildOptionalText(t, MAX_PHONE_LENGTH),
     email: buildOptionalEmail(t),
   });
-}
-
-/** Returns what the user had entered for a rejected creation or edit. */
-export function getRejectedInput(
-  operation: PendingOp | undefined,
-): Partial<Schemas['OutsideCrewCreate']> {
-  if (isOperationOf(operation, createOutsideCrew)) {
-    return operation.payload;
-  }
-  return isOperationOf(operation, updateOutsideCrew)
-    ? operation.payload.changes
-    : {};
-}
-
-export function getOutsideCrewEditParams(operation: PendingOp) {
-  if (isOperationOf(operation, updateOutsideCrew)) {
-    return {operationId: operation.id, crewId: operation.payload.crewId};
-  }
-  return isOperationOf(operation, createOutsideCrew)
-    ? {operationId: operation.id}
-    : undefined;
 }

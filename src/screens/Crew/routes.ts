@@ -1,8 +1,12 @@
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenDefinition} from '../../navigation/types';
+import {
+  createOutsideCrew,
+  updateOutsideCrew,
+} from '../../sync/operations/crew.operations';
+import {createReopenParamsGetter} from '../../utils/rejectedOperations';
 import {CrewScreen} from './CrewScreen';
 import {OutsideCrewEditScreen} from './OutsideCrewEditScreen';
-import {getOutsideCrewEditParams} from './outsideCrewForm';
 import {PersonDetailScreen} from './PersonDetailScreen';
 
 export type CrewRoutes = {
@@ -24,6 +28,10 @@ export const CREW_SCREENS: ScreenDefinition[] = [
     name: RouteName.OutsideCrewEdit,
     component: OutsideCrewEditScreen,
     path: 'edit-crew/:crewId?',
-    getParamsToReopen: getOutsideCrewEditParams,
+    getParamsToReopen: createReopenParamsGetter(
+      createOutsideCrew,
+      updateOutsideCrew,
+      'crewId',
+    ),
   },
 ];

@@ -1,14 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import {useFormik} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {OutsideCrew} from '../../domain/records';
-import {
-  useDeleteRecord,
-  useDiscardGuard,
-  useEnqueue,
-  usePendingOp,
-} from '../../hooks';
+import {usePendingOp, useRecordForm} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import {openScreen} from '../../navigation/tabs';
 import {
@@ -16,12 +10,10 @@ import {
   deleteOutsideCrew,
   updateOutsideCrew,
 } from '../../sync/operations/crew.operations';
-import {hasChanges, pickChanges} from '../../utils/forms';
 import {generateId} from '../../utils/ids';
+import {getRejectedInput} from '../../utils/rejectedOperations';
 import {
   buildOutsideCrewSchema,
-  getRejectedInput,
-  type OutsideCrewFormValues,
   toFormValues,
   toOutsideCrewFields,
 } from './outsideCrewForm';
@@ -39,46 +31,35 @@ export function useOutsideCrewForm({
 }: OutsideCrewFormOptions) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const deleteRecord = useDeleteRecord(operationId);
-  const enqueue = useEnqueue(operationId);
-  const rejectedInput = getRejectedInput(usePendingOp(operationId));
-  const [original] = useState(person);
-  const [crewId] = useState(
-    () => person?.id ?? rejectedInput.id ?? newId ?? generateId(),
-  );
-
-  const buildRequests = (values: OutsideCrewFormValues) => {
-    const fields = toOutsideCrewFields(values);
-    if (!original) {
-      return [createOutsideCrew({id: crewId, ...fields})];
-    }
-    const changes = pickChanges(
-      toOutsideCrewFields(toFormValues(original)),
-      fields,
-    );
-    return hasChanges(changes) ? [updateOutsideCrew({crewId, changes})] : [];
+  const input = {
+    ...person,
+    ...getRejectedInput(
+      usePendingOp(operationId),
+      createOutsideCrew,
+      updateOutsideCrew,
+    ),
   };
+  const [crewId] = useState(() => input.id ?? newId ?? generateId());
 
-  const form = useFormik({
-    initialValues: toFormValues({...original, ...rejectedInput}),
+  const recordForm = useRecordForm({
+    storedValues: person && toFormValues(person),
+    initialValues: toFormValues(input),
     validationSchema: buildOutsideCrewSchema(t),
-    async onSubmit(values) {
-      if (await enqueue(...buildRequests(values))) {
-        leave();
-      }
-    },
+    operationId,
+    toFields: toOutsideCrewFields,
+    buildCreation: fields => createOutsideCrew({id: crewId, ...fields}),
+    buildUpdate: changes => updateOutsideCrew({crewId, changes}),
   });
-  const leave = useDiscardGuard(form.dirty);
 
-  const confirmDeletion = async () => {
-    const isDeleted = await deleteRecord(deleteOutsideCrew({crewId}), {
-      title: t('crew.delete.title', {name: original?.name}),
-      message: t('crew.delete.message'),
-    });
-    if (isDeleted) {
-      leave(() => openScreen(navigation, RouteName.Crew));
-    }
-  };
+  const confirmDeletion = () =>
+    recordForm.deleteAndLeave(
+      deleteOutsideCrew({crewId}),
+      {
+        title: t('crew.delete.title', {name: person?.name}),
+        message: t('crew.delete.message'),
+      },
+      () => openScreen(navigation, RouteName.Crew),
+    );
 
-  return {form, confirmDeletion};
+  return {...recordForm, confirmDeletion};
 }

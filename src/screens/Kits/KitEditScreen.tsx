@@ -28,6 +28,7 @@ import {useCollection, useRecord} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {buildSection} from '../../utils/listSections';
+import {OutdatedNotice} from '../Office/OutdatedNotice';
 import {KitItemScanner} from './KitItemScanner';
 import {KitShootsSection} from './KitShootsSection';
 import {type KitFormOptions, useKitForm} from './useKitForm';
@@ -46,7 +47,8 @@ function KitEditor(options: KitFormOptions) {
   const {t} = useTranslation();
   const {kit} = options;
   const items = useCollection('items');
-  const {form, confirmDeletion} = useKitForm(options);
+  const {form, isOutdated, reloadForm, saveAndLeave, confirmDeletion} =
+    useKitForm(options);
   const [itemSource, setItemSource] = useState<'search' | 'scan' | null>(null);
   const {itemIds} = form.values;
   const itemsError = getFieldError(form, 'itemIds');
@@ -70,31 +72,34 @@ function KitEditor(options: KitFormOptions) {
       <ListScreen
         title={t(kit ? 'kits.kit' : 'kits.newKit')}
         listHeader={
-          <Card>
-            <FormField
-              form={form}
-              name="name"
-              label={t('kits.name')}
-              placeholder={t('kits.nameExample')}
-            />
-            <ButtonRow>
-              <Button
-                isCompact
-                variant="secondary"
-                icon={Search}
-                label={t('kits.searchGear')}
-                onPress={() => setItemSource('search')}
+          <>
+            {isOutdated && <OutdatedNotice onReload={reloadForm} />}
+            <Card>
+              <FormField
+                form={form}
+                name="name"
+                label={t('kits.name')}
+                placeholder={t('kits.nameExample')}
               />
-              <Button
-                isCompact
-                variant="secondary"
-                icon={ScanLine}
-                label={t('kits.scanGear')}
-                onPress={() => setItemSource('scan')}
-              />
-            </ButtonRow>
-            {!!itemsError && <FieldError message={itemsError} />}
-          </Card>
+              <ButtonRow>
+                <Button
+                  isCompact
+                  variant="secondary"
+                  icon={Search}
+                  label={t('kits.searchGear')}
+                  onPress={() => setItemSource('search')}
+                />
+                <Button
+                  isCompact
+                  variant="secondary"
+                  icon={ScanLine}
+                  label={t('kits.scanGear')}
+                  onPress={() => setItemSource('scan')}
+                />
+              </ButtonRow>
+              {!!itemsError && <FieldError message={itemsError} />}
+            </Card>
+          </>
         }
         rows={buildSection(
           t('common.itemCount', {count: expandCases(items, itemIds).length}),
@@ -146,7 +151,7 @@ function KitEditor(options: KitFormOptions) {
             <Button
               label={t('common.save')}
               isDisabled={form.isSubmitting}
-              onPress={form.submitForm}
+              onPress={saveAndLeave}
             />
           </>
         }

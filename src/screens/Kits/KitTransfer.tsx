@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import {useMemo, useState} from 'react';
@@ -7,6 +8,7 @@ import {
   Button,
   ButtonRow,
   Card,
+  EmptyState,
   HeaderButton,
   ListScreen,
   SegmentedControl,
@@ -62,6 +64,9 @@ export function KitTransfer({
   const isPickup = action === 'pickUp';
   const hasList = listedItems.length > 0;
 
+  const openKitEditor = () =>
+    navigation.navigate(RouteName.KitEdit, {kitId: progress.kit.id});
+
   const confirmButton = (
     <Button
       label={
@@ -108,9 +113,7 @@ export function KitTransfer({
         <HeaderButton
           icon={Pencil}
           label={t('kits.editKit')}
-          onPress={() =>
-            navigation.navigate(RouteName.KitEdit, {kitId: progress.kit.id})
-          }
+          onPress={openKitEditor}
         />
       }
       accessory={
@@ -161,7 +164,14 @@ export function KitTransfer({
           <UnlistedItemRow item={item} />
         )
       }
-      emptyState={null}
+      emptyState={
+        <EmptyState
+          icon={Briefcase}
+          title={t('kits.noItems.title')}
+          hint={t('kits.noItems.hint')}
+          action={{label: t('kits.noItems.action'), onPress: openKitEditor}}
+        />
+      }
       listFooter={
         !isPickup &&
         hasList && (

@@ -1,15 +1,7 @@
 import Briefcase from 'lucide-react-native/icons/briefcase';
-import Plus from 'lucide-react-native/icons/plus';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  EmptyState,
-  HeaderButton,
-  ListScreen,
-  NoResultsState,
-  SearchField,
-  SyncPill,
-} from '../../components';
+import {SearchableListScreen} from '../../components';
 import {searchKits} from '../../domain/kits';
 import {useCollection} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
@@ -24,37 +16,18 @@ export function KitsScreen({navigation}: ScreenProps<RouteName.Kits>) {
   const addKit = () => navigation.navigate(RouteName.KitEdit);
 
   return (
-    <ListScreen
+    <SearchableListScreen
       title={t('kits.title')}
-      actions={
-        <>
-          <SyncPill isHiddenWhenSynced />
-          <HeaderButton icon={Plus} label={t('kits.newKit')} onPress={addKit} />
-        </>
-      }
-      accessory={
-        kits.size > 0 && (
-          <SearchField
-            value={query}
-            onChange={setQuery}
-            placeholder={t('kits.search')}
-          />
-        )
-      }
+      hasRecords={kits.size > 0}
+      search={{value: query, onChange: setQuery, placeholder: t('kits.search')}}
+      createAction={{label: t('kits.newKit'), onPress: addKit}}
       rows={matches}
       renderRow={kit => <KitRow kit={kit} />}
-      emptyState={
-        kits.size > 0 ? (
-          <NoResultsState onClear={() => setQuery('')} />
-        ) : (
-          <EmptyState
-            icon={Briefcase}
-            title={t('kits.empty.title')}
-            hint={t('kits.empty.hint')}
-            action={{label: t('kits.newKit'), onPress: addKit}}
-          />
-        )
-      }
+      emptyState={{
+        icon: Briefcase,
+        title: t('kits.empty.title'),
+        hint: t('kits.empty.hint'),
+      }}
     />
   );
 }

@@ -183,3 +183,30 @@ test('deleting a kit from its pickup list leads back to the shoot', async () => 
 
   expect(await screen.findByText('Assign kits')).toBeOnTheScreen();
 });
+
+test('renaming a kit that a teammate renamed meanwhile asks first', async () => {
+  const {admin, kit} = await createProduction();
+  await launchApp(admin);
+
+  await openPath(`edit-kit/${kit.id}`);
+  await typeInto('Name', 'Sound kit A');
+  await admin.put(`/kits/${kit.id}`, {name: 'Sound kit B'});
+  await screen.findByText('Changed since you opened it');
+  await press('Save');
+
+  expect(
+    await screen.findByText("Replace your teammate's changes?"),
+  ).toBeOnTheScreen();
+});
+
+test('the pickup list of an empty kit leads to its editor', async () => {
+  const admin = await createWorkspace();
+  const kit = await createKit(admin, []);
+  const shoot = await createShoot(admin, {kitIds: [kit.id]});
+  await launchApp(admin);
+
+  await openPath(`shoots/${shoot.id}/kits/${kit.id}`);
+  await press('Add gear');
+
+  expect(await screen.findByText('Find gear')).toBeOnTheScreen();
+});

@@ -1,16 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import {useFormik} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {array, object} from 'yup';
 import {getIdListChange} from '../../domain/idLists';
 import {type Kit, MAX_KIT_ITEM_COUNT} from '../../domain/kits';
-import {
-  useDeleteRecord,
-  useDiscardGuard,
-  useEnqueue,
-  usePendingOp,
-} from '../../hooks';
+import {usePendingOp, useRecordForm} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import {isOperationOf} from '../../sync/operations/defineOperation';
 import {
@@ -38,39 +32,20 @@ export function getKitEditParams(operation: PendingOp) {
     : undefined;
 }
 
+function toKitValues(kit: KitFormValues | undefined): KitFormValues {
+  return {name: kit?.name ?? '', itemIds: kit?.itemIds ?? []};
+}
+
 export function useKitForm({kit, newId, operationId}: KitFormOptions) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const deleteRecord = useDeleteRecord(operationId);
-  const enqueue = useEnqueue(operationId);
   const operation = usePendingOp(operationId);
-  const rejectedKit = isOperationOf(operation, createKit)
-    ? operation.payload
-    : undefined;
-  // Changes are measured against the kit as the user saw it, so a teammate's edit survives.
-  const [original] = useState(kit);
-  const [kitId] = useState(
-    () => (kit ?? rejectedKit)?.id ?? newId ?? generateId(),
-  );
-  const initialKit = original ?? rejectedKit;
+  const input = isOperationOf(operation, createKit) ? operation.payload : kit;
+  const [kitId] = useState(() => input?.id ?? newId ?? generateId());
 
-  const buildRequests = ({name: typedName, itemIds}: KitFormValues) => {
-    const name = typedName.trim();
-    if (!original) {
-      return [createKit({id: kitId, name, itemIds})];
-    }
-    const change = getIdListChange(original.itemIds, itemIds);
-    return [
-      ...(name === original.name ? [] : [renameKit({kitId, name})]),
-      ...(change ? [changeKitItems({kitId, change})] : []),
-    ];
-  };
-
-  const form = useFormik<KitFormValues>({
-    initialValues: {
-      name: initialKit?.name ?? '',
-      itemIds: initialKit?.itemIds ?? [],
-    },
+  const recordForm = useRecordForm({
+    storedValues: kit && toKitValues(kit),
+    initialValues: toKitValues(input),
     validationSchema: object({
       name: buildRequiredText(t),
       itemIds: array().max(
@@ -78,23 +53,28 @@ export function useKitForm({kit, newId, operationId}: KitFormOptions) {
         t('kits.tooMany', {max: MAX_KIT_ITEM_COUNT}),
       ),
     }),
-    async onSubmit(values) {
-      if (await enqueue(...buildRequests(values))) {
-        leave();
-      }
+    operationId,
+    toFields: values => ({...values, name: values.name.trim()}),
+    mergedFields: ['itemIds'],
+    buildCreation: fields => createKit({id: kitId, ...fields}),
+    buildUpdate({name, itemIds}, baseFields) {
+      const change = itemIds && getIdListChange(baseFields.itemIds, itemIds);
+      return [
+        ...(name ? [renameKit({kitId, name})] : []),
+        ...(change ? [changeKitItems({kitId, change})] : []),
+      ];
     },
   });
-  const leave = useDiscardGuard(form.dirty);
 
-  const confirmDeletion = async () => {
-    const isDeleted = await deleteRecord(deleteKit({kitId}), {
-      title: t('kits.delete.title', {name: original?.name}),
-      message: t('kits.delete.message'),
-    });
-    if (isDeleted) {
-      leave(() => closeRecordScreens(navigation, RouteName.ShootKit));
-    }
-  };
+  const confirmDeletion = () =>
+    recordForm.deleteAndLeave(
+      deleteKit({kitId}),
+      {
+        title: t('kits.delete.title', {name: kit?.name}),
+        message: t('kits.delete.message'),
+      },
+      () => closeRecordScreens(navigation, RouteName.ShootKit),
+    );
 
-  return {form, confirmDeletion};
+  return {...recordForm, confirmDeletion};
 }

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import FileText from 'lucide-react-native/icons/file-text';
 import {useTranslation} from 'react-i18next';
@@ -61,6 +62,7 @@ interface ManifestListProps {
 
 function ManifestList({manifest, subject}: ManifestListProps) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const confirm = useConfirm();
   const {pendingCount} = useSyncCounts();
   const {shareDocument, loadingFormat} = useShareDocument();
@@ -124,6 +126,15 @@ function ManifestList({manifest, subject}: ManifestListProps) {
           icon={FileText}
           title={t('manifests.empty.title')}
           hint={t('manifests.empty.hint')}
+          action={
+            'shootId' in subject
+              ? {
+                  label: t('shoots.noKits.title'),
+                  onPress: () =>
+                    navigation.navigate(RouteName.ShootEdit, subject),
+                }
+              : undefined
+          }
         />
       }
       footer={

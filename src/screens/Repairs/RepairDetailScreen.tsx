@@ -12,6 +12,7 @@ import {
   PendingPill,
   RowCard,
   Screen,
+  SyncPill,
   Text,
 } from '../../components';
 import {PhotoTile} from '../../components/items/ItemThumbnail';
@@ -52,11 +53,16 @@ export function RepairDetailScreen({
       hasGradient
       title={t('repairs.ticket')}
       actions={
-        <HeaderButton
-          icon={Pencil}
-          label={t('repairs.editTicket')}
-          onPress={() => navigation.navigate(RouteName.RepairEdit, {ticketId})}
-        />
+        <>
+          <SyncPill isHiddenWhenSynced />
+          <HeaderButton
+            icon={Pencil}
+            label={t('repairs.editTicket')}
+            onPress={() =>
+              navigation.navigate(RouteName.RepairEdit, {ticketId})
+            }
+          />
+        </>
       }
       scrollRef={scrollRef}
       footer={

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import Package from 'lucide-react-native/icons/package';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
@@ -14,13 +13,11 @@ import {
   RowCard,
   Screen,
   SelectRow,
-  useConfirm,
 } from '../../components';
-import {useEnqueue, useRecord} from '../../hooks';
+import {useRecord} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
-import {deleteTicket} from '../../sync/operations/repairs.operations';
-import {closeRecordScreens} from '../Inventory/closeRecordScreens';
+import {OutdatedNotice} from '../Office/OutdatedNotice';
 import {PhotoField} from '../Photos/PhotoField';
 import {TicketStatusField} from './TicketStatusField';
 import {type TicketFormOptions, useTicketForm} from './useTicketForm';
@@ -37,25 +34,17 @@ export function RepairEditScreen({route}: ScreenProps<RouteName.RepairEdit>) {
 
 function TicketEditor(props: TicketFormOptions) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const confirm = useConfirm();
-  const enqueue = useEnqueue();
-  const {form, item, photo, leave} = useTicketForm(props);
+  const {
+    form,
+    isOutdated,
+    reloadForm,
+    item,
+    photo,
+    saveAndLeave,
+    confirmDeletion,
+  } = useTicketForm(props);
   const [isChoosingItem, setIsChoosingItem] = useState(false);
   const {ticket} = props;
-
-  const confirmDeletion = async (ticketId: string) => {
-    const isConfirmed = await confirm({
-      title: t('repairs.delete.title'),
-      message: t('repairs.delete.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      leave(() => closeRecordScreens(navigation, RouteName.RepairDetail));
-      await enqueue(deleteTicket({ticketId}));
-    }
-  };
 
   return (
     <Screen
@@ -64,9 +53,10 @@ function TicketEditor(props: TicketFormOptions) {
         <Button
           label={t('common.save')}
           isDisabled={form.isSubmitting}
-          onPress={form.submitForm}
+          onPress={saveAndLeave}
         />
       }>
+      {isOutdated && <OutdatedNotice onReload={reloadForm} />}
       <RowCard>
         {item ? (
           <ItemRow
@@ -103,7 +93,7 @@ function TicketEditor(props: TicketFormOptions) {
           variant="danger"
           icon={Trash}
           label={t('repairs.delete.action')}
-          onPress={() => confirmDeletion(ticket.id)}
+          onPress={confirmDeletion}
         />
       )}
       {isChoosingItem && (

@@ -1,17 +1,7 @@
-import Plus from 'lucide-react-native/icons/plus';
 import Wrench from 'lucide-react-native/icons/wrench';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Chip,
-  ChipRow,
-  EmptyState,
-  HeaderButton,
-  ListScreen,
-  NoResultsState,
-  SearchField,
-  SyncPill,
-} from '../../components';
+import {Chip, ChipRow, SearchableListScreen} from '../../components';
 import {useCollection} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
@@ -37,57 +27,36 @@ export function RepairsScreen({navigation}: ScreenProps<RouteName.Repairs>) {
   const addTicket = () => navigation.navigate(RouteName.RepairEdit);
 
   return (
-    <ListScreen
+    <SearchableListScreen
       title={t('repairs.title')}
-      actions={
-        <>
-          <SyncPill isHiddenWhenSynced />
-          <HeaderButton
-            icon={Plus}
-            label={t('repairs.newTicket')}
-            onPress={addTicket}
-          />
-        </>
+      hasRecords={tickets.size > 0}
+      search={{
+        value: query,
+        onChange: setQuery,
+        placeholder: t('repairs.search'),
+      }}
+      filters={
+        <ChipRow>
+          {FILTERS.map(name => (
+            <Chip
+              key={name}
+              label={t(`repairs.filters.${name}`, {
+                count: matchesByFilter[name].length,
+              })}
+              isSelected={name === filter}
+              onPress={() => setFilter(name)}
+            />
+          ))}
+        </ChipRow>
       }
-      accessory={
-        tickets.size > 0 && (
-          <SearchField
-            value={query}
-            onChange={setQuery}
-            placeholder={t('repairs.search')}
-          />
-        )
-      }
-      listHeader={
-        tickets.size > 0 && (
-          <ChipRow>
-            {FILTERS.map(name => (
-              <Chip
-                key={name}
-                label={t(`repairs.filters.${name}`, {
-                  count: matchesByFilter[name].length,
-                })}
-                isSelected={name === filter}
-                onPress={() => setFilter(name)}
-              />
-            ))}
-          </ChipRow>
-        )
-      }
+      createAction={{label: t('repairs.newTicket'), onPress: addTicket}}
       rows={matchesByFilter[filter]}
       renderRow={ticket => <TicketRow ticket={ticket} />}
-      emptyState={
-        tickets.size > 0 && query.trim() ? (
-          <NoResultsState onClear={() => setQuery('')} />
-        ) : (
-          <EmptyState
-            icon={Wrench}
-            title={t(`repairs.empty.${filter}.title`)}
-            hint={t(`repairs.empty.${filter}.hint`)}
-            action={{label: t('repairs.newTicket'), onPress: addTicket}}
-          />
-        )
-      }
+      emptyState={{
+        icon: Wrench,
+        title: t(`repairs.empty.${filter}.title`),
+        hint: t(`repairs.empty.${filter}.hint`),
+      }}
     />
   );
 }

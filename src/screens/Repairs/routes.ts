@@ -1,9 +1,13 @@
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenDefinition} from '../../navigation/types';
+import {
+  createTicket,
+  updateTicket,
+} from '../../sync/operations/repairs.operations';
+import {createReopenParamsGetter} from '../../utils/rejectedOperations';
 import {RepairDetailScreen} from './RepairDetailScreen';
 import {RepairEditScreen} from './RepairEditScreen';
 import {RepairsScreen} from './RepairsScreen';
-import {getRepairEditParams} from './ticketForm';
 
 export type RepairsRoutes = {
   [RouteName.Repairs]: undefined;
@@ -23,6 +27,10 @@ export const REPAIRS_SCREENS: ScreenDefinition[] = [
     name: RouteName.RepairEdit,
     component: RepairEditScreen,
     path: 'edit-repair/:ticketId?',
-    getParamsToReopen: getRepairEditParams,
+    getParamsToReopen: createReopenParamsGetter(
+      createTicket,
+      updateTicket,
+      'ticketId',
+    ),
   },
 ];

@@ -1,26 +1,19 @@
-import {useFormik} from 'formik';
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {RepairTicket} from '../../domain/records';
-import {
-  useCollection,
-  useDiscardGuard,
-  useEnqueue,
-  usePendingOp,
-} from '../../hooks';
+import {useCollection, usePendingOp, useRecordForm} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {
   createTicket,
+  deleteTicket,
   updateTicket,
 } from '../../sync/operations/repairs.operations';
-import {hasChanges, pickChanges} from '../../utils/forms';
 import {generateId} from '../../utils/ids';
+import {getRejectedInput} from '../../utils/rejectedOperations';
+import {closeRecordScreens} from '../Inventory/closeRecordScreens';
 import {usePhotoDraft} from '../Photos/usePhotoDraft';
-import {
-  buildTicketSchema,
-  getRejectedInput,
-  type TicketFormValues,
-  toFormValues,
-} from './ticketForm';
+import {buildTicketSchema, toFormValues} from './ticketForm';
 
 export interface TicketFormOptions {
   ticket: RepairTicket | undefined;
@@ -35,49 +28,51 @@ export function useTicketForm({
   operationId,
 }: TicketFormOptions) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const items = useCollection('items');
-  const enqueue = useEnqueue(operationId);
-  const rejectedInput = getRejectedInput(usePendingOp(operationId));
-  const [original] = useState(ticket);
-  const [ticketId] = useState(
-    () => ticket?.id ?? rejectedInput.id ?? generateId(),
-  );
+  const input = {
+    itemId,
+    ...ticket,
+    ...getRejectedInput(usePendingOp(operationId), createTicket, updateTicket),
+  };
+  const [ticketId] = useState(() => input.id ?? generateId());
   const photo = usePhotoDraft(
     {collection: 'tickets', recordId: ticketId},
     ticket?.photoUrl,
   );
 
-  const buildRequests = (values: TicketFormValues) => {
-    const issue = values.issue.trim();
-    // A ticket is created open, so any other status is an edit.
-    const saved = original ?? {issue, status: 'open' as const};
-    const changes = pickChanges(
-      {issue: saved.issue, status: saved.status},
-      {issue, status: values.status},
-    );
-    return [
-      ...(original
-        ? []
-        : [createTicket({id: ticketId, itemId: values.itemId, issue})]),
-      ...(hasChanges(changes) ? [updateTicket({ticketId, changes})] : []),
-    ];
-  };
-
-  const form = useFormik({
-    initialValues: toFormValues({itemId, ...original, ...rejectedInput}),
+  const recordForm = useRecordForm({
+    storedValues: ticket && toFormValues(ticket),
+    initialValues: toFormValues(input),
     validationSchema: buildTicketSchema(t, items),
-    async onSubmit(values) {
-      const saveTicket = () => enqueue(...buildRequests(values));
-      if (
-        await photo.saveWithRecord(
-          items.get(values.itemId)?.name ?? '',
-          saveTicket,
-        )
-      ) {
-        leave();
-      }
+    operationId,
+    toFields: values => ({...values, issue: values.issue.trim()}),
+    buildCreation: ({status, ...fields}) => [
+      createTicket({id: ticketId, ...fields}),
+      // A ticket is created open, so any other status is an edit.
+      ...(status === 'open'
+        ? []
+        : [updateTicket({ticketId, changes: {status}})]),
+    ],
+    buildUpdate: changes => updateTicket({ticketId, changes}),
+    attachment: {
+      isChanged: photo.isChanged,
+      save: (values, saveRecord) =>
+        photo.saveWithRecord(items.get(values.itemId)?.name ?? '', saveRecord),
     },
   });
-  const leave = useDiscardGuard(form.dirty || photo.isChanged);
-  return {form, item: items.get(form.values.itemId), photo, leave};
+
+  const confirmDeletion = () =>
+    recordForm.deleteAndLeave(
+      deleteTicket({ticketId}),
+      {title: t('repairs.delete.title'), message: t('repairs.delete.message')},
+      () => closeRecordScreens(navigation, RouteName.RepairDetail),
+    );
+
+  return {
+    ...recordForm,
+    item: items.get(recordForm.form.values.itemId),
+    photo,
+    confirmDeletion,
+  };
 }

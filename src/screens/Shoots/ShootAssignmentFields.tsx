@@ -15,11 +15,10 @@ import {
 } from '../../components';
 import {toggleId} from '../../domain/idLists';
 import {searchKits} from '../../domain/kits';
-import {useCollection} from '../../hooks';
+import {useCollection, useRecordCreation} from '../../hooks';
 import {ShootClashWarning} from '../Bookings/ShootClashWarning';
 import {usePeople} from '../Crew/usePeople';
 import type {ShootFormValues} from './shootForm';
-import {useRecordCreation} from './useRecordCreation';
 
 function joinNames(records: {name: string}[]): string {
   return records.map(({name}) => name).join(', ');

@@ -17,6 +17,7 @@ import {useIsNarrow, useRecord} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {formatMoney} from '../../utils/numbers';
+import {OutdatedNotice} from '../Office/OutdatedNotice';
 import {ShootAssignmentFields} from './ShootAssignmentFields';
 import {CURRENCY_CODE, type ShootFormValues, toShoot} from './shootForm';
 import {type ShootFormOptions, useShootForm} from './useShootForm';
@@ -33,7 +34,8 @@ export function ShootEditScreen({route}: ScreenProps<RouteName.ShootEdit>) {
 
 function ShootEditor(options: ShootFormOptions) {
   const {t} = useTranslation();
-  const {form, confirmDeletion} = useShootForm(options);
+  const {form, isOutdated, reloadForm, saveShoot, confirmDeletion} =
+    useShootForm(options);
   const {values} = form;
 
   return (
@@ -45,10 +47,11 @@ function ShootEditor(options: ShootFormOptions) {
           <Button
             label={t('common.save')}
             isDisabled={form.isSubmitting}
-            onPress={form.submitForm}
+            onPress={saveShoot}
           />
         </>
       }>
+      {isOutdated && <OutdatedNotice onReload={reloadForm} />}
       <Card>
         <FormField
           form={form}

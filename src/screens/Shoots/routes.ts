@@ -1,9 +1,13 @@
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenDefinition} from '../../navigation/types';
+import {
+  createShoot,
+  updateShoot,
+} from '../../sync/operations/shoots.operations';
+import {createReopenParamsGetter} from '../../utils/rejectedOperations';
 import {ExtraGearScreen} from './ExtraGearScreen';
 import {ShootDetailScreen} from './ShootDetailScreen';
 import {ShootEditScreen} from './ShootEditScreen';
-import {getShootEditParams} from './shootForm';
 import {ShootsScreen} from './ShootsScreen';
 
 export type ShootsRoutes = {
@@ -26,7 +30,11 @@ export const SHOOTS_SCREENS: ScreenDefinition[] = [
     name: RouteName.ShootEdit,
     component: ShootEditScreen,
     path: 'edit-shoot/:shootId?',
-    getParamsToReopen: getShootEditParams,
+    getParamsToReopen: createReopenParamsGetter(
+      createShoot,
+      updateShoot,
+      'shootId',
+    ),
   },
   {
     name: RouteName.ExtraGear,

@@ -2,19 +2,15 @@ import Big from 'big.js';
 import type {TFunction} from 'i18next';
 import {array, object, string} from 'yup';
 import {getIdListChange} from '../../domain/idLists';
-import type {Shoot} from '../../domain/shoots';
-import {
-  isOperationOf,
-  type OperationRequest,
-} from '../../sync/operations/defineOperation';
+import type {DayRange, Shoot} from '../../domain/shoots';
+import type {OperationRequest} from '../../sync/operations/defineOperation';
 import {
   changeShootCrew,
   changeShootKits,
   createShoot,
   updateShoot,
 } from '../../sync/operations/shoots.operations';
-import type {PendingOp} from '../../sync/queue/PendingOp';
-import {hasChanges, pickChanges} from '../../utils/forms';
+import {hasChanges} from '../../utils/forms';
 import {formatDecimalInput, parseDecimalInput} from '../../utils/numbers';
 import {
   buildOptionalDecimal,
@@ -30,6 +26,9 @@ export const CURRENCY_CODE = /^[A-Z]{3}$/i;
 
 /** A shoot whose travel rate and currency are as typed. */
 export type ShootFormValues = Shoot;
+
+/** `dates` is one field, because the start of one edit could follow the end of another. */
+type ShootFields = Omit<Shoot, keyof DayRange> & {dates: DayRange};
 
 export function toFormValues(shoot: Shoot): ShootFormValues {
   const rate = shoot.travelRatePerDay;
@@ -73,42 +72,30 @@ export function buildShootSchema(t: TFunction) {
   });
 }
 
-/** Returns the requests that carry only what differs, so that a teammate's edits survive. */
-export function buildEditRequests(
-  original: Shoot,
-  edited: Shoot,
+export function toShootFields(values: ShootFormValues): ShootFields {
+  const {start, end, ...fields} = toShoot(values);
+  return {...fields, dates: {start, end}};
+}
+
+export function buildShootCreation({
+  dates,
+  ...fields
+}: ShootFields): OperationRequest {
+  return createShoot({...fields, ...dates});
+}
+
+export function buildShootUpdate(
+  {dates, crewIds, kitIds, ...otherChanges}: Partial<ShootFields>,
+  baseFields: ShootFields,
 ): OperationRequest[] {
-  const shootId = original.id;
-  const {crewIds, kitIds, ...changes} = pickChanges(original, edited);
-  const crewChange = crewIds && getIdListChange(original.crewIds, crewIds);
-  const kitChange = kitIds && getIdListChange(original.kitIds, kitIds);
-  // The two dates travel together: half of one range and half of another could be out of order.
-  const dates =
-    changes.start || changes.end ? {start: edited.start, end: edited.end} : {};
+  const shootId = baseFields.id;
+  const changes = {...otherChanges, ...dates};
+  const crewChange = crewIds && getIdListChange(baseFields.crewIds, crewIds);
+  const kitChange = kitIds && getIdListChange(baseFields.kitIds, kitIds);
 
   return [
-    hasChanges(changes) &&
-      updateShoot({shootId, changes: {...changes, ...dates}}),
+    hasChanges(changes) && updateShoot({shootId, changes}),
     crewChange && changeShootCrew({shootId, change: crewChange}),
     kitChange && changeShootKits({shootId, change: kitChange}),
   ].flatMap(request => request || []);
-}
-
-/** Returns what the user had entered for a rejected creation or edit. */
-export function getRejectedInput(
-  operation: PendingOp | undefined,
-): Partial<Shoot> {
-  if (isOperationOf(operation, createShoot)) {
-    return operation.payload;
-  }
-  return isOperationOf(operation, updateShoot) ? operation.payload.changes : {};
-}
-
-export function getShootEditParams(operation: PendingOp) {
-  if (isOperationOf(operation, updateShoot)) {
-    return {operationId: operation.id, shootId: operation.payload.shootId};
-  }
-  return isOperationOf(operation, createShoot)
-    ? {operationId: operation.id}
-    : undefined;
 }

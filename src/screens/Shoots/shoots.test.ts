@@ -194,3 +194,38 @@ test('a rejected edit reopens with its input, and can be saved again', async () 
     location: 'Pier 12',
   });
 });
+
+test("saving over a teammate's change to the same field asks first", async () => {
+  const admin = await createWorkspace();
+  const shoot = await createShoot(admin);
+  await launchApp(admin);
+
+  await openPath(`edit-shoot/${shoot.id}`);
+  await typeInto('Location', 'Pier 12');
+  await admin.put(`/shoots/${shoot.id}`, {location: 'Studio 1'});
+  await screen.findByText('Changed since you opened it');
+  await press('Save');
+
+  expect(
+    await screen.findByText("Replace your teammate's changes?"),
+  ).toBeOnTheScreen();
+});
+
+test('crew that two people add at once are merged without a question', async () => {
+  const admin = await createWorkspace();
+  const jon = await admin.inviteMember('Jon Keller');
+  const shoot = await createShoot(admin);
+  await launchApp(admin);
+
+  await openPath(`edit-shoot/${shoot.id}`);
+  await press('Crew');
+  await press('Mara Okafor');
+  await press('Done');
+  await jon.post(`/shoots/${shoot.id}/crew`, {add: [jon.id]});
+  await screen.findByText('Changed since you opened it');
+  await press('Save');
+
+  await waitForServer(() => admin.get(`/shoots/${shoot.id}`), {
+    crewIds: [jon.id, admin.id],
+  });
+});

@@ -1,30 +1,24 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
-import {useFormik} from 'formik';
 import moment from 'moment';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Shoot} from '../../domain/shoots';
-import {
-  useDeleteRecord,
-  useDiscardGuard,
-  useEnqueue,
-  usePendingOp,
-  useToday,
-  useWorkspace,
-} from '../../hooks';
+import {usePendingOp, useRecordForm, useToday, useWorkspace} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import {openScreen} from '../../navigation/tabs';
 import {
   createShoot,
   deleteShoot,
+  updateShoot,
 } from '../../sync/operations/shoots.operations';
 import {generateId} from '../../utils/ids';
+import {getRejectedInput} from '../../utils/rejectedOperations';
 import {
-  buildEditRequests,
+  buildShootCreation,
   buildShootSchema,
-  getRejectedInput,
+  buildShootUpdate,
   toFormValues,
-  toShoot,
+  toShootFields,
 } from './shootForm';
 
 export interface ShootFormOptions {
@@ -50,45 +44,46 @@ function buildBlankShoot(day: string, currency: string): Shoot {
 export function useShootForm({shoot, day = '', operationId}: ShootFormOptions) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const deleteRecord = useDeleteRecord(operationId);
-  const enqueue = useEnqueue(operationId);
-  const rejectedInput = getRejectedInput(usePendingOp(operationId));
+  const rejectedInput = getRejectedInput(
+    usePendingOp(operationId),
+    createShoot,
+    updateShoot,
+  );
   const {currency} = useWorkspace();
   const today = useToday();
   // `day` can come from a link.
   const firstDay = moment(day, 'YYYY-MM-DD', true).isValid() ? day : today;
-  const [original] = useState(
-    () => shoot ?? buildBlankShoot(firstDay, currency),
-  );
+  const [input] = useState(() => ({
+    ...(shoot ?? buildBlankShoot(firstDay, currency)),
+    ...rejectedInput,
+  }));
+  const shootId = input.id;
 
-  const form = useFormik({
-    initialValues: toFormValues({...original, ...rejectedInput}),
+  const recordForm = useRecordForm({
+    storedValues: shoot && toFormValues(shoot),
+    initialValues: toFormValues(input),
     validationSchema: buildShootSchema(t),
-    async onSubmit(values) {
-      const edited = toShoot(values);
-      const requests = shoot
-        ? buildEditRequests(original, edited)
-        : [createShoot(edited)];
-      const showNewShoot = () =>
-        navigation.dispatch(
-          StackActions.replace(RouteName.ShootDetail, {shootId: edited.id}),
-        );
-      if (await enqueue(...requests)) {
-        leave(shoot ? undefined : showNewShoot);
-      }
-    },
+    operationId,
+    toFields: toShootFields,
+    mergedFields: ['crewIds', 'kitIds'],
+    buildCreation: buildShootCreation,
+    buildUpdate: buildShootUpdate,
   });
-  const leave = useDiscardGuard(form.dirty);
 
-  const confirmDeletion = async () => {
-    const isDeleted = await deleteRecord(deleteShoot({shootId: original.id}), {
-      title: t('shoots.delete.title', {name: original.name}),
-      message: t('shoots.delete.message'),
-    });
-    if (isDeleted) {
-      leave(() => openScreen(navigation, RouteName.Shoots));
-    }
-  };
+  const showNewShoot = () =>
+    navigation.dispatch(StackActions.replace(RouteName.ShootDetail, {shootId}));
+  const saveShoot = () =>
+    recordForm.saveAndLeave(shoot ? undefined : showNewShoot);
 
-  return {form, confirmDeletion};
+  const confirmDeletion = () =>
+    recordForm.deleteAndLeave(
+      deleteShoot({shootId}),
+      {
+        title: t('shoots.delete.title', {name: shoot?.name}),
+        message: t('shoots.delete.message'),
+      },
+      () => openScreen(navigation, RouteName.Shoots),
+    );
+
+  return {...recordForm, saveShoot, confirmDeletion};
 }

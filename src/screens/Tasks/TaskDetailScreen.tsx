@@ -8,6 +8,7 @@ import {
   RowCard,
   Screen,
   SelectRow,
+  SyncPill,
 } from '../../components';
 import {useDeleteRecord, useRecord} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
@@ -49,6 +50,7 @@ export function TaskDetailScreen({
       scrollRef={scrollRef}
       actions={
         <>
+          <SyncPill isHiddenWhenSynced />
           <HeaderButton
             icon={Trash}
             label={t('tasks.delete.action')}

@@ -16,6 +16,7 @@ import {
 import {usePersonName, useRecord} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
+import {OutdatedNotice} from '../Office/OutdatedNotice';
 import {type TaskFormOptions, useTaskForm} from './useTaskForm';
 
 export function TaskEditScreen({route}: ScreenProps<RouteName.TaskEdit>) {
@@ -30,7 +31,7 @@ export function TaskEditScreen({route}: ScreenProps<RouteName.TaskEdit>) {
 
 function TaskEditor(props: TaskFormOptions) {
   const {t} = useTranslation();
-  const {form, saveAndLeave} = useTaskForm(props);
+  const {form, isOutdated, reloadForm, saveAndLeave} = useTaskForm(props);
   return (
     <Screen
       title={t(props.task ? 'tasks.editTask' : 'tasks.newTask')}
@@ -41,6 +42,7 @@ function TaskEditor(props: TaskFormOptions) {
           onPress={saveAndLeave}
         />
       }>
+      {isOutdated && <OutdatedNotice onReload={reloadForm} />}
       <Card>
         <FormField
           form={form}

@@ -1,10 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
-import {useRecord} from '../../hooks';
-import {RouteName} from '../../navigation/routeNames';
-import {generateId} from '../../utils/ids';
+import {RouteName} from '../navigation/routeNames';
+import {generateId} from '../utils/ids';
+import {useRecord} from './useData';
 
 const EDITOR_ROUTES = {
+  checklistTemplates: RouteName.ChecklistTemplateEdit,
   kits: RouteName.KitEdit,
   outsideCrew: RouteName.OutsideCrewEdit,
 } as const;
