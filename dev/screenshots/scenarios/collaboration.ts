@@ -34,6 +34,10 @@ export const scenarios: Scenario[] = [
       await capture('mention');
       await press('Send comment');
       await capture('pending comment');
+      await press('Actions for the comment by Mara Okafor');
+      await capture('comment actions');
+      await press('Edit comment');
+      await capture('comment editor');
     },
   },
   {
@@ -58,6 +62,9 @@ export const scenarios: Scenario[] = [
       await press('Back');
       await press('Start checklist');
       await capture('start');
+      await press(/^For/);
+      await capture('targets');
+      await press('Close');
       await press('Back');
       await press('Templates');
       await capture('templates');
@@ -79,7 +86,9 @@ export const scenarios: Scenario[] = [
       await capture('no tasks');
       await open('/notifications');
       await capture('no notifications, permission denied');
-      await open('/start-checklist');
+      await open('/checklists');
+      await capture('no checklists');
+      await press('Start checklist');
       await capture('no templates');
       await press('New template');
       await press('Save');

@@ -36,4 +36,36 @@ export const scenarios: Scenario[] = [
       await capture('incomplete');
     },
   },
+  {
+    name: 'shoot',
+    async run({api, open, press, setFaults, setOffline, capture}) {
+      const shoot = await api.findRecord('shoots', {
+        name: 'Harbour documentary',
+      });
+      await open(`/shoots/${shoot.id}`);
+      await press('Manifest');
+      await capture('shoot');
+      await press('Back');
+      await setFaults({delayMs: 12_000});
+      await press('Manifest');
+      await capture('loading');
+      await press('Back');
+      await setOffline(true);
+      await press('Manifest');
+      await capture('offline');
+    },
+  },
+  {
+    name: 'empty',
+    account: 'newWorkspace',
+    async run({api, open, capture}) {
+      const shoot = await api.send('POST', '/shoots', {
+        name: 'Spring campaign',
+        start: '2099-03-01',
+        end: '2099-03-03',
+      });
+      await open(`/manifest?shootId=${shoot.id}`);
+      await capture('empty');
+    },
+  },
 ];
