@@ -26,6 +26,7 @@ export {joinDetails, ListRow} from './ListRow';
 export {ListScreen} from './ListScreen';
 export {MissingRecordScreen} from './MissingRecordScreen';
 export {Notice} from './Notice';
+export {OutdatedNotice} from './OutdatedNotice';
 export {openLink} from './openLink';
 export {PersonPickerSheet} from './PersonPickerSheet';
 export {PendingPill, Pill} from './Pill';

@@ -7,12 +7,12 @@ import {
   getFieldError,
   HeaderButton,
   MissingRecordScreen,
+  OutdatedNotice,
   Screen,
 } from '../../components';
 import {useRecord} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
-import {OutdatedNotice} from '../Office/OutdatedNotice';
 import {StepsEditor} from './StepsEditor';
 import {type TemplateFormOptions, useTemplateForm} from './useTemplateForm';
 

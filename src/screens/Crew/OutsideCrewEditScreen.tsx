@@ -7,13 +7,13 @@ import {
   InvalidFormHint,
   MissingRecordScreen,
   Notice,
+  OutdatedNotice,
   Screen,
 } from '../../components';
 import {itemsByHolder} from '../../domain/inventory';
 import {useDataSelector, useRecord} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
-import {OutdatedNotice} from '../Office/OutdatedNotice';
 import {
   type OutsideCrewFormOptions,
   useOutsideCrewForm,

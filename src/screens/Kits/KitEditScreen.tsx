@@ -20,6 +20,7 @@ import {
   ListRow,
   ListScreen,
   MissingRecordScreen,
+  OutdatedNotice,
   RowCard,
 } from '../../components';
 import {toggleId} from '../../domain/idLists';
@@ -28,7 +29,6 @@ import {useCollection, useRecord} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {buildSection} from '../../utils/listSections';
-import {OutdatedNotice} from '../Office/OutdatedNotice';
 import {KitItemScanner} from './KitItemScanner';
 import {KitShootsSection} from './KitShootsSection';
 import {type KitFormOptions, useKitForm} from './useKitForm';

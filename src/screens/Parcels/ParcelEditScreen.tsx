@@ -14,6 +14,7 @@ import {
   MissingRecordScreen,
   Notice,
   openLink,
+  OutdatedNotice,
   RowCard,
   Screen,
   SegmentedControl,
@@ -26,7 +27,6 @@ import type {ScreenProps} from '../../navigation/types';
 import {deleteParcel} from '../../sync/operations/parcels.operations';
 import {useColors} from '../../theme';
 import {formatDate} from '../../utils/dates';
-import {OutdatedNotice} from '../Office/OutdatedNotice';
 import {ParcelStatusRow} from './ParcelStatusRow';
 import {TrackingScanner} from './TrackingScanner';
 import {type ParcelFormOptions, useParcelForm} from './useParcelForm';

@@ -9,6 +9,7 @@ import {
   getFieldError,
   InvalidFormHint,
   MissingRecordScreen,
+  OutdatedNotice,
   RowCard,
   Screen,
 } from '../../components';
@@ -24,7 +25,6 @@ import {AdjustmentsCard} from '../Office/AdjustmentsCard';
 import {LineScanner} from '../Office/LineScanner';
 import {LinesCard} from '../Office/LinesCard';
 import {MergedLinesNotice} from '../Office/MergedLinesNotice';
-import {OutdatedNotice} from '../Office/OutdatedNotice';
 import {TotalsSummary} from '../Office/TotalsSummary';
 import {AcceptedQuoteCard} from './AcceptedQuoteCard';
 import {formatQuoteTitle} from './quoteDisplay';

@@ -10,6 +10,7 @@ import {
   ItemPickerSheet,
   ItemRow,
   MissingRecordScreen,
+  OutdatedNotice,
   RowCard,
   Screen,
   SelectRow,
@@ -17,7 +18,6 @@ import {
 import {useRecord} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
-import {OutdatedNotice} from '../Office/OutdatedNotice';
 import {PhotoField} from '../Photos/PhotoField';
 import {TicketStatusField} from './TicketStatusField';
 import {type TicketFormOptions, useTicketForm} from './useTicketForm';

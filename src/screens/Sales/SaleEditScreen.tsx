@@ -9,6 +9,7 @@ import {
   InvalidFormHint,
   MissingRecordScreen,
   Notice,
+  OutdatedNotice,
   RowCard,
   Screen,
   SelectRow,
@@ -22,7 +23,6 @@ import {AdjustmentsCard} from '../Office/AdjustmentsCard';
 import {LineScanner} from '../Office/LineScanner';
 import {LinesCard} from '../Office/LinesCard';
 import {MergedLinesNotice} from '../Office/MergedLinesNotice';
-import {OutdatedNotice} from '../Office/OutdatedNotice';
 import {TotalsSummary} from '../Office/TotalsSummary';
 import {formatQuoteTitle} from '../Quotes/quoteDisplay';
 import {type SaleFormOptions, useSaleForm} from './useSaleForm';

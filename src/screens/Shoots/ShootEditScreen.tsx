@@ -8,6 +8,7 @@ import {
   FormField,
   InvalidFormHint,
   MissingRecordScreen,
+  OutdatedNotice,
   RowCard,
   Screen,
 } from '../../components';
@@ -17,7 +18,6 @@ import {useIsNarrow, useRecord} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {formatMoney} from '../../utils/numbers';
-import {OutdatedNotice} from '../Office/OutdatedNotice';
 import {ShootAssignmentFields} from './ShootAssignmentFields';
 import {CURRENCY_CODE, type ShootFormValues, toShoot} from './shootForm';
 import {type ShootFormOptions, useShootForm} from './useShootForm';

@@ -7,6 +7,7 @@ import {
   DateRow,
   FormField,
   MissingRecordScreen,
+  OutdatedNotice,
   PersonPickerSheet,
   RowCard,
   Screen,
@@ -16,7 +17,6 @@ import {
 import {usePersonName, useRecord} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
-import {OutdatedNotice} from '../Office/OutdatedNotice';
 import {type TaskFormOptions, useTaskForm} from './useTaskForm';
 
 export function TaskEditScreen({route}: ScreenProps<RouteName.TaskEdit>) {

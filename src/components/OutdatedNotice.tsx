@@ -1,6 +1,8 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
-import {Button, Card, Notice} from '../../components';
+import {Button} from './Button';
+import {Card} from './Card';
+import {Notice} from './Notice';
 
 /** Tells the user that the record changed after the editor opened. */
 export function OutdatedNotice({onReload}: {onReload: () => void}) {
@@ -9,14 +11,14 @@ export function OutdatedNotice({onReload}: {onReload: () => void}) {
     <Card>
       <Notice
         tone="warning"
-        title={t('office.outdated.title')}
-        text={t('office.outdated.text')}
+        title={t('common.outdated.title')}
+        text={t('common.outdated.text')}
       />
       <Button
         isCompact
         variant="secondary"
         icon={RefreshCw}
-        label={t('office.outdated.reload')}
+        label={t('common.outdated.reload')}
         onPress={onReload}
       />
     </Card>
