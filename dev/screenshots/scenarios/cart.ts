@@ -51,18 +51,22 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    name: 'checkouts',
-    async run({open, press, setOffline, capture}) {
-      await open('/checkouts?filter=all');
-      await capture('checkouts');
-      await press(/Jon Keller/);
-      await capture('checkout');
-      await open('/checkouts?filter=closed');
-      await press(/Jon Keller/);
-      await capture('closed checkout');
-      await setOffline(true);
-      await open('/checkouts?filter=closed');
-      await capture('closed checkouts, offline');
+    name: 'typing',
+    async run({open, press, fill, capture}) {
+      await open('/scan');
+      await press('Type a tag');
+      await fill('Asset tag', 'G-0004');
+      await press('Look up');
+      await capture('typing');
+      await press('Stop typing');
+      await press('Tap a tag');
+      await capture('waiting for a sticker');
+      await press(/^Review/);
+      await press('Add by search');
+      await capture('search');
+      await press('Done');
+      await press('Outside crew');
+      await capture('outside crew');
     },
   },
 ];

@@ -1,3 +1,4 @@
+import {addPhoto} from '../gearSteps';
 import type {Scenario} from '../scenario';
 
 export const scenarios: Scenario[] = [
@@ -58,6 +59,38 @@ export const scenarios: Scenario[] = [
       });
       await press(/^Dismiss/);
       await capture('storage full');
+    },
+  },
+  {
+    name: 'photo of a deleted item',
+    account: 'newWorkspace',
+    async run(context) {
+      const {api, open, press, capture, setOffline} = context;
+      const item = await api.send('POST', '/items', {
+        name: 'Laowa 24 f/14 Probe',
+        assetTag: 'L-0001',
+      });
+      await open(`/edit-item/${item.id}`);
+      await addPhoto(context);
+      await setOffline(true);
+      await press('Save');
+      await api.send('DELETE', `/items/${item.id}`);
+      await setOffline(false);
+      await press('Sync: 1 to review');
+      await capture('failed photo');
+    },
+  },
+  {
+    name: 'server failure',
+    account: 'newWorkspace',
+    async run({open, press, fill, setFaults, capture}) {
+      await open('/edit-item');
+      await setFaults({refusalStatus: 503});
+      await fill('Name', 'Sony FX6');
+      await fill('Asset tag', 'C-1');
+      await press('Save');
+      await open('/sync');
+      await capture('server failure');
     },
   },
   {

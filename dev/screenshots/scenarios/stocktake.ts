@@ -2,7 +2,7 @@ import type {Scenario} from '../scenario';
 
 export const scenarios: Scenario[] = [
   {
-    name: 'stocktake',
+    name: 'count',
     account: 'member',
     async run({open, press, scanCode, setOffline, capture}) {
       await open('/stocktakes');
@@ -25,16 +25,13 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    name: 'labels',
+    name: 'new workspace',
+    account: 'newWorkspace',
     async run({open, press, capture}) {
-      await open('/labels');
+      await open('/stocktakes');
       await capture('empty');
-      await press('Location');
-      await press('Bay 3');
-      await press('Skip one more label');
-      await capture('chosen');
-      await press(/Avery/);
-      await capture('paper');
+      await press('New stocktake');
+      await capture('nothing to count');
     },
   },
 ];
