@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {ScrollView} from 'react-native';
 import {Rows} from './Card';
 import type {Icon} from './Icon';
 import {IconTile} from './IconTile';
@@ -24,7 +24,7 @@ interface ActionSheetProps {
 export function ActionSheet({title, actions, onClose}: ActionSheetProps) {
   return (
     <Sheet title={title} onClose={onClose}>
-      <View>
+      <ScrollView>
         <Rows>
           {actions.map(
             action =>
@@ -48,7 +48,7 @@ export function ActionSheet({title, actions, onClose}: ActionSheetProps) {
               ),
           )}
         </Rows>
-      </View>
+      </ScrollView>
     </Sheet>
   );
 }

@@ -6,6 +6,8 @@ import {Touchable} from './Touchable';
 
 // Below this width, the pill or the action moves under the text.
 const MIN_TEXT_WIDTH = 110;
+// At the normal text size. Larger text gets more lines, so that it shows as many words.
+const MAX_LINE_COUNT = 2;
 
 export interface ListRowProps {
   title: string;
@@ -36,17 +38,18 @@ export function ListRow({
   onPress,
 }: ListRowProps) {
   const {fontScale} = useWindowDimensions();
+  const maxLineCount = Math.ceil(MAX_LINE_COUNT * Math.max(fontScale, 1));
   const details = Array.isArray(subtitle) ? joinDetails(subtitle) : subtitle;
   const content = (
     <>
       {leading}
       <View style={styles.body}>
         <View style={[styles.text, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
-          <Text variant="row" numberOfLines={2}>
+          <Text variant="row" numberOfLines={maxLineCount}>
             {title}
           </Text>
           {!!details && (
-            <Text variant="caption" isMuted numberOfLines={2}>
+            <Text variant="caption" isMuted numberOfLines={maxLineCount}>
               {details}
             </Text>
           )}

@@ -30,15 +30,16 @@ export function SelectRow({
     <View>
       <Touchable onPress={onPress} style={styles.row}>
         <IconComponent color={colors.text} size={sizes.icon} />
-        <Text style={styles.label}>{label}</Text>
-        <Text
-          variant={value ? 'strong' : 'body'}
-          isMuted={!value}
-          align="right"
-          numberOfLines={2}
-          style={styles.value}>
-          {value || placeholder}
-        </Text>
+        <View style={styles.texts}>
+          <Text style={styles.text}>{label}</Text>
+          <Text
+            variant={value ? 'strong' : 'body'}
+            isMuted={!value}
+            numberOfLines={2}
+            style={styles.text}>
+            {value || placeholder}
+          </Text>
+        </View>
         <ChevronRight color={colors.text} size={18} />
       </Touchable>
       {!!error && (
@@ -65,29 +66,45 @@ export function SwitchRow({
 }: SwitchRowProps) {
   const colors = useColors();
   return (
-    <View style={styles.row}>
+    <Touchable
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={styles.row}>
       <IconComponent color={colors.text} size={sizes.icon} />
-      <Text style={styles.value}>{label}</Text>
-      <Switch
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
-        thumbColor={colors.onHeader}
-        trackColor={{false: colors.marks.neutral, true: colors.accent}}
-      />
-    </View>
+      <View style={styles.texts}>
+        <Text style={styles.text}>{label}</Text>
+      </View>
+      <View aria-hidden style={styles.switch}>
+        <Switch
+          value={value}
+          thumbColor={colors.onHeader}
+          trackColor={{false: colors.marks.neutral, true: colors.accent}}
+        />
+      </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
     minHeight: 48,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
   },
-  label: {flexShrink: 1},
-  value: {flex: 1, minWidth: 0},
+  // A value that does not fit beside its label moves under it.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  text: {flexShrink: 1},
+  // The whole row is the control, because a switch alone is under 44 points high.
+  switch: {pointerEvents: 'none'},
   error: {paddingBottom: spacing.sm},
 });

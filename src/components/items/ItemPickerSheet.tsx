@@ -1,12 +1,16 @@
+import {useNavigation} from '@react-navigation/native';
+import Package from 'lucide-react-native/icons/package';
 import {type ReactNode, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
 import {searchItems} from '../../domain/inventory';
 import type {Item} from '../../domain/records';
 import {useCollection} from '../../hooks/useData';
+import {RouteName} from '../../navigation/routeNames';
 import {Button} from '../Button';
 import {Divider} from '../Card';
 import {CheckMark} from '../Checkbox';
-import {NoResultsState} from '../EmptyState';
+import {EmptyState, NoResultsState} from '../EmptyState';
 import {SearchField} from '../SearchField';
 import {Sheet} from '../Sheet';
 import {VirtualList} from '../VirtualList';
@@ -32,6 +36,7 @@ export function ItemPickerSheet({
   footer,
 }: ItemPickerSheetProps) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const items = useCollection('items');
   const [query, setQuery] = useState('');
   const matches = useMemo(
@@ -45,6 +50,25 @@ export function ItemPickerSheet({
     }
     onSelect(item);
   };
+
+  if (items.size === 0) {
+    const addItem = () => {
+      onClose();
+      navigation.navigate(RouteName.ItemEdit);
+    };
+    return (
+      <Sheet title={title} onClose={onClose}>
+        <ScrollView>
+          <EmptyState
+            icon={Package}
+            title={t('inventory.empty.title')}
+            hint={t('inventory.empty.hint')}
+            action={{label: t('inventory.newItem'), onPress: addItem}}
+          />
+        </ScrollView>
+      </Sheet>
+    );
+  }
 
   return (
     <Sheet title={title} onClose={onClose} isTall>
