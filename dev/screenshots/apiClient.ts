@@ -1,8 +1,6 @@
+import type {CollectionName, RecordOf} from '../../src/domain/records';
 import type {Schemas} from '../../src/services/types';
-
-type SyncChanges = Required<Schemas['SyncChanges']>;
-type RecordOf<Collection extends keyof SyncChanges> =
-  SyncChanges[Collection]['records'][number];
+import {getChangedRecords} from '../../src/sync/replica/columns';
 
 export class ApiClient {
   constructor(
@@ -41,13 +39,12 @@ export class ApiClient {
   }
 
   /** Returns the first synced record of `collection` that has the values in `fields`. */
-  async findRecord<Collection extends keyof SyncChanges>(
+  async findRecord<Collection extends CollectionName>(
     collection: Collection,
     fields: Partial<RecordOf<Collection>> = {},
   ): Promise<RecordOf<Collection>> {
     const {changes} = await this.send<Schemas['SyncPage']>('GET', '/sync');
-    const records: RecordOf<Collection>[] = changes[collection]?.records ?? [];
-    const record = records.find(candidate =>
+    const record = getChangedRecords(changes, collection).find(candidate =>
       Object.entries(fields).every(
         ([name, value]) => Reflect.get(candidate, name) === value,
       ),

@@ -29,6 +29,8 @@ from kitcall.team import router as team
 from kitcall.web import router as web
 
 ROUTERS: list[APIRouter] = [
+    # Routes are tried in order, and this is the most frequent request.
+    sync.router,
     accounts.router,
     checklists.router,
     checkouts.router,
@@ -52,7 +54,6 @@ ROUTERS: list[APIRouter] = [
     sales.router,
     shoots.router,
     stocktakes.router,
-    sync.router,
     tasks.router,
     team.router,
     web.router,

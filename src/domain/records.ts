@@ -5,8 +5,17 @@ type SyncChanges = Required<Schemas['SyncChanges']>;
 
 export type CollectionName = keyof SyncChanges;
 
-export type RecordOf<Name extends CollectionName> =
-  SyncChanges[Name]['records'][number];
+type RowOf<Columns> = {
+  [Field in keyof Columns]: Columns[Field] extends (infer Value)[]
+    ? Value
+    : never;
+};
+
+type RecordsByCollection = {
+  [Name in CollectionName]: RowOf<SyncChanges[Name]['columns']>;
+};
+
+export type RecordOf<Name extends CollectionName> = RecordsByCollection[Name];
 
 /** Every synced record of a workspace, by collection. */
 export type Collections = {

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import {getOpenItemIds} from '../../src/domain/checkouts';
 import {findBlockers} from '../../src/sync/queue/dependencies';
 import {COLLECTION_NAMES} from '../../src/sync/replica/collections';
+import {getChangedRecords} from '../../src/sync/replica/columns';
 import {createWorkspace} from '../harness/members';
 import type {RecordedRequest} from '../harness/NetworkLink';
 import {SyncClient} from '../harness/SyncClient';
@@ -128,13 +129,13 @@ function expectAppliedOnceOrRejected(
   expect(commitCount).toBe(committedIds.size);
 }
 
-function expectOneHolderEach({items, checkouts}) {
-  const lines = (checkouts?.records ?? []).flatMap(checkout =>
+function expectOneHolderEach(changes) {
+  const lines = getChangedRecords(changes, 'checkouts').flatMap(checkout =>
     getOpenItemIds(checkout).map(
       id => `${id} ${checkout.id} ${checkout.assigneeId}`,
     ),
   );
-  const holdings = (items?.records ?? [])
+  const holdings = getChangedRecords(changes, 'items')
     .filter(item => item.status === 'checked_out')
     .map(item => `${item.id} ${item.checkoutId} ${item.holderId}`);
   expect(lines.sort()).toEqual(holdings.sort());
@@ -151,7 +152,7 @@ async function expectEqualToServer(client: SyncClient) {
   const {changes} = await client.member.get('/sync');
   for (const name of COLLECTION_NAMES) {
     expect(sortById(client.data[name].getAll())).toEqual(
-      sortById(changes[name]?.records ?? []),
+      sortById(getChangedRecords(changes, name)),
     );
   }
 }

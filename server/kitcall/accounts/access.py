@@ -1,6 +1,6 @@
 """Access tokens, and the caller that a token identifies."""
 
-from dataclasses import dataclass
+from collections.abc import Awaitable, Callable
 from datetime import timedelta
 from functools import lru_cache
 from typing import Any
@@ -9,11 +9,9 @@ from uuid import UUID
 import jwt
 from fastapi_users.jwt import decode_jwt, generate_jwt
 from pydantic import SecretStr
-from sqlalchemy import bindparam
-from sqlmodel import select
-from sqlmodel.ext.asyncio.session import AsyncSession
 
-from kitcall.accounts.models import Member, Workspace
+from kitcall.accounts.callers import Caller
+from kitcall.accounts.models import Member
 from kitcall.accounts.schemas import AccessToken
 from kitcall.core.clock import get_now
 from kitcall.core.errors import UnauthorizedError
@@ -22,13 +20,7 @@ from kitcall.core.settings import Settings
 TOKEN_AUDIENCE = "kitcall:access"
 TOKEN_LIFETIME = timedelta(days=30)
 
-SELECT_CALLER = select(Member, Workspace).join(Workspace).where(Member.id == bindparam("member_id"))
-
-
-@dataclass(frozen=True)
-class Caller:
-    member: Member
-    workspace: Workspace
+CallerLoader = Callable[[UUID], Awaitable[Caller | None]]
 
 
 def issue_access_token(settings: Settings, member: Member) -> AccessToken:
@@ -43,7 +35,7 @@ def verify_signature(token: str, secret_key: SecretStr) -> dict[str, Any]:
     return decode_jwt(token, secret_key, [TOKEN_AUDIENCE])
 
 
-async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Caller:
+async def authenticate_token(settings: Settings, token: str, load_caller: CallerLoader) -> Caller:
     """Return the token's member and workspace as they are stored now."""
     try:
         claims = verify_signature(token, settings.secret_key)
@@ -52,14 +44,13 @@ async def authenticate_token(session: AsyncSession, settings: Settings, token: s
     if claims["exp"] <= get_now().timestamp():
         raise UnauthorizedError("invalid_token", "the token is expired")
 
-    row = (await session.exec(SELECT_CALLER, params={"member_id": UUID(claims["sub"])})).first()
+    caller = await load_caller(UUID(claims["sub"]))
     # An unknown member is not reported as removed: that would make the phone erase its data,
     # and a restore from an older backup also leaves a member unknown.
-    if row is None:
+    if caller is None:
         raise UnauthorizedError("invalid_token", "the token's member does not exist")
-    member, workspace = row
-    check_token_version(member, claims["ver"])
-    return Caller(member, workspace)
+    check_token_version(caller.member, claims["ver"])
+    return caller
 
 
 def check_token_version(member: Member, token_version: int) -> None:

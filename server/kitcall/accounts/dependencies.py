@@ -1,9 +1,11 @@
+from functools import partial
 from typing import Annotated
 
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from kitcall.accounts.access import Caller, authenticate_token
+from kitcall.accounts.access import CallerLoader, authenticate_token
+from kitcall.accounts.callers import Caller, get_batch_loader, load_caller
 from kitcall.accounts.models import Member
 from kitcall.core.dependencies import SessionDep, get_context
 from kitcall.core.errors import ForbiddenError, UnauthorizedError
@@ -19,7 +21,12 @@ async def get_caller(
     if credentials is None:
         raise UnauthorizedError("invalid_token", "the Authorization header has no bearer token")
     context = await get_context(request)
-    return await authenticate_token(session, context.settings, credentials.credentials)
+    loader: CallerLoader = (
+        get_batch_loader(context.read_engine).load
+        if request.method == "GET"
+        else partial(load_caller, session)
+    )
+    return await authenticate_token(context.settings, credentials.credentials, loader)
 
 
 CallerDep = Annotated[Caller, Depends(get_caller)]

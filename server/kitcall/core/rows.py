@@ -1,6 +1,6 @@
 """Reads without ORM instances, which cost several times more to build than plain rows."""
 
-from collections.abc import Iterable, Mapping
+from collections.abc import Iterable, Mapping, Sequence
 from functools import cache
 from typing import Any, TypeVar, cast
 
@@ -15,6 +15,8 @@ SchemaT = TypeVar("SchemaT", bound=ApiModel)
 
 # The column values of one row, by column name.
 RowValues = dict[str, Any]
+# The values of several rows, by column name.
+ColumnValues = dict[str, Sequence[Any]]
 
 
 def get_table(model: type[SQLModel]) -> Table:
@@ -33,6 +35,16 @@ async def fetch_row_values(
     result = await (await session.connection()).execute(statement, parameters)
     column_names = list(result.keys())
     return [dict(zip(column_names, row, strict=True)) for row in result.all()]
+
+
+async def fetch_column_values(
+    session: AsyncSession, statement: Executable, parameters: Mapping[str, Any]
+) -> ColumnValues:
+    """Run a SELECT as fetch_row_values does, and return its result by column."""
+    result = await (await session.connection()).execute(statement, parameters)
+    column_names = list(result.keys())
+    columns = list(zip(*result.all(), strict=True)) or [()] * len(column_names)
+    return dict(zip(column_names, columns, strict=True))
 
 
 @cache

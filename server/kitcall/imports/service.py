@@ -6,7 +6,7 @@ from uuid import UUID
 from fastapi import UploadFile
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from kitcall.accounts.access import Caller
+from kitcall.accounts.callers import Caller
 from kitcall.accounts.models import Workspace
 from kitcall.core.body_limit import MEBIBYTE
 from kitcall.core.clock import get_now

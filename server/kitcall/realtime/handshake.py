@@ -3,6 +3,7 @@ from typing import Any
 import socketio
 
 from kitcall.accounts.access import authenticate_token
+from kitcall.accounts.callers import get_batch_loader
 from kitcall.core.context import AppContext
 from kitcall.core.errors import UnauthorizedError
 from kitcall.realtime.rooms import get_admin_room, get_member_room, get_workspace_room
@@ -14,9 +15,9 @@ def add_handshake_handler(context: AppContext) -> None:
 
     async def handle_connect(session_id: str, environ: dict[str, Any], auth: object = None) -> None:
         token = auth.get("token") if isinstance(auth, dict) else None
+        loader = get_batch_loader(context.read_engine)
         try:
-            async with context.open_session() as session:
-                caller = await authenticate_token(session, context.settings, str(token))
+            caller = await authenticate_token(context.settings, str(token), loader.load)
         except UnauthorizedError as error:
             raise socketio.exceptions.ConnectionRefusedError(error.code) from error
 

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field, TypeAdapter
 
-from kitcall.accounts.access import Caller
+from kitcall.accounts.callers import Caller
 from kitcall.accounts.models import Role
 from kitcall.core.cursors import decode_cursor, encode_cursor
 from kitcall.core.errors import GoneError

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import Row, bindparam, not_, or_, select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from kitcall.accounts.access import Caller
+from kitcall.accounts.callers import Caller
 from kitcall.accounts.models import Role
 from kitcall.core.rows import bind_columns, get_table
 from kitcall.core.schemas import ApiModel
@@ -65,16 +65,14 @@ async def load_changes(
 
     A record may be newer than its change row, or gone. A later pull then has that change too.
     """
-    changes: dict[str, Any] = defaultdict(lambda: {"records": [], "deleted_ids": []})
     changed_ids: dict[str, list[UUID]] = defaultdict(list)
+    deleted_ids: dict[str, list[UUID]] = defaultdict(list)
     for _, collection, record_id, is_deleted, _ in rows:
-        (changes[collection]["deleted_ids"] if is_deleted else changed_ids[collection]).append(
-            record_id
-        )
+        (deleted_ids if is_deleted else changed_ids)[collection].append(record_id)
 
-    for collection, record_ids in changed_ids.items():
+    changes = {}
+    for collection in changed_ids.keys() | deleted_ids.keys():
         synced_type = SYNCED_TYPES_BY_COLLECTION[collection]
-        changes[collection]["records"] = await synced_type.load_rows(
-            session, workspace_id, record_ids
-        )
+        columns = await synced_type.load_columns(session, workspace_id, changed_ids[collection])
+        changes[collection] = {"columns": columns, "deleted_ids": deleted_ids[collection]}
     return SyncChanges(**changes)

@@ -1,7 +1,7 @@
 from sqlalchemy import func
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from kitcall.accounts.access import Caller
+from kitcall.accounts.callers import Caller
 from kitcall.core.schemas import ApiModel
 from kitcall.sync.cursor import SyncCursor, SyncPosition, encode_sync_cursor, resolve_sync_cursor
 from kitcall.sync.queries import SELECT_MEMBER_CHANGES, build_parameters, load_changes

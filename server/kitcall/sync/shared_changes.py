@@ -11,7 +11,7 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from kitcall.accounts.access import Caller
+from kitcall.accounts.callers import Caller
 from kitcall.accounts.models import Role
 from kitcall.core.schemas import ApiModel
 from kitcall.sync.cursor import SyncCursor, SyncPosition

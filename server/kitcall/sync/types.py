@@ -8,7 +8,13 @@ from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kitcall.core.id_arrays import IsAnyOf, bind_ids
-from kitcall.core.rows import RowValues, fetch_row_values, get_table
+from kitcall.core.rows import (
+    ColumnValues,
+    RowValues,
+    fetch_column_values,
+    fetch_row_values,
+    get_table,
+)
 from kitcall.core.schemas import ApiModel
 
 RowExtender = Callable[[AsyncSession, UUID, list[RowValues]], Awaitable[list[RowValues]]]
@@ -28,12 +34,19 @@ class SyncedType:
     # Adds the fields of `schema` that are not columns of `model`.
     extend_rows: RowExtender | None = None
 
-    async def load_rows(
+    async def load_columns(
         self, session: AsyncSession, workspace_id: UUID, record_ids: list[UUID]
-    ) -> list[RowValues]:
+    ) -> ColumnValues:
+        """Return the records' values, by field name."""
+        names = self.schema.model_fields
+        if not record_ids:
+            return {name: [] for name in names}
         parameters = {"workspace_id": workspace_id, "record_ids": record_ids}
+        if self.extend_rows is None:
+            return await fetch_column_values(session, self._select_rows, parameters)
         rows = await fetch_row_values(session, self._select_rows, parameters)
-        return await self.extend_rows(session, workspace_id, rows) if self.extend_rows else rows
+        rows = await self.extend_rows(session, workspace_id, rows)
+        return {name: [row[name] for row in rows] for name in names}
 
     @cached_property
     def _select_rows(self) -> Executable:

@@ -11,7 +11,7 @@ from fastapi import Depends, Header, Request, Response
 from sqlalchemy import bindparam, insert, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from kitcall.accounts.access import Caller
+from kitcall.accounts.callers import Caller
 from kitcall.accounts.dependencies import CallerDep
 from kitcall.core.clock import get_now
 from kitcall.core.dependencies import SessionDep, get_context

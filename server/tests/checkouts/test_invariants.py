@@ -8,6 +8,7 @@ from hypothesis import strategies as st
 
 from tests.support.gear import build_checkout_body, create_item
 from tests.support.items import set_ticket_status
+from tests.support.sync_pages import get_changed_records
 
 ITEM_COUNT = 3
 ACTIONS = ["check_out"] * 3 + [
@@ -83,9 +84,9 @@ async def apply_sync_changes(client, replica, cursor):
     """Update `replica` as a phone does, and return the next cursor."""
     page = await client.get_json("/sync", **({"cursor": cursor} if cursor else {}))
     for collection, records in replica.items():
-        changes = page["changes"].get(collection, {"records": [], "deletedIds": []})
-        records.update({record["id"]: record for record in changes["records"]})
-        for record_id in changes["deletedIds"]:
+        for record in get_changed_records(page["changes"], collection):
+            records[record["id"]] = record
+        for record_id in page["changes"].get(collection, {}).get("deletedIds", []):
             records.pop(record_id, None)
     return page["cursor"]
 

@@ -6,6 +6,8 @@ from uuid import uuid4
 
 import httpx
 
+from tests.support.sync_pages import get_changed_records
+
 RETRY_DELAY_SECONDS = 0.5
 MAX_ATTEMPT_COUNT = 120
 
@@ -70,7 +72,7 @@ class CompetingClient:
             )
             page = response.json()
             for collection, changes in page["changes"].items():
-                for record in changes["records"]:
+                for record in get_changed_records(page["changes"], collection):
                     self.replica[collection, record["id"]] = record
                 for record_id in changes["deletedIds"]:
                     self.replica.pop((collection, record_id), None)

@@ -8,6 +8,7 @@ from kitcall.core.clock import get_now
 from kitcall.imports.jobs import delete_expired_imports, run_imports
 from tests.support.gear import create_item
 from tests.support.imports import commit_import, import_file, preview_file, upload_file
+from tests.support.sync_pages import get_changed_records
 
 ONE_ROW = "Name,Tag\nTripod,A-1\n"
 
@@ -44,7 +45,7 @@ async def test_3000_imported_items_sync_as_3000_distinct_items(admin):
     item_ids, page = [], {"cursor": "", "hasMore": True}
     while page["hasMore"]:
         page = await admin.get_json("/sync", cursor=page["cursor"], limit=700)
-        item_ids += [item["id"] for item in page["changes"].get("items", {}).get("records", [])]
+        item_ids += [item["id"] for item in get_changed_records(page["changes"], "items")]
 
     assert (len(item_ids), len(set(item_ids))) == (3000, 3000)
 

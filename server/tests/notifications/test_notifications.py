@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 from tests.support.collaboration import get_member_row, list_notifications, mention_member
+from tests.support.sync_pages import get_changed_records
 
 
 async def mark_read(client, notification, **options):
@@ -31,7 +32,7 @@ async def test_read_state_syncs_to_the_recipient(admin, member):
     await mark_read(member, notification)
 
     page = await member.get_json("/sync", cursor=cursor)
-    assert page["changes"]["notifications"]["records"][0]["readAt"] is not None
+    assert get_changed_records(page["changes"], "notifications")[0]["readAt"] is not None
 
 
 async def test_read_notification_stays_hidden_from_other_members(admin, member):

@@ -2,6 +2,8 @@ from uuid import uuid4
 
 import httpx
 
+from tests.support.sync_pages import get_changed_records
+
 PASSWORD = "correct horse battery"
 
 
@@ -31,7 +33,7 @@ class MemberClient(httpx.AsyncClient):
     async def pull_collection(self, collection):
         """Return the records of `collection` in a full pull."""
         page = await self.get_json("/sync")
-        return page["changes"].get(collection, {"records": []})["records"]
+        return get_changed_records(page["changes"], collection)
 
 
 def read_json(response):

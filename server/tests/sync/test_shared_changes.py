@@ -7,6 +7,7 @@ from tests.support.clients import invite_member
 from tests.support.collaboration import mention_member
 from tests.support.gear import check_out, create_item
 from tests.support.office import create_customer
+from tests.support.sync_pages import get_changed_records
 
 
 async def fetch_cursor(client):
@@ -23,7 +24,7 @@ async def test_concurrent_pulls_each_receive_the_change(admin, member):
 
     results = await asyncio.gather(*(pull_changes(member, cursor) for _ in range(5)))
 
-    assert results == [{"items": {"records": [item], "deletedIds": []}}] * 5
+    assert [get_changed_records(changes, "items") for changes in results] == [[item]] * 5
 
 
 async def test_repeated_pull_sees_a_later_write(admin):
@@ -34,7 +35,7 @@ async def test_repeated_pull_sees_a_later_write(admin):
 
     changes = await pull_changes(admin, cursor)
 
-    assert changes["items"]["records"] == [edited_item]
+    assert get_changed_records(changes, "items") == [edited_item]
 
 
 async def test_notification_reaches_only_its_recipient(admin, member):
@@ -63,4 +64,4 @@ async def test_change_that_is_too_large_to_share_arrives_whole(admin, monkeypatc
 
     changes = await pull_changes(admin, cursor)
 
-    assert len(changes["items"]["records"]) == 4
+    assert len(get_changed_records(changes, "items")) == 4

@@ -1,4 +1,5 @@
 from tests.support.gear import check_out, create_item, return_items
+from tests.support.sync_pages import get_changed_records
 
 
 async def test_full_pull_holds_the_workspace_and_its_records(admin):
@@ -17,7 +18,8 @@ async def test_pull_returns_only_later_changes(admin):
 
     page = await admin.get_json("/sync", cursor=cursor)
 
-    assert page["changes"] == {"items": {"records": [item], "deletedIds": []}}
+    columns = {name: [value] for name, value in item.items()}
+    assert page["changes"] == {"items": {"columns": columns, "deletedIds": []}}
 
 
 async def test_pull_without_changes_keeps_the_cursor(admin):
@@ -36,7 +38,7 @@ async def test_pages_split_one_transaction_without_losing_a_record(admin):
     item_ids = []
     while page["hasMore"]:
         page = await admin.get_json("/sync", cursor=page["cursor"], limit=2)
-        item_ids += [item["id"] for item in page["changes"].get("items", {}).get("records", [])]
+        item_ids += [item["id"] for item in get_changed_records(page["changes"], "items")]
 
     assert sorted(item_ids) == sorted(item["id"] for item in items)
 
@@ -48,7 +50,8 @@ async def test_deleted_item_arrives_as_a_tombstone(admin):
 
     page = await admin.get_json("/sync", cursor=cursor)
 
-    assert page["changes"]["items"] == {"records": [], "deletedIds": [item["id"]]}
+    columns = {name: [] for name in item}
+    assert page["changes"]["items"] == {"columns": columns, "deletedIds": [item["id"]]}
 
 
 async def test_full_pull_omits_closed_checkouts(admin):

@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.collaboration import create_task, list_notifications, mention_member
 from tests.support.shoots import create_shoot
+from tests.support.sync_pages import get_changed_records
 
 
 async def update_task(client, task, **fields):
@@ -141,4 +142,4 @@ async def test_task_outlives_its_shoot(admin):
     await admin.delete(f"/shoots/{shoot['id']}")
 
     page = await admin.get_json("/sync", cursor=cursor)
-    assert page["changes"]["tasks"]["records"] == [task | {"shootId": None}]
+    assert get_changed_records(page["changes"], "tasks") == [task | {"shootId": None}]

@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.clients import invite_member
 from tests.support.gear import check_out, create_item, get_item
+from tests.support.sync_pages import get_changed_records
 from tests.support.team import get_team_member, log_in, read_error
 
 MEMBER_COMMANDS = [
@@ -113,7 +114,8 @@ async def test_removal_syncs(admin, member):
 
     await remove(admin, member)
 
-    [record] = (await admin.get_json("/sync", cursor=cursor))["changes"]["members"]["records"]
+    page = await admin.get_json("/sync", cursor=cursor)
+    [record] = get_changed_records(page["changes"], "members")
     assert (record["id"], record["isActive"]) == (member.id, False)
 
 

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.sync_pages import get_changed_records
+
 
 async def test_profile_update_keeps_omitted_fields(admin, member):
     await member.put_json("/me", {"jobTitle": " Gaffer "})
@@ -23,7 +25,8 @@ async def test_workspace_update_syncs(admin, member):
 
     await admin.put_json("/workspace", changes)
 
-    [record] = (await member.get_json("/sync", cursor=cursor))["changes"]["workspaces"]["records"]
+    page = await member.get_json("/sync", cursor=cursor)
+    [record] = get_changed_records(page["changes"], "workspaces")
     assert record.items() >= changes.items()
 
 

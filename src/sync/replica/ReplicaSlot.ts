@@ -3,6 +3,7 @@ import {Collection, type Identified} from '../../domain/Collection';
 import type {CollectionName, Collections} from '../../domain/records';
 import type {Schemas} from '../../services/types';
 import {buildCollections, COLLECTION_NAMES} from './collections';
+import {getChangedRecords} from './columns';
 
 type SyncPage = Schemas['SyncPage'];
 
@@ -18,6 +19,12 @@ export interface Replica {
 
 type Metadata = Omit<Replica, 'collections'> & {format: string};
 
+interface CollectionChanges {
+  name: CollectionName;
+  records: Identified[];
+  deletedIds: string[];
+}
+
 const METADATA_KEY = 'metadata';
 
 // A replica in another format is pulled again. Increase the number when a record's shape changes.
@@ -31,7 +38,7 @@ function createEmptyReplica(): Replica {
 /** One replica, in memory and in its own store, with one key for each record. */
 export class ReplicaSlot {
   replica = createEmptyReplica();
-  private unsavedChanges: SyncPage['changes'][] = [];
+  private unsavedChanges: CollectionChanges[] = [];
 
   constructor(private readonly storage: KeyValueStorage) {}
 
@@ -70,10 +77,10 @@ export class ReplicaSlot {
     }
     const applyChanges = (name: CollectionName): Collection<Identified> => {
       const collection: Collection<Identified> = previous.collections[name];
-      return collection.applyChanges(
-        changes[name]?.records ?? [],
-        changes[name]?.deletedIds,
-      );
+      const records = getChangedRecords(changes, name);
+      const deletedIds = changes[name]?.deletedIds ?? [];
+      this.unsavedChanges.push({name, records, deletedIds});
+      return collection.applyChanges(records, deletedIds);
     };
     this.replica = {
       collections: buildCollections(applyChanges),
@@ -81,7 +88,6 @@ export class ReplicaSlot {
       isComplete: previous.isComplete || !hasMore,
       totalCount: totalCount ?? previous.totalCount,
     };
-    this.unsavedChanges.push(changes);
   }
 
   /** Writes the applied pages, and the cursor last. If it throws, the next call writes them again. */
@@ -89,18 +95,11 @@ export class ReplicaSlot {
     if (this.unsavedChanges.length === 0) {
       return;
     }
-    for (const changes of this.unsavedChanges) {
-      for (const name of COLLECTION_NAMES) {
-        changes[name]?.records.forEach(record =>
-          this.storage.setString(
-            `${name}/${record.id}`,
-            JSON.stringify(record),
-          ),
-        );
-        changes[name]?.deletedIds.forEach(id =>
-          this.storage.removeKey(`${name}/${id}`),
-        );
-      }
+    for (const {name, records, deletedIds} of this.unsavedChanges) {
+      records.forEach(record =>
+        this.storage.setString(`${name}/${record.id}`, JSON.stringify(record)),
+      );
+      deletedIds.forEach(id => this.storage.removeKey(`${name}/${id}`));
     }
     const {cursor, isComplete, totalCount} = this.replica;
     const metadata: Metadata = {format: FORMAT, cursor, isComplete, totalCount};
