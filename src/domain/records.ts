@@ -1,21 +1,19 @@
 import type {Schemas} from '../services/types';
-import type {Collection} from './Collection';
+import type {Collection, Identified} from './Collection';
 
 type SyncChanges = Required<Schemas['SyncChanges']>;
 
 export type CollectionName = keyof SyncChanges;
 
-type RowOf<Columns> = {
+type RowOf<Columns> = Identified & {
   [Field in keyof Columns]: Columns[Field] extends (infer Value)[]
     ? Value
     : never;
 };
 
-type RecordsByCollection = {
-  [Name in CollectionName]: RowOf<SyncChanges[Name]['columns']>;
-};
-
-export type RecordOf<Name extends CollectionName> = RecordsByCollection[Name];
+export type RecordOf<Name extends CollectionName> = RowOf<
+  SyncChanges[Name]['columns']
+>;
 
 /** Every synced record of a workspace, by collection. */
 export type Collections = {
