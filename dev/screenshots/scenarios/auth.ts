@@ -15,8 +15,26 @@ export const scenarios: Scenario[] = [
       await capture('server address');
       await press('Close');
       await press('Create a workspace');
+      await capture('sign up');
       await press('Create workspace');
       await capture('sign up, empty fields');
+    },
+  },
+  {
+    name: 'forgot password',
+    account: 'signedOut',
+    async run({open, press, fill, setOffline, capture}) {
+      await open('/');
+      await fill('E-mail', 'aiko@northlight.example');
+      await press('Forgot password?');
+      await capture('forgot password');
+      await press('Send link');
+      await capture('link sent');
+      await press('Back to sign in');
+      await setOffline(true);
+      await fill('Password', 'any password');
+      await press('Sign in');
+      await capture('sign in offline');
     },
   },
   {

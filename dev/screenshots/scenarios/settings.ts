@@ -3,9 +3,14 @@ import type {Scenario} from '../scenario';
 export const scenarios: Scenario[] = [
   {
     name: 'admin',
-    async run({open, press, fill, capture, setOffline}) {
+    async run({open, press, fill, scroll, capture, setOffline}) {
       await open('/settings');
       await capture('settings');
+      await scroll(600);
+      await capture('settings, scrolled');
+      await press('Sign out');
+      await capture('sign out');
+      await press('Cancel');
       await press('Delete account');
       await capture('last-admin');
       await press('Back');
@@ -39,17 +44,6 @@ export const scenarios: Scenario[] = [
       await press('Back');
       await press('Language');
       await capture('language');
-    },
-  },
-  {
-    name: 'forgot-password',
-    account: 'signedOut',
-    async run({open, press, fill, capture}) {
-      await open('/');
-      await fill('E-mail', 'aiko@northlight.example');
-      await press('Forgot password?');
-      await press('Send link');
-      await capture('sent');
     },
   },
 ];

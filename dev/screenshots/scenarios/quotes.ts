@@ -77,44 +77,65 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    name: 'customers and sales',
-    async run({api, open, press, capture}) {
-      await open('/customers');
-      await capture('customers');
-      await press('Bright Studio');
-      await capture('customer');
-      await press('Edit customer');
-      await capture('edit customer');
-      await open('/sales');
-      await capture('sales');
-      const quote = await api.findRecord('quotes', {kind: 'quote'});
+    name: 'lines changed while offline',
+    async run({api, page, open, press, fill, setOffline, capture}) {
+      const customer = await api.findRecord('customers', {name: 'Nordwind TV'});
+      const line = {label: 'Prep and testing', qty: 1, unitPrice: '100'};
+      const quote = await api.send('POST', '/quotes', {
+        customerId: customer.id,
+        lines: [line],
+      });
       await open(`/edit-quote/${quote.id}`);
-      await press('Create sale');
-      await capture('sale from a quote');
+      await press('Prep and testing');
+      await setOffline(true);
+      await fill('Quantity', '2');
+      await press('Done');
       await press('Save');
-      await capture('confirm retirement');
+      await api.send('PUT', `/quotes/${quote.id}`, {
+        lines: [line, {label: 'Delivery', qty: 1, unitPrice: '45'}],
+      });
+      await setOffline(false);
+      await open('/sync');
+      await page.getByText(/Someone else changed/).waitFor();
+      await capture('rejected lines');
+      await press('Edit');
+      await capture('combined lines');
+      await api.send('DELETE', `/quotes/${quote.id}`);
+      await page.getByText('Both edits combined').waitFor({state: 'hidden'});
+      await capture('deleted elsewhere');
     },
   },
   {
-    name: 'parcels',
-    async run({open, press, scanCode, capture}) {
-      await open('/parcels');
-      await capture('parcels');
-      await press('Spare screen for the Shogun 7');
-      await capture('late parcel');
-      await press('Scan tracking barcode');
-      await scanCode('42022767');
-      await capture('unknown tracking barcode');
-    },
-  },
-  {
-    name: 'empty',
+    name: 'first quote',
     account: 'newWorkspace',
-    async run({open, capture}) {
-      for (const section of ['quotes', 'customers', 'sales', 'parcels']) {
-        await open(`/${section}`);
-        await capture(`no ${section}`);
-      }
+    async run({open, press, fill, capture}) {
+      await open('/quotes');
+      await capture('no quotes');
+      await press('New quote');
+      await press(/^Gear or services/);
+      await capture('new quote');
+      await press('Choose');
+      await capture('no customers to choose');
+      await fill('Search, or type a new name', 'Harbour TV');
+      await press(/^Add “/);
+      await press('Gear');
+      await capture('no gear to add');
+      await press('Close');
+      await press('Custom line');
+      await fill('Quantity', '0');
+      await press('Add line');
+      await capture('invalid line');
+      await fill('Description', LONG_NAME);
+      await fill('Unit price', '123456.78');
+      await fill('Quantity', '12');
+      await press('Add line');
+      await capture('long line');
+      await press(/^Status/);
+      await capture('status');
+      await press('Close');
+      await press('Save');
+      await press('Declined');
+      await capture('no results');
     },
   },
 ];
