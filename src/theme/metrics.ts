@@ -6,6 +6,7 @@ export const sizes = {
   control: 52,
   touchTarget: 44,
   thumbnail: 48,
+  smallThumbnail: 40,
   icon: 20,
   pageMargin: 14,
 } as const;

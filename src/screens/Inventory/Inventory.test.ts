@@ -48,6 +48,16 @@ test('an unknown code can be linked to an existing item', async () => {
   await waitForItem(item, {codes: ['036000291452']});
 });
 
+test('the item picker of an empty workspace leads to the item editor', async () => {
+  await launchApp(admin);
+  await openPath('cart');
+  await press('Add by search');
+
+  await press('New item');
+
+  expect(await screen.findByLabelText('Asset tag')).toBeOnTheScreen();
+});
+
 describe('the item editor', () => {
   test('saves amounts that were typed with a decimal comma', async () => {
     const item = await admin.createItem();
@@ -72,6 +82,32 @@ describe('the item editor', () => {
     await press('Save');
 
     await waitForItem(item, {parentCaseId: caseItem.id});
+  });
+
+  test("asks before it replaces a teammate's edit of the same field", async () => {
+    const item = await admin.createItem();
+    await launchApp(admin);
+    await openPath(`edit-item/${item.id}`);
+    await typeInto('Location', 'Van');
+    await admin.put(`/items/${item.id}`, {location: 'Bay 4'});
+    await screen.findByText('Changed since you opened it');
+
+    await press('Save');
+
+    expect(
+      await screen.findByText("Replace your teammate's changes?"),
+    ).toBeOnTheScreen();
+  });
+
+  test('saves an item as a case', async () => {
+    const item = await admin.createItem();
+    await launchApp(admin);
+    await openPath(`edit-item/${item.id}`);
+
+    await press('This is a case', 'switch');
+    await press('Save');
+
+    await waitForItem(item, {isCase: true});
   });
 
   test('keeps a scanned URL as a code of the new item', async () => {

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import Nfc from 'lucide-react-native/icons/nfc';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import {useTranslation} from 'react-i18next';
@@ -7,13 +6,13 @@ import {
   InvalidFormHint,
   MissingRecordScreen,
   Notice,
+  OutdatedNotice,
   Screen,
 } from '../../components';
 import {useRecord} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {PhotoField} from '../Photos/PhotoField';
-import {closeRecordScreens} from './closeRecordScreens';
 import {ItemCaseFields} from './ItemCaseFields';
 import {ItemIdentityFields, ItemValueFields} from './ItemFields';
 import {ItemManagement} from './ItemManagement';
@@ -31,11 +30,16 @@ export function ItemEditScreen({route}: ScreenProps<RouteName.ItemEdit>) {
 
 function ItemEditor(props: ItemFormOptions) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const {form, itemId, photo, extraCodes, leave} = useItemForm(props);
-
-  const closeItemScreens = () =>
-    leave(() => closeRecordScreens(navigation, RouteName.ItemDetail));
+  const {
+    form,
+    itemId,
+    photo,
+    extraCodes,
+    isOutdated,
+    reloadForm,
+    saveItem,
+    confirmDeletion,
+  } = useItemForm(props);
 
   return (
     <Screen
@@ -46,10 +50,11 @@ function ItemEditor(props: ItemFormOptions) {
           <Button
             label={t('common.save')}
             isDisabled={form.isSubmitting}
-            onPress={form.submitForm}
+            onPress={saveItem}
           />
         </>
       }>
+      {isOutdated && <OutdatedNotice onReload={reloadForm} />}
       {extraCodes.map(code => (
         <Notice
           key={code}
@@ -70,7 +75,7 @@ function ItemEditor(props: ItemFormOptions) {
       <ItemCaseFields form={form} itemId={itemId} />
       <ItemValueFields form={form} />
       {props.item && (
-        <ItemManagement item={props.item} onDelete={closeItemScreens} />
+        <ItemManagement item={props.item} onDelete={confirmDeletion} />
       )}
     </Screen>
   );

@@ -13,18 +13,12 @@ import {
 } from '../../components';
 import type {Item} from '../../domain/records';
 import {useEnqueue, useIsAdmin, useRecord} from '../../hooks';
-import {
-  deleteItem,
-  restoreItem,
-  retireItem,
-} from '../../sync/operations/items.operations';
+import {restoreItem, retireItem} from '../../sync/operations/items.operations';
+import {sizes} from '../../theme';
 import {CopiesSheet} from './CopiesSheet';
-
-const TILE_SIZE = 40;
 
 interface ItemManagementProps {
   item: Item;
-  /** Called just before the item disappears. */
   onDelete: () => void;
 }
 
@@ -61,19 +55,6 @@ export function ItemManagement({item, onDelete}: ItemManagementProps) {
     }
   };
 
-  const confirmDeletion = async () => {
-    const isConfirmed = await confirm({
-      title: t('inventory.delete.title', {name: item.name}),
-      message: t('inventory.delete.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      onDelete();
-      await enqueue(deleteItem({itemId: item.id}));
-    }
-  };
-
   return (
     <>
       <SectionHeader title={t('inventory.manageSection')} />
@@ -81,14 +62,16 @@ export function ItemManagement({item, onDelete}: ItemManagementProps) {
         <ListRow
           title={t('inventory.copies.action')}
           subtitle={t('inventory.copies.hint')}
-          leading={<IconTile icon={CopyPlus} size={TILE_SIZE} />}
+          leading={<IconTile icon={CopyPlus} size={sizes.smallThumbnail} />}
           onPress={() => setIsAddingCopies(true)}
         />
         {item.status === 'retired' ? (
           <ListRow
             title={t('inventory.restore.action')}
             subtitle={t('inventory.restore.hint')}
-            leading={<IconTile icon={ArchiveRestore} size={TILE_SIZE} />}
+            leading={
+              <IconTile icon={ArchiveRestore} size={sizes.smallThumbnail} />
+            }
             onPress={() => enqueue(restoreItem({itemId: item.id}))}
           />
         ) : (
@@ -98,7 +81,7 @@ export function ItemManagement({item, onDelete}: ItemManagementProps) {
             leading={
               <IconTile
                 icon={Archive}
-                size={TILE_SIZE}
+                size={sizes.smallThumbnail}
                 tone={canRetire ? 'warning' : 'neutral'}
               />
             }
@@ -115,11 +98,11 @@ export function ItemManagement({item, onDelete}: ItemManagementProps) {
           leading={
             <IconTile
               icon={Trash}
-              size={TILE_SIZE}
+              size={sizes.smallThumbnail}
               tone={isOut ? 'neutral' : 'danger'}
             />
           }
-          onPress={isOut ? undefined : confirmDeletion}
+          onPress={isOut ? undefined : onDelete}
         />
       </RowCard>
       {isAddingCopies && (

@@ -7,9 +7,6 @@ import type {Collection} from '../../domain/Collection';
 import {itemsByCodeKey} from '../../domain/inventory';
 import type {Item} from '../../domain/records';
 import type {Schemas} from '../../services/types';
-import {isOperationOf} from '../../sync/operations/defineOperation';
-import {createItem, updateItem} from '../../sync/operations/items.operations';
-import type {PendingOp} from '../../sync/queue/PendingOp';
 import {trimToNull} from '../../utils/forms';
 import {formatDecimalInput, parseDecimalInput} from '../../utils/numbers';
 import {
@@ -107,23 +104,4 @@ export function getExtraCodes(
   assetTag: string,
 ): string[] {
   return codes.filter(code => normalizeCode(code) !== normalizeCode(assetTag));
-}
-
-/** Returns what the user had entered for a rejected creation or edit. */
-export function getRejectedInput(
-  operation: PendingOp | undefined,
-): Partial<Schemas['ItemCreate']> {
-  if (isOperationOf(operation, createItem)) {
-    return operation.payload;
-  }
-  return isOperationOf(operation, updateItem) ? operation.payload.changes : {};
-}
-
-export function getItemEditParams(operation: PendingOp) {
-  if (isOperationOf(operation, updateItem)) {
-    return {operationId: operation.id, itemId: operation.payload.itemId};
-  }
-  return isOperationOf(operation, createItem)
-    ? {operationId: operation.id}
-    : undefined;
 }

@@ -1,10 +1,11 @@
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenDefinition} from '../../navigation/types';
 import {ITEM_DETAIL_SCREENS, type ItemDetailRoutes} from '../ItemDetail/routes';
+import {createItem, updateItem} from '../../sync/operations/items.operations';
+import {createReopenParamsGetter} from '../../utils/rejectedOperations';
 import {CaseContentsScreen} from './CaseContentsScreen';
 import {InventoryScreen} from './InventoryScreen';
 import {ItemEditScreen} from './ItemEditScreen';
-import {getItemEditParams} from './itemForm';
 import {PackCaseScreen} from './PackCaseScreen';
 
 export type InventoryRoutes = ItemDetailRoutes & {
@@ -28,7 +29,11 @@ export const INVENTORY_SCREENS: ScreenDefinition[] = [
     name: RouteName.ItemEdit,
     component: ItemEditScreen,
     path: 'edit-item/:itemId?',
-    getParamsToReopen: getItemEditParams,
+    getParamsToReopen: createReopenParamsGetter(
+      createItem,
+      updateItem,
+      'itemId',
+    ),
   },
   {
     name: RouteName.CaseContents,

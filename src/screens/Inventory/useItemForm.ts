@@ -1,25 +1,24 @@
-import {useFormik} from 'formik';
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '../../components';
 import {suggestAssetTag} from '../../domain/codes';
 import type {Item} from '../../domain/records';
-import {
-  useCollection,
-  useDiscardGuard,
-  useEnqueue,
-  usePendingOp,
-} from '../../hooks';
+import {useCollection, usePendingOp, useRecordForm} from '../../hooks';
+import {RouteName} from '../../navigation/routeNames';
 import {linkNfcTag} from '../../sync/operations/itemCommands.operations';
-import {createItem, updateItem} from '../../sync/operations/items.operations';
-import {hasChanges, pickChanges} from '../../utils/forms';
+import {
+  createItem,
+  deleteItem,
+  updateItem,
+} from '../../sync/operations/items.operations';
 import {generateId} from '../../utils/ids';
+import {getRejectedInput} from '../../utils/rejectedOperations';
 import {usePhotoDraft} from '../Photos/usePhotoDraft';
+import {closeRecordScreens} from './closeRecordScreens';
 import {
   buildItemSchema,
   getExtraCodes,
-  getRejectedInput,
-  type ItemFormValues,
   toFormValues,
   toItemFields,
 } from './itemForm';
@@ -39,12 +38,14 @@ export function useItemForm({
   operationId,
 }: ItemFormOptions) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const items = useCollection('items');
-  const enqueue = useEnqueue(operationId);
   const rejectedOperation = usePendingOp(operationId);
-  const rejectedInput = getRejectedInput(rejectedOperation);
-  // Changes are measured against the item as the user saw it, so a teammate's edit survives.
-  const [original] = useState(item);
+  const rejectedInput = getRejectedInput(
+    rejectedOperation,
+    createItem,
+    updateItem,
+  );
   const [itemId] = useState(() => item?.id ?? rejectedInput.id ?? generateId());
   const photo = usePhotoDraft(
     {collection: 'items', recordId: itemId},
@@ -57,45 +58,57 @@ export function useItemForm({
       : rejectedInput.codes;
   const codes = scannedCode ? [scannedCode] : (rejectedCodes ?? []);
 
-  const buildRequests = (values: ItemFormValues) => {
-    const fields = toItemFields(values);
-    if (!original) {
-      const creation = createItem({
-        id: itemId,
-        ...fields,
-        codes: getExtraCodes(codes, fields.assetTag),
-      });
-      return nfcUid
-        ? [creation, linkNfcTag({itemId, uid: nfcUid})]
-        : [creation];
-    }
-    const changes = pickChanges(toItemFields(toFormValues(original)), fields);
-    return hasChanges(changes) ? [updateItem({itemId, changes})] : [];
-  };
-
-  const form = useFormik({
+  const recordForm = useRecordForm({
+    storedValues: item && toFormValues(item),
     initialValues: toFormValues({
       assetTag: scannedCode && suggestAssetTag(scannedCode),
-      ...original,
+      ...item,
       ...rejectedInput,
     }),
     validationSchema: buildItemSchema(t, items, itemId),
-    async onSubmit(values) {
-      const saveItem = () => enqueue(...buildRequests(values));
-      if (await photo.saveWithRecord(values.name.trim(), saveItem)) {
-        if (!original) {
-          showToast(t('inventory.created', {assetTag: values.assetTag.trim()}));
-        }
-        leave();
-      }
+    operationId,
+    toFields: toItemFields,
+    buildCreation: fields => [
+      createItem({
+        id: itemId,
+        ...fields,
+        codes: getExtraCodes(codes, fields.assetTag),
+      }),
+      ...(nfcUid ? [linkNfcTag({itemId, uid: nfcUid})] : []),
+    ],
+    buildUpdate: changes => updateItem({itemId, changes}),
+    attachment: {
+      isChanged: photo.isChanged,
+      save: (values, saveRecord) =>
+        photo.saveWithRecord(values.name.trim(), saveRecord),
     },
   });
-  const leave = useDiscardGuard(form.dirty || photo.isChanged);
+  const {assetTag} = recordForm.form.values;
+
+  const saveItem = () =>
+    recordForm.saveAndLeave(() => {
+      if (!item) {
+        showToast(t('inventory.created', {assetTag: assetTag.trim()}));
+      }
+      navigation.goBack();
+    });
+
+  const confirmDeletion = () =>
+    recordForm.deleteAndLeave(
+      deleteItem({itemId}),
+      {
+        title: t('inventory.delete.title', {name: item?.name}),
+        message: t('inventory.delete.message'),
+      },
+      () => closeRecordScreens(navigation, RouteName.ItemDetail),
+    );
+
   return {
-    form,
+    ...recordForm,
     itemId,
     photo,
-    extraCodes: getExtraCodes(codes, form.values.assetTag),
-    leave,
+    extraCodes: getExtraCodes(codes, assetTag),
+    saveItem,
+    confirmDeletion,
   };
 }
