@@ -1,6 +1,6 @@
 import {createContext, type ReactNode, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useRequiredContext} from '../hooks/useRequiredContext';
 import {createStyles, radii, shadows, spacing, useColors} from '../theme';
@@ -63,12 +63,12 @@ export function ConfirmProvider({children}: {children: ReactNode}) {
           onBackdropPress={() => answer(false)}
           onBackButtonPress={() => answer(false)}>
           <View role="alertdialog" aria-modal style={styles.dialog}>
-            <Text role="heading" variant="title">
-              {request.title}
-            </Text>
-            <Text isMuted style={styles.message}>
-              {request.message}
-            </Text>
+            <ScrollView contentContainerStyle={styles.texts}>
+              <Text role="heading" variant="title">
+                {request.title}
+              </Text>
+              <Text isMuted>{request.message}</Text>
+            </ScrollView>
             <Button
               variant={request.isDestructive ? 'danger' : 'primary'}
               label={request.confirmLabel}
@@ -90,6 +90,7 @@ const useStyles = createStyles(colors => ({
   dialog: {
     width: '100%',
     maxWidth: 350,
+    maxHeight: '88%',
     alignSelf: 'center',
     padding: 20,
     paddingBottom: spacing.sm,
@@ -98,5 +99,5 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.card,
     boxShadow: shadows.bar,
   },
-  message: {marginBottom: spacing.md},
+  texts: {gap: spacing.xs, paddingBottom: spacing.md},
 }));

@@ -20,6 +20,7 @@ export interface EmptyStateProps {
   hint: string;
   /** Its icon is a plus, unless it names another or `undefined`. */
   action?: ButtonProps;
+  secondaryAction?: ButtonProps;
 }
 
 export function EmptyState({
@@ -27,10 +28,12 @@ export function EmptyState({
   title,
   hint,
   action,
+  secondaryAction,
 }: EmptyStateProps) {
   const colors = useColors();
   const styles = useStyles();
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const {height, fontScale} = useWindowDimensions();
+  const isShortScreen = height / fontScale < SHORT_SCREEN_HEIGHT;
   return (
     <View style={[styles.container, isShortScreen && styles.shortContainer]}>
       <View style={[styles.circle, isShortScreen && styles.smallCircle]}>
@@ -47,6 +50,7 @@ export function EmptyState({
       {action && (
         <View style={styles.action}>
           <Button icon={Plus} {...action} />
+          {secondaryAction && <Button variant="plain" {...secondaryAction} />}
         </View>
       )}
     </View>
@@ -127,5 +131,5 @@ const useStyles = createStyles(colors => ({
     boxShadow: shadows.segment,
     transform: [{rotate: '-6deg'}],
   },
-  action: {alignSelf: 'stretch', marginTop: spacing.lg},
+  action: {alignSelf: 'stretch', marginTop: spacing.lg, gap: spacing.xs},
 }));

@@ -103,6 +103,8 @@ const useStyles = createStyles(colors => ({
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
     backgroundColor: colors.header,
+    // In the dark scheme, the cards that scroll under the header have almost its colour.
+    boxShadow: `0 1px 0 ${colors.border}`,
   },
   edge: {boxShadow: `0 3px 0 ${colors.headerEdge}`},
   bar: {
@@ -111,7 +113,7 @@ const useStyles = createStyles(colors => ({
     alignItems: 'center',
     gap: 2,
   },
-  title: {flex: 1},
+  title: {flex: 1, marginRight: spacing.xs},
   accessory: {
     paddingHorizontal: 20,
     paddingTop: spacing.xs,

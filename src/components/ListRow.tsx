@@ -19,6 +19,8 @@ export interface ListRowProps {
   /** A control of its own, beside the pressable area, so that screen readers reach it. */
   action?: ReactNode;
   isSelected?: boolean;
+  /** For a row that shows or hides further rows. */
+  isExpanded?: boolean;
   onPress?: () => void;
 }
 
@@ -35,6 +37,7 @@ export function ListRow({
   trailing,
   action,
   isSelected,
+  isExpanded,
   onPress,
 }: ListRowProps) {
   const {fontScale} = useWindowDimensions();
@@ -63,6 +66,7 @@ export function ListRow({
       {onPress ? (
         <Touchable
           aria-selected={isSelected}
+          aria-expanded={isExpanded}
           onPress={onPress}
           style={styles.content}>
           {content}

@@ -44,6 +44,7 @@ export function ListScreen<Row extends {id: string}>({
   const emptyStateOffset =
     Math.max(useWindowDimensions().height - SMALL_SCREEN_HEIGHT, 0) / 3;
   const isReplicaComplete = useIsReplicaComplete();
+  const hasBody = rows.length > 0 || !!emptyState;
 
   const renderEntry = ({
     item: row,
@@ -89,7 +90,9 @@ export function ListScreen<Row extends {id: string}>({
         }
         ListFooterComponent={
           listFooter ? (
-            <View style={styles.listFooter}>{listFooter}</View>
+            <View style={[styles.listFooter, hasBody && styles.belowBody]}>
+              {listFooter}
+            </View>
           ) : null
         }
         ListEmptyComponent={
@@ -114,7 +117,8 @@ export function ListScreen<Row extends {id: string}>({
 
 const useStyles = createStyles(colors => ({
   listHeader: {gap: spacing.md, paddingBottom: spacing.md},
-  listFooter: {gap: spacing.md, paddingTop: spacing.md},
+  listFooter: {gap: spacing.md},
+  belowBody: {paddingTop: spacing.md},
   sectionTitle: {paddingBottom: spacing.md},
   laterSectionTitle: {paddingTop: spacing.md},
   row: {paddingHorizontal: spacing.lg, backgroundColor: colors.card},

@@ -18,7 +18,7 @@ interface SearchableListScreenProps<Row> extends Pick<
   onClearFilters?: () => void;
   /** The header's plus button, and the empty state's button. */
   createAction: {label: string; onPress: () => void};
-  emptyState: Omit<EmptyStateProps, 'action'>;
+  emptyState: Pick<EmptyStateProps, 'icon' | 'title' | 'hint'>;
 }
 
 /** The list of one kind of record, with its search, its create button and both empty states. */

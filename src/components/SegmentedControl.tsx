@@ -83,7 +83,10 @@ const useStyles = createStyles(colors => ({
     justifyContent: 'center',
     borderRadius: radii.round,
   },
-  selected: {backgroundColor: colors.card, boxShadow: shadows.segment},
+  selected: {
+    backgroundColor: colors.selectedSegment,
+    boxShadow: shadows.segment,
+  },
   selectedOnDark: {backgroundColor: colors.onHeader},
   label: {fontSize: 13},
 }));

@@ -68,7 +68,7 @@ export function Sheet({title, onClose, isTall, children}: SheetProps) {
     return slide.stop;
   }, [bottom]);
 
-  const maxHeight = window.height - insets.top - spacing.xxl;
+  const maxHeight = window.height - insets.top - spacing.sm;
   const layout = {
     bottom,
     maxHeight,

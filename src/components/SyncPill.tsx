@@ -4,7 +4,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
+import {useIsNarrow} from '../hooks/useIsNarrow';
 import {useAppSelector} from '../hooks/useSession';
 import {useSyncCounts} from '../hooks/useSyncCounts';
 import {RouteName} from '../navigation/routeNames';
@@ -72,7 +73,7 @@ function useSyncPillProps(isShort: boolean): PillProps {
 export function SyncPill({isHiddenWhenSynced}: {isHiddenWhenSynced?: boolean}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LABEL;
+  const isNarrow = useIsNarrow(MIN_WIDTH_FOR_LABEL);
   const pillProps = useSyncPillProps(isNarrow);
   // Beside a list's title and buttons, a narrow header has room for the icon only.
   const isIconOnly = isNarrow && isHiddenWhenSynced;
@@ -92,6 +93,7 @@ export function SyncPill({isHiddenWhenSynced}: {isHiddenWhenSynced?: boolean}) {
 const styles = StyleSheet.create({
   target: {
     minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
     maxWidth: '52%',
     marginRight: 10,
     justifyContent: 'center',

@@ -99,7 +99,7 @@ const useStyles = createStyles(colors => ({
     alignItems: 'center',
     borderRadius: sizes.control / 2,
     borderWidth: 1.5,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
     backgroundColor: colors.card,
   },
   multilineBox: {borderRadius: radii.notice},

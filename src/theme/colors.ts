@@ -13,6 +13,9 @@ export interface Colors {
   text: string;
   mutedText: string;
   border: string;
+  /** The outline of an input. */
+  controlBorder: string;
+  selectedSegment: string;
   accent: string;
   onAccent: string;
   accentTint: string;
@@ -39,6 +42,8 @@ const light: Colors = {
   text: '#16191F',
   mutedText: '#5B6472',
   border: '#E6E9EE',
+  controlBorder: '#D5DAE2',
+  selectedSegment: '#FFFFFF',
   accent: '#0B63CE',
   onAccent: '#FFFFFF',
   accentTint: '#EAF1FB',
@@ -69,6 +74,8 @@ const dark: Colors = {
   text: '#F2F4F7',
   mutedText: '#A0A9B6',
   border: '#2A313C',
+  controlBorder: '#3A4350',
+  selectedSegment: '#3A4350',
   accent: '#6DB1FF',
   onAccent: '#08213F',
   accentTint: '#222C3B',

@@ -16,6 +16,7 @@ export const scenarios: Scenario[] = [
       await capture('unknown code');
       await press(/^Review/);
       await capture('cart');
+      await press(/^Prime lens case/);
       await scroll(600);
       await capture('cart, staying behind');
       await scroll(-600);

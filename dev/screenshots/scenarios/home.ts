@@ -1,3 +1,4 @@
+import demoLogins from '../../demoLogins.json';
 import type {Scenario} from '../scenario';
 
 export const scenarios: Scenario[] = [
@@ -8,6 +9,20 @@ export const scenarios: Scenario[] = [
       await capture('home');
       await scroll(2000);
       await capture('home, end');
+    },
+  },
+  {
+    name: 'first sync',
+    account: 'signedOut',
+    async run({page, open, press, fill, capture}) {
+      // A route handler that never answers keeps the first pull open.
+      await page.route(/\/sync\b/, () => {});
+      await open('/');
+      await fill('E-mail', 'jon@northlight.example');
+      await fill('Password', demoLogins.password);
+      await press('Sign in');
+      await page.getByRole('progressbar').waitFor();
+      await capture('first sync');
     },
   },
   {

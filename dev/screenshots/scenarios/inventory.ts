@@ -23,6 +23,8 @@ export const scenarios: Scenario[] = [
       await press('Edit item');
       await addPhoto(context);
       await capture('photo');
+      await scroll(600);
+      await capture('case fields');
       await scroll(2000);
       await capture('manage');
       await press('Add copies');

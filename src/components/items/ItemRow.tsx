@@ -12,7 +12,7 @@ import {ItemThumbnail} from './ItemThumbnail';
 
 interface ItemRowProps extends Pick<
   ListRowProps,
-  'subtitle' | 'trailing' | 'action' | 'isSelected'
+  'subtitle' | 'trailing' | 'action' | 'isSelected' | 'isExpanded'
 > {
   item: Item;
   /** The default opens the item. Null makes the row not pressable. */

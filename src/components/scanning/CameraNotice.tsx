@@ -1,17 +1,20 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import {useTranslation} from 'react-i18next';
-import {Linking, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {spacing, useColors} from '../../theme';
-import {Button} from '../Button';
 import {Text} from '../Text';
 
 /** Explains why there is no camera picture. */
 export function CameraNotice({reason}: {reason: 'denied' | 'unavailable'}) {
   const {t} = useTranslation();
   const colors = useColors();
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.notice}>
-      <CameraOff color={colors.onHeaderMuted} size={36} strokeWidth={1.6} />
+      {!isNarrow && (
+        <CameraOff color={colors.onHeaderMuted} size={36} strokeWidth={1.6} />
+      )}
       <Text
         role="heading"
         variant="title"
@@ -22,14 +25,6 @@ export function CameraNotice({reason}: {reason: 'denied' | 'unavailable'}) {
       <Text color={colors.onHeaderMuted} align="center">
         {t(`scanner.camera.${reason}.hint`)}
       </Text>
-      {reason === 'denied' && (
-        <Button
-          isCompact
-          variant="onDark"
-          label={t('common.openSettings')}
-          onPress={() => Linking.openSettings()}
-        />
-      )}
     </View>
   );
 }

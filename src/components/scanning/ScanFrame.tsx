@@ -1,15 +1,11 @@
-import Check from 'lucide-react-native/icons/check';
-import Info from 'lucide-react-native/icons/info';
-import X from 'lucide-react-native/icons/x';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
-import {spacing, useColors} from '../../theme';
-import {Pill} from '../Pill';
+import {useColors} from '../../theme';
 import type {ScanFeedback} from './scan';
+import {ScanFeedbackLabel} from './ScanFeedbackLabel';
 
 const CORNERS_PATH =
   'M3 48V23A20 20 0 0 1 23 3h25M188 3h25a20 20 0 0 1 20 20v25M233 188v25a20 20 0 0 1-20 20h-25M48 233H23a20 20 0 0 1-20-20v-25';
-const ICONS = {success: Check, warning: Info, danger: X};
 
 interface ScanFrameProps {
   feedback: ScanFeedback | null;
@@ -36,26 +32,17 @@ export function ScanFrame({feedback, hasCorners}: ScanFrameProps) {
           />
         </Svg>
       )}
-      {feedback && (
-        <View style={styles.label}>
-          <Pill
-            tone={feedback.tone}
-            label={feedback.label}
-            icon={ICONS[feedback.tone]}
-          />
-        </View>
-      )}
+      {feedback && <ScanFeedbackLabel key={feedback.label} {...feedback} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: {
-    minHeight: 24,
+    minHeight: 32,
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
   },
   frameWithCorners: {flexShrink: 1, height: 236},
-  label: {maxWidth: '100%', paddingHorizontal: spacing.sm},
 });

@@ -6,11 +6,12 @@ import Nfc from 'lucide-react-native/icons/nfc';
 import X from 'lucide-react-native/icons/x';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {Linking, ScrollView, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDevice} from '../../hooks/useDevice';
 import {useIsForeground} from '../../hooks/useIsForeground';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {useIsNfcSupported} from '../../hooks/useIsNfcSupported';
 import {createStyles, radii, sizes, spacing, useColors} from '../../theme';
 import {Button} from '../Button';
@@ -21,6 +22,9 @@ import {CodeEntry} from './CodeEntry';
 import {ScanFrame} from './ScanFrame';
 import {useCameraState} from './useCameraState';
 import {type ScanListener, useScanHandler} from './useScanHandler';
+
+// Below this width, icons would push the second button onto a row of its own.
+const MIN_WIDTH_FOR_TOOL_ICONS = 300;
 
 export interface ScanScreenProps {
   /** A title, or a control such as a SegmentedControl. */
@@ -56,6 +60,7 @@ export function ScanScreen({
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const hasNfc = useIsNfcSupported() && !codeLabel;
+  const hasToolIcons = !useIsNarrow(MIN_WIDTH_FOR_TOOL_ICONS);
   const {cameraState, markUnavailable} = useCameraState();
   const {
     feedback,
@@ -117,15 +122,32 @@ export function ScanScreen({
         </View>
       </View>
 
-      <View style={[styles.viewfinder, isCameraBlocked && styles.centered]}>
+      <ScrollView
+        scrollEnabled={isCameraBlocked}
+        keyboardShouldPersistTaps="handled"
+        style={styles.viewfinder}
+        contentContainerStyle={[
+          styles.viewfinderContent,
+          isCameraBlocked ? styles.notice : styles.aim,
+        ]}>
         {isCameraBlocked && <CameraNotice reason={cameraState} />}
-        <ScanFrame feedback={feedback} hasCorners={!isCameraBlocked} />
+        {(!isCameraBlocked || feedback) && (
+          <ScanFrame feedback={feedback} hasCorners={!isCameraBlocked} />
+        )}
         <View style={styles.tools}>
+          {cameraState === 'denied' && (
+            <Button
+              isCompact
+              variant="onDark"
+              label={t('common.openSettings')}
+              onPress={() => Linking.openSettings()}
+            />
+          )}
           {hasNfc && (
             <Button
               isCompact
               variant="onDark"
-              icon={Nfc}
+              icon={hasToolIcons ? Nfc : undefined}
               label={t(isReadingNfc ? 'scanner.cancelNfc' : 'scanner.tapTag')}
               onPress={toggleNfcRead}
             />
@@ -134,7 +156,7 @@ export function ScanScreen({
             <Button
               isCompact
               variant="onDark"
-              icon={KeyboardIcon}
+              icon={hasToolIcons ? KeyboardIcon : undefined}
               label={t(isTyping ? 'scanner.stopTyping' : typeLabelKey)}
               onPress={() => setIsTyping(!isTyping)}
             />
@@ -145,7 +167,7 @@ export function ScanScreen({
             {t('scanner.nfcPrompt')}
           </Text>
         )}
-      </View>
+      </ScrollView>
 
       <View
         style={[
@@ -184,16 +206,15 @@ const useStyles = createStyles(colors => ({
   },
   title: {flex: 1, maxWidth: 250},
   torch: {width: sizes.touchTarget},
-  // The frame is anchored at the top, so that it stays still while the sheet grows.
-  viewfinder: {
-    flex: 1,
+  viewfinder: {flex: 1},
+  viewfinderContent: {
     padding: spacing.lg,
     alignItems: 'center',
-    paddingTop: spacing.xxl,
     gap: spacing.lg,
-    overflow: 'hidden',
   },
-  centered: {justifyContent: 'center'},
+  // The frame is anchored at the top, so that it stays still while the sheet grows.
+  aim: {flex: 1, paddingTop: spacing.xxl},
+  notice: {flexGrow: 1, justifyContent: 'center'},
   tools: {
     flexDirection: 'row',
     flexWrap: 'wrap',

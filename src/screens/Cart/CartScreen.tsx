@@ -80,6 +80,12 @@ export function CartScreen({navigation}: ScreenProps<RouteName.Cart>) {
         : cartActions.addItem(id),
     );
 
+  const searchAction = {
+    icon: Plus,
+    label: t('cart.addBySearch'),
+    onPress: () => setIsSearching(true),
+  };
+
   const renderRow = (row: CartRow) => {
     if (!row.isIncluded) {
       return <ExcludedItemRow item={row.item} parentCase={row.parentCase} />;
@@ -127,8 +133,8 @@ export function CartScreen({navigation}: ScreenProps<RouteName.Cart>) {
         rows={rows}
         renderRow={renderRow}
         listFooter={
-          <ButtonRow>
-            {rows.length > 0 && (
+          rows.length > 0 && (
+            <ButtonRow>
               <Button
                 isCompact
                 variant="secondary"
@@ -136,15 +142,9 @@ export function CartScreen({navigation}: ScreenProps<RouteName.Cart>) {
                 label={t('cart.scanMore')}
                 onPress={openScanner}
               />
-            )}
-            <Button
-              isCompact
-              variant={rows.length > 0 ? 'secondary' : 'plain'}
-              icon={Plus}
-              label={t('cart.addBySearch')}
-              onPress={() => setIsSearching(true)}
-            />
-          </ButtonRow>
+              <Button isCompact variant="secondary" {...searchAction} />
+            </ButtonRow>
+          )
         }
         emptyState={
           <EmptyState
@@ -156,6 +156,7 @@ export function CartScreen({navigation}: ScreenProps<RouteName.Cart>) {
               icon: ScanLine,
               onPress: openScanner,
             }}
+            secondaryAction={searchAction}
           />
         }
         footer={

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
 import {
   Button,
   SegmentedControl,
@@ -9,6 +10,7 @@ import {
 import type {Cart, ReturnCondition} from '../../domain/cart';
 import type {Item} from '../../domain/records';
 import {useAppDispatch, useAppSelector} from '../../hooks';
+import {spacing} from '../../theme';
 import {MAX_TEXT_LENGTH} from '../../utils/validation';
 import {cartActions} from './cart.slice';
 
@@ -35,25 +37,31 @@ export function ConditionSheet({
 
   return (
     <Sheet title={item.name} onClose={onClose}>
-      <SegmentedControl
-        options={CONDITIONS.map(value => ({
-          value,
-          label: t(`cart.condition.${value}.label`),
-        }))}
-        value={note.condition}
-        onChange={condition => changeNote({condition})}
-      />
-      <Text isMuted>{t(`cart.condition.${note.condition}.hint`)}</Text>
-      {note.condition === 'damaged' && (
-        <TextField
-          multiline
-          label={t('cart.condition.issue')}
-          value={note.issue}
-          maxLength={MAX_TEXT_LENGTH}
-          onChangeText={issue => changeNote({issue})}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.fields}>
+        <SegmentedControl
+          options={CONDITIONS.map(value => ({
+            value,
+            label: t(`cart.condition.${value}.label`),
+          }))}
+          value={note.condition}
+          onChange={condition => changeNote({condition})}
         />
-      )}
+        <Text isMuted>{t(`cart.condition.${note.condition}.hint`)}</Text>
+        {note.condition === 'damaged' && (
+          <TextField
+            multiline
+            label={t('cart.condition.issue')}
+            value={note.issue}
+            maxLength={MAX_TEXT_LENGTH}
+            onChangeText={issue => changeNote({issue})}
+          />
+        )}
+      </ScrollView>
       <Button label={t('common.done')} onPress={onClose} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({fields: {gap: spacing.md}});

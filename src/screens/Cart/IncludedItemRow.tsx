@@ -1,7 +1,8 @@
-import X from 'lucide-react-native/icons/x';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {IconButton, ItemRow, Pill} from '../../components';
+import {ItemRow, Pill, RemoveButton} from '../../components';
 import type {Item} from '../../domain/records';
 import {
   useAppDispatch,
@@ -9,7 +10,7 @@ import {
   useCurrentMember,
   usePersonName,
 } from '../../hooks';
-import {spacing} from '../../theme';
+import {spacing, useColors} from '../../theme';
 import {cartActions} from './cart.slice';
 import type {CartRow} from './cartRows';
 
@@ -26,8 +27,9 @@ export function IncludedItemRow({
   row: CartRow;
   onPress?: (item: Item) => void;
 }) {
-  const {item, parentCase, contentCount = 0} = row;
+  const {item, parentCase, contentCount = 0, isExpanded} = row;
   const {t} = useTranslation();
+  const colors = useColors();
   const dispatch = useAppDispatch();
   const isMine = useCurrentMember().id === item.holderId;
   const holderName = usePersonName(item.holderId);
@@ -37,11 +39,27 @@ export function IncludedItemRow({
       : null,
   );
 
+  const renderTrailing = () => {
+    if (condition) {
+      return (
+        <Pill
+          tone={CONDITION_TONES[condition]}
+          label={t(`cart.condition.${condition}.label`)}
+        />
+      );
+    }
+    const Chevron = isExpanded ? ChevronUp : ChevronDown;
+    return (
+      isExpanded !== undefined && <Chevron color={colors.mutedText} size={18} />
+    );
+  };
+
   return (
-    <View style={[styles.row, parentCase && styles.content]}>
+    <View style={parentCase && styles.content}>
       <ItemRow
         item={item}
         onPress={onPress}
+        isExpanded={isExpanded}
         subtitle={[
           item.assetTag,
           contentCount > 0 &&
@@ -49,17 +67,9 @@ export function IncludedItemRow({
             t('cart.withContents', {count: contentCount}),
           holderName && !isMine && t('cart.fromHolder', {name: holderName}),
         ]}
-        trailing={
-          condition && (
-            <Pill
-              tone={CONDITION_TONES[condition]}
-              label={t(`cart.condition.${condition}.label`)}
-            />
-          )
-        }
+        trailing={renderTrailing()}
         action={
-          <IconButton
-            icon={X}
+          <RemoveButton
             label={t('cart.remove', {name: item.name})}
             onPress={() => dispatch(cartActions.removeItem(item.id))}
           />
@@ -70,6 +80,5 @@ export function IncludedItemRow({
 }
 
 const styles = StyleSheet.create({
-  row: {marginRight: -spacing.md},
   content: {marginLeft: spacing.md},
 });

@@ -8,9 +8,9 @@ import {
   ItemRow,
   ListRow,
   Pill,
-  Rows,
   type Scan,
   ScanHint,
+  ScannedRows,
   ScanScreen,
 } from '../../components';
 import type {CartEntry} from '../../domain/cart';
@@ -90,7 +90,7 @@ export function ScannerScreen({
           />
         )
       }>
-      <Rows>
+      <ScannedRows>
         {unknownScan && isReplicaComplete && (
           <View style={styles.unknownCode}>
             <ListRow
@@ -116,7 +116,7 @@ export function ScannerScreen({
             isLatest={index === 0}
           />
         ))}
-      </Rows>
+      </ScannedRows>
       {plan.entries.length === 0 && !(unknownScan && isReplicaComplete) && (
         <ScanHint
           title={t(`cart.${cart.mode}.scanTitle`)}

@@ -9,6 +9,8 @@ export interface CartRow {
   /** The scanned case that brought this item. */
   parentCase?: Item;
   contentCount?: number;
+  /** Undefined, unless the row is a case whose contents can be shown and hidden. */
+  isExpanded?: boolean;
 }
 
 /** A return lists every item, each with its condition. A checkout lists a case as one row. */
@@ -29,13 +31,15 @@ export function buildCartRows(
       if (!isIncluded) {
         return contentRows;
       }
+      const isExpandable = mode === 'checkout' && contentRows.length > 0;
       const row = {
         id: item.id,
         item,
         isIncluded,
         contentCount: includedContents.length,
+        isExpanded: isExpandable ? item.id === expandedCaseId : undefined,
       };
-      return mode === 'return' || item.id === expandedCaseId
+      return mode === 'return' || row.isExpanded
         ? [row, ...contentRows]
         : [row];
     },

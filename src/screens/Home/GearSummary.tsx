@@ -28,7 +28,7 @@ function Figure({
   return (
     <Touchable
       aria-label={`${label}: ${formatNumber(count)}`}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.figure}>
       <Text variant="headline" color={onHeader} maxFontSizeMultiplier={1.2}>
         {formatNumber(count)}

@@ -75,7 +75,7 @@ export function RingDial({
         out: outCount,
         repair: repairCount,
       })}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.dial}>
       <View style={styles.ring}>
         <Svg width={RING_SIZE} height={RING_SIZE}>

@@ -1,9 +1,12 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Chip, ChipRow, SelectSheet} from '../../components';
+import {Chip, ChipRow, IconTile, SelectSheet} from '../../components';
+import {getItemIcon} from '../../components/items/categoryIcons';
 import {countItemsByCategory} from '../../domain/inventory';
 import type {Item} from '../../domain/records';
 import {useCollection} from '../../hooks';
+import {sizes} from '../../theme';
 
 export interface InventoryFilter {
   status: Item['status'] | null;
@@ -40,6 +43,12 @@ export function InventoryFilters({filter, onChange}: InventoryFiltersProps) {
         value: category,
         label: category,
         description: t('common.itemCount', {count}),
+        leading: (
+          <IconTile
+            icon={getItemIcon({category, isCase: false})}
+            size={sizes.smallThumbnail}
+          />
+        ),
       }));
 
   return (
@@ -65,7 +74,13 @@ export function InventoryFilters({filter, onChange}: InventoryFiltersProps) {
         <SelectSheet
           title={t('inventory.fields.category')}
           options={[
-            {value: null, label: t('inventory.allCategories')},
+            {
+              value: null,
+              label: t('inventory.allCategories'),
+              leading: (
+                <IconTile icon={LayoutGrid} size={sizes.smallThumbnail} />
+              ),
+            },
             ...buildCategoryOptions(),
           ]}
           value={filter.category}

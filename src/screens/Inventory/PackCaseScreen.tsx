@@ -4,10 +4,10 @@ import {
   Button,
   ItemRow,
   MissingRecordScreen,
-  Rows,
   type Scan,
   type ScanFeedback,
   ScanHint,
+  ScannedRows,
   ScanScreen,
 } from '../../components';
 import {wouldFormCycle} from '../../domain/cases';
@@ -102,7 +102,7 @@ export function PackCaseScreen({
         />
       }>
       {rows.length > 0 ? (
-        <Rows>{rows}</Rows>
+        <ScannedRows>{rows}</ScannedRows>
       ) : (
         <ScanHint
           title={t('inventory.case.scanTitle')}

@@ -1,6 +1,5 @@
-import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
-import {IconButton, showToast} from '../../components';
+import {RemoveButton, showToast} from '../../components';
 import type {Item} from '../../domain/records';
 import {useEnqueue} from '../../hooks';
 import {unpackItems} from '../../sync/operations/itemCommands.operations';
@@ -17,8 +16,7 @@ export function UnpackButton({item: {id, name, parentCaseId}}: {item: Item}) {
     }
   };
   return (
-    <IconButton
-      icon={X}
+    <RemoveButton
       label={t('inventory.case.unpack', {name})}
       onPress={unpackItem}
     />

@@ -2,12 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import Barcode from 'lucide-react-native/icons/barcode';
 import Nfc from 'lucide-react-native/icons/nfc';
 import QrCode from 'lucide-react-native/icons/qr-code';
-import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {
-  IconButton,
   IconTile,
   ListRow,
+  RemoveButton,
   RowCard,
   SectionHeader,
   useConfirm,
@@ -20,8 +19,7 @@ import {
   removeItemCode,
   unlinkNfcTag,
 } from '../../sync/operations/itemCommands.operations';
-
-const TILE_SIZE = 40;
+import {sizes} from '../../theme';
 
 /** Everything that identifies the item in a scan. */
 export function ItemCodesSection({item}: {item: Item}) {
@@ -73,16 +71,15 @@ export function ItemCodesSection({item}: {item: Item}) {
         <ListRow
           title={t('common.assetTag')}
           subtitle={item.assetTag}
-          leading={<IconTile icon={QrCode} size={TILE_SIZE} />}
+          leading={<IconTile icon={QrCode} size={sizes.smallThumbnail} />}
         />
         {!!item.nfcUid && (
           <ListRow
             title={t('inventory.codes.nfcSticker')}
             subtitle={item.nfcUid}
-            leading={<IconTile icon={Nfc} size={TILE_SIZE} />}
+            leading={<IconTile icon={Nfc} size={sizes.smallThumbnail} />}
             action={
-              <IconButton
-                icon={X}
+              <RemoveButton
                 label={t('inventory.codes.remove', {
                   code: t('inventory.codes.nfcSticker'),
                 })}
@@ -96,10 +93,9 @@ export function ItemCodesSection({item}: {item: Item}) {
             key={code}
             title={t('inventory.codes.linkedCode')}
             subtitle={code}
-            leading={<IconTile icon={Barcode} size={TILE_SIZE} />}
+            leading={<IconTile icon={Barcode} size={sizes.smallThumbnail} />}
             action={
-              <IconButton
-                icon={X}
+              <RemoveButton
                 label={t('inventory.codes.remove', {code})}
                 onPress={() => removeCode(code)}
               />

@@ -6,13 +6,12 @@ import {
   IconButton,
   ListScreen,
   MissingRecordScreen,
-  useConfirm,
 } from '../../components';
 import {type GearNote, getItemNotes} from '../../domain/notes';
 import {
   useCollection,
   useCurrentMember,
-  useEnqueue,
+  useDeleteRecord,
   useRecord,
 } from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
@@ -26,8 +25,7 @@ export function ItemNotesScreen({route}: ScreenProps<RouteName.ItemNotes>) {
   const {t} = useTranslation();
   const {itemId, isWriting} = route.params;
   const colors = useColors();
-  const confirm = useConfirm();
-  const enqueue = useEnqueue();
+  const deleteRecord = useDeleteRecord();
   const member = useCurrentMember();
   const item = useRecord('items', itemId);
   const notes = getItemNotes(useCollection('notes'), itemId);
@@ -35,17 +33,11 @@ export function ItemNotesScreen({route}: ScreenProps<RouteName.ItemNotes>) {
     return <MissingRecordScreen title={t('inventory.notes.title')} />;
   }
 
-  const confirmDeletion = async (note: GearNote) => {
-    const isConfirmed = await confirm({
+  const confirmDeletion = (note: GearNote) =>
+    deleteRecord(deleteNote({noteId: note.id}), {
       title: t('inventory.notes.delete.title'),
       message: t('inventory.notes.delete.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
-    if (isConfirmed) {
-      await enqueue(deleteNote({noteId: note.id}));
-    }
-  };
 
   const renderNote = (note: GearNote) => (
     <NoteRow

@@ -45,12 +45,12 @@ export function ItemStatusCard({item}: {item: Item}) {
               : t('inventory.detail.heldBy', {name: holderName})
           }
           subtitle={[
-            shoot?.name,
             checkout.dueAt
               ? t('inventory.detail.due', {
                   date: formatDateTime(checkout.dueAt),
                 })
               : t('inventory.detail.noDueDate'),
+            shoot?.name,
           ]}
           leading={<Avatar name={holderName} size={sizes.thumbnail} />}
           trailing={chevron}

@@ -1,13 +1,11 @@
 import {useFormik} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
-import {Button, TextField} from '../../components';
+import {Composer} from '../../components';
 import {useDiscardGuard, useEnqueue} from '../../hooks';
 import {createNote} from '../../sync/operations/notes.operations';
 import {generateId} from '../../utils/ids';
 import {buildOptionalText, MAX_TEXT_LENGTH} from '../../utils/validation';
-
-const MAX_VISIBLE_LINE_COUNT = 5;
 
 export function NoteComposer({
   itemId,
@@ -33,22 +31,16 @@ export function NoteComposer({
   useDiscardGuard(hasText);
 
   return (
-    <>
-      <TextField
-        label={t('inventory.notes.new')}
-        placeholder={t('inventory.notes.placeholder')}
-        value={form.values.text}
-        error={form.errors.text}
-        onChangeText={form.handleChange('text')}
-        autoFocus={autoFocus}
-        multiline
-        numberOfLines={MAX_VISIBLE_LINE_COUNT}
-      />
-      <Button
-        label={t('inventory.notes.add')}
-        isDisabled={!hasText || form.isSubmitting}
-        onPress={form.submitForm}
-      />
-    </>
+    <Composer
+      label={t('inventory.notes.new')}
+      sendLabel={t('inventory.notes.add')}
+      placeholder={t('inventory.notes.placeholder')}
+      value={form.values.text}
+      error={form.errors.text}
+      autoFocus={autoFocus}
+      canSend={hasText && !form.isSubmitting}
+      onChangeText={form.handleChange('text')}
+      onSend={form.submitForm}
+    />
   );
 }

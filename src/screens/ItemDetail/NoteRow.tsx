@@ -27,7 +27,7 @@ export function NoteRow({note, maxLineCount, action}: NoteRowProps) {
         </Text>
         {isPending && <PendingPill />}
       </View>
-      {action}
+      {!!action && <View style={styles.action}>{action}</View>}
     </View>
   );
 }
@@ -35,4 +35,5 @@ export function NoteRow({note, maxLineCount, action}: NoteRowProps) {
 const styles = StyleSheet.create({
   row: {paddingVertical: spacing.md, flexDirection: 'row', gap: spacing.md},
   content: {flex: 1, alignItems: 'flex-start', gap: 2},
+  action: {marginRight: -spacing.md},
 });

@@ -1,11 +1,12 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
   ButtonRow,
-  Card,
+  EmptyState,
   ItemPickerSheet,
   SelectSheet,
 } from '../../components';
@@ -18,6 +19,7 @@ interface AddItemsButtonsProps {
   onChange: (selectedIds: string[]) => void;
 }
 
+/** The two ways to add items. While none is selected, they are the screen's empty state. */
 export function AddItemsButtons({selectedIds, onChange}: AddItemsButtonsProps) {
   const {t} = useTranslation();
   const items = useCollection('items');
@@ -39,24 +41,33 @@ export function AddItemsButtons({selectedIds, onChange}: AddItemsButtonsProps) {
     onChange([...new Set([...selectedIds, ...sortedIds])]);
   };
 
+  const itemsAction = {
+    icon: Plus,
+    label: t('labels.addItems'),
+    onPress: () => setSheet('items'),
+  };
+  const locationAction = {
+    icon: MapPin,
+    label: t('labels.addLocation'),
+    onPress: () => setSheet('locations'),
+  };
+
   return (
-    <Card>
-      <ButtonRow>
-        <Button
-          isCompact
-          variant="secondary"
-          icon={Plus}
-          label={t('labels.addItems')}
-          onPress={() => setSheet('items')}
+    <>
+      {selectedIds.length === 0 ? (
+        <EmptyState
+          icon={QrCode}
+          title={t('labels.empty.title')}
+          hint={t('labels.empty.hint')}
+          action={itemsAction}
+          secondaryAction={locationAction}
         />
-        <Button
-          isCompact
-          variant="secondary"
-          icon={MapPin}
-          label={t('labels.addLocation')}
-          onPress={() => setSheet('locations')}
-        />
-      </ButtonRow>
+      ) : (
+        <ButtonRow>
+          <Button isCompact variant="secondary" {...itemsAction} />
+          <Button isCompact variant="secondary" {...locationAction} />
+        </ButtonRow>
+      )}
       {sheet === 'items' && (
         <ItemPickerSheet
           title={t('labels.chooseItems')}
@@ -77,6 +88,6 @@ export function AddItemsButtons({selectedIds, onChange}: AddItemsButtonsProps) {
           onClose={closeSheet}
         />
       )}
-    </Card>
+    </>
   );
 }

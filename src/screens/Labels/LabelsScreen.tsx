@@ -1,17 +1,14 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Printer from 'lucide-react-native/icons/printer';
-import QrCode from 'lucide-react-native/icons/qr-code';
-import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
-  EmptyState,
   HeaderTextButton,
-  IconButton,
   ItemRow,
   ListScreen,
   Notice,
+  RemoveButton,
 } from '../../components';
 import {getDefaultLayout, MAX_LABEL_COUNT} from '../../domain/labels';
 import {useCollection, useIsOffline, useWorkspace} from '../../hooks';
@@ -64,14 +61,8 @@ export function LabelsScreen({route}: ScreenProps<RouteName.Labels>) {
               text={t('labels.tooMany', {limit: MAX_LABEL_COUNT})}
             />
           )}
-          {count > 0 ? (
+          {count > 0 && (
             <PaperCard paper={paper} labelCount={count} onChange={setPaper} />
-          ) : (
-            <EmptyState
-              icon={QrCode}
-              title={t('labels.empty.title')}
-              hint={t('labels.empty.hint')}
-            />
           )}
           <AddItemsButtons selectedIds={itemIds} onChange={setSelectedIds} />
         </>
@@ -83,8 +74,7 @@ export function LabelsScreen({route}: ScreenProps<RouteName.Labels>) {
           trailing={null}
           onPress={null}
           action={
-            <IconButton
-              icon={X}
+            <RemoveButton
               label={t('labels.remove', {name: item.name})}
               onPress={() =>
                 setSelectedIds(itemIds.filter(id => id !== item.id))

@@ -4,14 +4,10 @@ import Nfc from 'lucide-react-native/icons/nfc';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  AccessibilityInfo,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {type Icon, Text} from '../../components';
-import {radii, spacing, type Tone, useColors} from '../../theme';
+import {spacing, type Tone} from '../../theme';
+import {NfcRings} from './NfcRings';
 import type {NfcWriteState} from './useNfcWrite';
 
 type Step = NfcWriteState['step'] | 'noItem' | 'unsupported';
@@ -20,9 +16,6 @@ interface Appearance {
   icon: Icon;
   tone: Tone;
 }
-
-// Below this height, the rings shrink to keep the instructions above the buttons.
-const SHORT_SCREEN_HEIGHT = 720;
 
 const FAILURE_APPEARANCE: Appearance = {icon: CircleAlert, tone: 'danger'};
 const APPEARANCES: Partial<Record<Step, Appearance>> = {
@@ -43,47 +36,22 @@ export function NfcStatus({
   previousItemName?: string;
 }) {
   const {t} = useTranslation();
-  const colors = useColors();
-  const {icon: IconComponent, tone} = APPEARANCES[step] ?? FAILURE_APPEARANCE;
-  const {text, background} = colors.tones[tone];
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
-  const ringShape = {
-    padding: isShortScreen ? spacing.sm : 22,
-    borderRadius: radii.round,
-  };
-  const isWaiting = step === 'waiting';
+  const appearance = APPEARANCES[step] ?? FAILURE_APPEARANCE;
   const title = t(`nfc.steps.${step}.title`, {name: previousItemName});
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   return (
     <View style={styles.container}>
-      <View
-        style={[
-          styles.outerRing,
-          ringShape,
-          {borderColor: isWaiting ? colors.accent : background},
-        ]}>
-        <View style={[ringShape, {backgroundColor: background}]}>
-          <View
-            style={[
-              ringShape,
-              {backgroundColor: isWaiting ? colors.accent : colors.card},
-            ]}>
-            <IconComponent
-              color={isWaiting ? colors.onAccent : text}
-              size={isShortScreen ? 32 : 52}
-              strokeWidth={1.7}
-            />
-          </View>
-        </View>
+      <NfcRings {...appearance} isWaiting={step === 'waiting'} />
+      <View style={styles.texts}>
+        <Text role="heading" variant="title" align="center">
+          {title}
+        </Text>
+        <Text isMuted align="center">
+          {t(`nfc.steps.${step}.hint`)}
+        </Text>
       </View>
-      <Text role="heading" variant="title" align="center">
-        {title}
-      </Text>
-      <Text isMuted align="center">
-        {t(`nfc.steps.${step}.hint`)}
-      </Text>
     </View>
   );
 }
@@ -96,5 +64,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
   },
-  outerRing: {marginBottom: spacing.md, borderWidth: 2},
+  // The height of the longest step, so that the rings stay still from step to step.
+  texts: {minHeight: 116, gap: spacing.xs},
 });

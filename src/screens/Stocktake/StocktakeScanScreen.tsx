@@ -2,10 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {
   Button,
   MissingRecordScreen,
-  Rows,
   type Scan,
   type ScanFeedback,
   ScanHint,
+  ScannedRows,
   ScanScreen,
 } from '../../components';
 import {getCaseContents} from '../../domain/cases';
@@ -101,7 +101,7 @@ function CountScanner({
         </>
       }>
       {recentItems.length > 0 ? (
-        <Rows>
+        <ScannedRows>
           {recentItems.map(item => (
             <OutcomeRow
               key={item.id}
@@ -111,7 +111,7 @@ function CountScanner({
               onPress={null}
             />
           ))}
-        </Rows>
+        </ScannedRows>
       ) : (
         <ScanHint
           title={t('stocktake.scan.title')}

@@ -73,11 +73,13 @@ export function StocktakeStartScreen({
     <ListScreen
       title={t('stocktake.start.title')}
       accessory={
-        <SearchField
-          value={query}
-          onChange={setQuery}
-          placeholder={t('stocktake.start.search')}
-        />
+        items.size > 0 && (
+          <SearchField
+            value={query}
+            onChange={setQuery}
+            placeholder={t('stocktake.start.search')}
+          />
+        )
       }
       rows={rows}
       renderRow={row => (

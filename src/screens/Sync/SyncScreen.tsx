@@ -8,6 +8,7 @@ import {findBlockers} from '../../sync/queue/dependencies';
 import {isUnsynced, needsAttention} from '../../sync/queue/PendingOp';
 import {PhotoUploadsSection} from '../Photos/PhotoUploadsSection';
 import {AttentionCard} from './AttentionCard';
+import {OfflineDataSection} from './OfflineDataSection';
 import {PendingOperationRow} from './PendingOperationRow';
 import {SyncSummary} from './SyncSummary';
 
@@ -50,7 +51,12 @@ export function SyncScreen() {
         />
       )}
       emptyState={null}
-      listFooter={<PhotoUploadsSection />}
+      listFooter={
+        <>
+          <PhotoUploadsSection />
+          <OfflineDataSection />
+        </>
+      }
       footer={
         <Button
           variant="secondary"

@@ -13,19 +13,19 @@ import type {SyncStatus} from '../../sync/syncStatus.slice';
 import {spacing} from '../../theme';
 import {formatDateTime} from '../../utils/dates';
 
-const ICONS = {
-  offline: CloudOff,
-  failing: ServerCrash,
-  downloading: CloudDownload,
-  attention: CircleAlert,
-  sending: RefreshCw,
-  synced: CircleCheck,
-};
+const APPEARANCES = {
+  offline: {icon: CloudOff},
+  failing: {icon: ServerCrash, tone: 'warning'},
+  downloading: {icon: CloudDownload},
+  attention: {icon: CircleAlert, tone: 'danger'},
+  sending: {icon: RefreshCw},
+  synced: {icon: CircleCheck, tone: 'success'},
+} as const;
 
 function getSummaryState(
   {connection, fullPullProgress}: SyncStatus,
   {pendingCount, attentionCount}: SyncCounts,
-): keyof typeof ICONS {
+): keyof typeof APPEARANCES {
   if (connection === 'offline' || connection === 'failing') {
     return connection;
   }
@@ -61,10 +61,7 @@ export function SyncSummary() {
       )}
       <Card>
         <View style={styles.row}>
-          <IconTile
-            icon={ICONS[state]}
-            tone={state === 'synced' ? 'success' : undefined}
-          />
+          <IconTile {...APPEARANCES[state]} />
           <View style={styles.text}>
             <Text role="heading" variant="row">
               {t(`sync.summary.${state}`)}

@@ -1,7 +1,7 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
-import {Button, EmptyState, showErrorToast, useConfirm} from '../../components';
+import {EmptyState, showErrorToast, useConfirm} from '../../components';
 import {StandaloneScreen} from '../../components/StandaloneScreen';
 import {StorageError} from '../../core/store';
 import {useSessionManager} from '../../hooks';
@@ -38,14 +38,12 @@ export function UnreadableStoreScreen({error}: {error: unknown}) {
           icon: RefreshCw,
           onPress: () => sessionManager.restoreSession(),
         }}
+        secondaryAction={
+          isTooNew
+            ? undefined
+            : {label: t('sync.unreadable.archive'), onPress: archiveState}
+        }
       />
-      {!isTooNew && (
-        <Button
-          variant="plain"
-          label={t('sync.unreadable.archive')}
-          onPress={archiveState}
-        />
-      )}
     </StandaloneScreen>
   );
 }
