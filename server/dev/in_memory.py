@@ -23,6 +23,12 @@ from kitcall.core.settings import Settings
 from kitcall.realtime.managers import LocalManager
 from kitcall.realtime.publisher import EventPublisher
 
+# Stands in for the table that PostgreSQL's triggers keep.
+CREATE_ITEM_COUNT_VIEW = """
+CREATE VIEW item_count (workspace_id, status, holder_id, value) AS
+SELECT workspace_id, status, coalesce(holder_id, workspace_id), count(*) FROM item GROUP BY 1, 2, 3
+"""
+
 
 @compiles(UnnestIds, "sqlite")
 def compile_unnest_ids(element: UnnestIds, compiler: SQLCompiler, **options: Any) -> str:
@@ -61,6 +67,8 @@ async def create_sqlite_engine(database_uri: str) -> AsyncEngine:
     copy_partial_index_conditions()
     async with engine.begin() as connection:
         await connection.run_sync(SQLModel.metadata.create_all)
+        await connection.exec_driver_sql("DROP TABLE item_count")
+        await connection.exec_driver_sql(CREATE_ITEM_COUNT_VIEW)
     return engine
 
 

@@ -15,6 +15,7 @@ from kitcall.core.rows import RowValues, SchemaT, convert_rows, fetch_row_values
 from kitcall.core.schemas import ApiModel
 
 RowT = TypeVar("RowT", bound=SQLModel)
+SelectedT = TypeVar("SelectedT")
 SortKey = tuple[Any, ...]
 
 # A cursor comes from the client, so its values get the checks that a request body gets.
@@ -64,19 +65,15 @@ class Keyset:
         cursor = page_request.cursor
         return decode_cursor(self._cursor_adapter, cursor) if cursor else None
 
-    async def fetch_rows_after(
-        self,
-        session: AsyncSession,
-        statement: SelectOfScalar[RowT],
-        last_key: SortKey | None,
-        row_count: int,
-    ) -> list[RowValues]:
+    def select_rows_after(
+        self, statement: SelectOfScalar[SelectedT], last_key: SortKey | None, row_count: int
+    ) -> SelectOfScalar[SelectedT]:
         if last_key:
             pairs = zip(last_key, self._columns, strict=True)
             bound = tuple_(*(literal(value, column.type) for value, column in pairs))
             sort_key = tuple_(*self._columns)
             statement = statement.where(sort_key < bound if self._descending else sort_key > bound)
-        return await fetch_row_values(session, statement.order_by(*self._order).limit(row_count))
+        return statement.order_by(*self._order).limit(row_count)
 
     def split_page(self, rows: list[RowValues], limit: int) -> tuple[list[RowValues], str | None]:
         """Return the first `limit` rows, and a cursor if `rows` has more."""
@@ -101,8 +98,8 @@ async def fetch_rows(
     model = statement.column_descriptions[0]["entity"]
     keyset = get_keyset(model, sort_fields, descending=descending)
     last_key = keyset.decode_last_key(page_request)
-    rows = await keyset.fetch_rows_after(session, statement, last_key, page_request.limit + 1)
-    return keyset.split_page(rows, page_request.limit)
+    page_statement = keyset.select_rows_after(statement, last_key, page_request.limit + 1)
+    return keyset.split_page(await fetch_row_values(session, page_statement), page_request.limit)
 
 
 async def fetch_page(

@@ -1,11 +1,12 @@
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import bindparam, literal, null, select, union_all
+from sqlalchemy import bindparam, literal, null, select, tuple_, union_all
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kitcall.accounts.models import Member
 from kitcall.core.cursors import decode_cursor, encode_cursor
+from kitcall.core.fields import Line
 from kitcall.core.pagination import Page, PageRequest
 from kitcall.core.rows import (
     RowValues,
@@ -17,15 +18,13 @@ from kitcall.core.text import fold_text, split_search_terms
 from kitcall.crew.models import OutsideCrew, PersonType
 from kitcall.crew.schemas import PersonPublic
 
-SortKey = tuple[str, UUID]
+SortKey = tuple[Line, UUID]
 
 CURSOR_ADAPTER: TypeAdapter[SortKey] = TypeAdapter(SortKey)
-# Folding can expand a name, and the sort key must fit in a cursor.
-MAX_SORT_NAME_LENGTH = 100
 
 MEMBER = get_table(Member).c
 CREW = get_table(OutsideCrew).c
-SELECT_PEOPLE = union_all(
+PEOPLE = union_all(
     select(
         *MEMBER["id", "name", "job_title", "email", "role"],
         literal(PersonType.MEMBER.value).label("type"),
@@ -38,7 +37,8 @@ SELECT_PEOPLE = union_all(
         literal(PersonType.CREW.value),
         *CREW["company", "phone"],
     ).where(CREW.workspace_id == bindparam("workspace_id")),
-)
+).subquery()
+SELECT_PEOPLE = select(PEOPLE).order_by(PEOPLE.c.name, PEOPLE.c.id)
 
 
 async def search_people(
@@ -49,14 +49,15 @@ async def search_people(
     The matching runs here and not in SQL: a workspace has few people, in two tables.
     """
     terms = split_search_terms(query)
-    people = await fetch_row_values(session, SELECT_PEOPLE, {"workspace_id": workspace_id})
-    if terms:
-        people = [person for person in people if match_terms(person, terms)]
+    statement = SELECT_PEOPLE if terms else SELECT_PEOPLE.limit(page_request.limit + 1)
     if page_request.cursor:
         last_key = decode_cursor(CURSOR_ADAPTER, page_request.cursor)
-        people = [person for person in people if get_sort_key(person) > last_key]
+        statement = statement.where(tuple_(PEOPLE.c.name, PEOPLE.c.id) > last_key)
+    people = await fetch_row_values(session, statement, {"workspace_id": workspace_id})
+    if terms:
+        people = [person for person in people if match_terms(person, terms)]
 
-    results = sorted(people, key=get_sort_key)[: page_request.limit]
+    results = people[: page_request.limit]
     has_more = len(people) > len(results)
     next_cursor = encode_cursor(CURSOR_ADAPTER, get_sort_key(results[-1])) if has_more else None
     return Page(results=convert_rows(PersonPublic, results), next_cursor=next_cursor)
@@ -69,4 +70,4 @@ def match_terms(person: RowValues, terms: list[str]) -> bool:
 
 
 def get_sort_key(person: RowValues) -> SortKey:
-    return fold_text(person["name"])[:MAX_SORT_NAME_LENGTH], person["id"]
+    return person["name"], person["id"]

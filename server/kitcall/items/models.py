@@ -27,7 +27,7 @@ class Item(WorkspaceRecord, table=True):
     # No index holds the status or the holder, so that a checkout can leave every index untouched.
     __table_args__ = (
         CheckConstraint("(status = 'checked_out') = (holder_id IS NOT NULL)", name="holder"),
-        Index(None, "workspace_id", "sort_name", "id"),
+        Index(None, "workspace_id", "sort_name", "id", postgresql_include=["search_text"]),
         Index(None, "workspace_id", "category", "sort_name", "id"),
         Index(
             None,
@@ -92,6 +92,20 @@ class ItemCode(WorkspaceTable, table=True):
 
     key: str = Field(primary_key=True)
     item_id: UUID
+
+
+class ItemCount(WorkspaceTable, table=True):
+    """The number of items with one status and holder. Only triggers on `item` write it.
+
+    They run once for each statement, so a bulk write must not send a statement for each item.
+    """
+
+    __tablename__ = "item_count"
+
+    status: ItemStatus = Field(primary_key=True, sa_type=build_enum_type(ItemStatus))
+    # The workspace's id for the items that nobody holds, because a key cannot be null.
+    holder_id: UUID = Field(primary_key=True)
+    value: int
 
 
 class ItemEventKind(StrEnum):

@@ -2,26 +2,31 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, tuple_
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
 from kitcall.core.pagination import Keyset, Page, PageRequest, SortKey
-from kitcall.core.rows import RowValues, convert_rows
+from kitcall.core.rows import RowValues, convert_rows, fetch_row_values
 from kitcall.core.text import fold_text, split_search_terms
 from kitcall.items.models import Item
 from kitcall.items.schemas import ItemPublic
 
-# Folding can expand a character, and a B-tree index entry is limited to about 2,700 bytes.
+# Folding can expand a character, and both must fit in a B-tree index entry of about 2,700 bytes.
 MAX_SORT_NAME_LENGTH = 200
+MAX_SEARCH_TEXT_BYTES = 1800
 BY_NAME = Keyset(Item, ("sort_name", "id"))
+ITEM_KEY = tuple_(col(Item.id), col(Item.workspace_id))
+
+Conditions = Sequence[ColumnElement[bool]]
 
 
 def build_search_fields(name: str, asset_tag: str, serial: str | None) -> dict[str, Any]:
+    search_bytes = fold_text(f"{asset_tag}\n{serial or ''}\n{name}").encode()
     return {
         "sort_name": fold_text(name)[:MAX_SORT_NAME_LENGTH],
-        "search_text": fold_text(f"{name}\n{asset_tag}\n{serial or ''}"),
+        "search_text": search_bytes[:MAX_SEARCH_TEXT_BYTES].decode(errors="ignore"),
     }
 
 
@@ -31,28 +36,28 @@ async def search_items(
     page_request: PageRequest,
     *,
     query: str,
-    conditions: Sequence[ColumnElement[bool]],
+    conditions: Conditions,
 ) -> Page[ItemPublic]:
     """Return the items that meet `conditions`, and whose name, tag or serial contain every term."""
     terms = split_search_terms(query)
-    statement = select(Item).where(
-        Item.workspace_id == workspace_id,
+    conditions = [
+        col(Item.workspace_id) == workspace_id,
         *conditions,
         *(col(Item.search_text).contains(term, autoescape=True) for term in terms),
-    )
+    ]
     last_key = BY_NAME.decode_last_key(page_request)
     row_count = page_request.limit + 1
     if terms:
-        rows = await fetch_prefix_matches_first(session, statement, terms[0], last_key, row_count)
+        rows = await fetch_prefix_matches_first(session, conditions, terms[0], last_key, row_count)
     else:
-        rows = await BY_NAME.fetch_rows_after(session, statement, last_key, row_count)
+        rows = await fetch_row_values(session, select_items(conditions, last_key, row_count))
     rows, next_cursor = BY_NAME.split_page(rows, page_request.limit)
     return Page(results=convert_rows(ItemPublic, rows), next_cursor=next_cursor)
 
 
 async def fetch_prefix_matches_first(
     session: AsyncSession,
-    statement: SelectOfScalar[Item],
+    conditions: Conditions,
     prefix: str,
     last_key: SortKey | None,
     row_count: int,
@@ -63,11 +68,28 @@ async def fetch_prefix_matches_first(
     would read every item that sorts before it.
     """
     has_prefix = col(Item.sort_name).startswith(prefix, autoescape=True)
-    others = statement.where(~has_prefix)
-    if last_key and not last_key[0].startswith(prefix):
-        return await BY_NAME.fetch_rows_after(session, others, last_key, row_count)
-
-    rows = await BY_NAME.fetch_rows_after(session, statement.where(has_prefix), last_key, row_count)
+    rows = []
+    if last_key is None or last_key[0].startswith(prefix):
+        statement = select_items([*conditions, has_prefix], last_key, row_count)
+        rows = await fetch_row_values(session, statement)
+        last_key = None
     if len(rows) < row_count:
-        rows += await BY_NAME.fetch_rows_after(session, others, None, row_count - len(rows))
+        others = [*conditions, ~has_prefix]
+        statement = select_items_by_key(others, last_key, row_count - len(rows))
+        rows += await fetch_row_values(session, statement)
     return rows
+
+
+def select_items(
+    conditions: Conditions, last_key: SortKey | None, row_count: int
+) -> SelectOfScalar[Item]:
+    return BY_NAME.select_rows_after(select(Item).where(*conditions), last_key, row_count)
+
+
+def select_items_by_key(
+    conditions: Conditions, last_key: SortKey | None, row_count: int
+) -> SelectOfScalar[Item]:
+    """Select the page's keys first, so that the name index alone rejects the other items."""
+    keys = select(Item.id).where(*conditions).add_columns(col(Item.workspace_id))
+    page_keys = BY_NAME.select_rows_after(keys, last_key, row_count)
+    return select_items([ITEM_KEY.in_(page_keys)], None, row_count)

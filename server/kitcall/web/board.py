@@ -15,6 +15,7 @@ from kitcall.core.id_arrays import IsAnyOf, bind_ids
 from kitcall.core.pagination import Page, PageRequest
 from kitcall.core.rows import RowValues, fetch_row_values
 from kitcall.crew.models import OutsideCrew
+from kitcall.items.counts import count_items_by_status
 from kitcall.items.filters import build_item_conditions
 from kitcall.items.models import Item, ItemStatus
 from kitcall.items.schemas import ItemPublic
@@ -97,16 +98,11 @@ def build_row(item: ItemPublic, open_line: RowValues, now: datetime) -> BoardRow
 
 
 async def count_board_items(session: AsyncSession, workspace_id: UUID) -> BoardCounts:
-    status_statement = (
-        select(col(Item.status), func.count())
-        .where(Item.workspace_id == workspace_id)
-        .group_by(col(Item.status))
-    )
     overdue_statement = select(func.count()).where(
         build_overdue_condition(), CheckoutLine.workspace_id == workspace_id
     )
-    counts = dict((await session.exec(status_statement)).all())
+    counts = await count_items_by_status(session, workspace_id)
     return BoardCounts(
-        **{status.value: counts.get(status, 0) for status in ItemStatus},
+        **{status.value: count for status, count in counts.items()},
         overdue=(await session.exec(overdue_statement)).one(),
     )

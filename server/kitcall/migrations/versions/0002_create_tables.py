@@ -502,6 +502,33 @@ def upgrade() -> None:
         "item",
         ["workspace_id", "sort_name", "id"],
         unique=False,
+        postgresql_include=["search_text"],
+    )
+    op.create_table(
+        "item_count",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "available",
+                "checked_out",
+                "in_repair",
+                "retired",
+                name="itemstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("holder_id", sa.Uuid(), nullable=False),
+        sa.Column("value", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_item_count_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "status", "holder_id", name=op.f("pk_item_count")),
     )
     op.create_table(
         "item_event",
@@ -1222,6 +1249,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_kit_workspace_id_name_id"), table_name="kit")
     op.drop_table("kit")
     op.drop_table("item_event")
+    op.drop_table("item_count")
     op.drop_index(op.f("ix_item_workspace_id_sort_name_id"), table_name="item")
     op.drop_index(
         op.f("ix_item_workspace_id_parent_case_id"),
