@@ -33,6 +33,7 @@ class Checkout(WorkspaceRecord, table=True):
         Index(None, "workspace_id", "created_at", "id"),
         Index(None, "workspace_id", "state", "created_at", "id"),
         Index(None, "workspace_id", "shoot_id", postgresql_where=text("shoot_id IS NOT NULL")),
+        Index(None, "workspace_id", "due_at", "id", postgresql_where=text("closed_at IS NULL")),
     )
 
     assignee_id: UUID

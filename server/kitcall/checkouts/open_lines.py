@@ -17,4 +17,4 @@ IS_OPEN_LINE = and_(
 
 
 def build_overdue_condition() -> ColumnElement[bool]:
-    return and_(IS_OPEN_LINE, col(Checkout.due_at) < get_now())
+    return and_(IS_OPEN_LINE, col(Checkout.closed_at).is_(None), col(Checkout.due_at) < get_now())

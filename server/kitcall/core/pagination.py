@@ -1,13 +1,18 @@
+from collections.abc import Iterable
 from dataclasses import dataclass
+from datetime import date
 from functools import cache
 from typing import Annotated, Any, Generic, TypeVar
+from uuid import UUID
 
 from fastapi import Depends, Query
 from pydantic import Field, StringConstraints, TypeAdapter
-from sqlalchemy import literal, tuple_
+from sqlalchemy import BigInteger, Date, Integer, Select, String, Uuid, literal, tuple_
+from sqlalchemy.sql.elements import NamedColumn
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
+from sqlmodel.sql.sqltypes import AutoString, UTCDateTime
 
 from kitcall.core.cursors import MAX_CURSOR_LENGTH, decode_cursor, encode_cursor
 from kitcall.core.fields import NO_NUL_PATTERN, Timestamp
@@ -15,14 +20,19 @@ from kitcall.core.rows import RowValues, SchemaT, convert_rows, fetch_row_values
 from kitcall.core.schemas import ApiModel
 
 RowT = TypeVar("RowT", bound=SQLModel)
-SelectedT = TypeVar("SelectedT")
+SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
 SortKey = tuple[Any, ...]
+StorableText = Annotated[str, StringConstraints(pattern=NO_NUL_PATTERN)]
 
 # A cursor comes from the client, so its values get the checks that a request body gets.
-CURSOR_VALUE_TYPES: dict[str, Any] = {
-    "str": Annotated[str, StringConstraints(pattern=NO_NUL_PATTERN)],
-    "int": Annotated[int, Field(ge=0, lt=2**31)],
-    "datetime": Timestamp,
+CURSOR_VALUE_TYPES: dict[type, Any] = {
+    AutoString: StorableText,
+    String: StorableText,
+    Integer: Annotated[int, Field(ge=0, lt=2**31)],
+    BigInteger: Annotated[int, Field(ge=0, lt=2**63)],
+    UTCDateTime: Timestamp,
+    Date: date,
+    Uuid: UUID,
 }
 
 
@@ -48,17 +58,13 @@ PageRequestDep = Annotated[PageRequest, Depends(get_page_request)]
 
 
 class Keyset:
-    """The order of a list. `sort_fields` name non-null fields that together are unique."""
+    """The order of a list. `columns` are not null in its rows, and together they are unique."""
 
-    def __init__(
-        self, model: type[SQLModel], sort_fields: tuple[str, ...], *, descending: bool = False
-    ) -> None:
-        self._sort_fields = sort_fields
+    def __init__(self, columns: Iterable[NamedColumn[Any]], *, descending: bool = False) -> None:
         self._descending = descending
-        self._columns = get_table(model).c[sort_fields]
+        self._columns = list(columns)
         self._order = [column.desc() if descending else column for column in self._columns]
-        field_types: list[Any] = [model.model_fields[name].annotation for name in sort_fields]
-        value_types = tuple(CURSOR_VALUE_TYPES.get(type_.__name__, type_) for type_ in field_types)
+        value_types = tuple(CURSOR_VALUE_TYPES[type(column.type)] for column in self._columns)
         self._cursor_adapter: TypeAdapter[SortKey] = TypeAdapter(tuple[value_types])  # type: ignore[valid-type]
 
     def decode_last_key(self, page_request: PageRequest) -> SortKey | None:
@@ -66,8 +72,8 @@ class Keyset:
         return decode_cursor(self._cursor_adapter, cursor) if cursor else None
 
     def select_rows_after(
-        self, statement: SelectOfScalar[SelectedT], last_key: SortKey | None, row_count: int
-    ) -> SelectOfScalar[SelectedT]:
+        self, statement: SelectT, last_key: SortKey | None, row_count: int
+    ) -> SelectT:
         if last_key:
             pairs = zip(last_key, self._columns, strict=True)
             bound = tuple_(*(literal(value, column.type) for value, column in pairs))
@@ -75,15 +81,25 @@ class Keyset:
             statement = statement.where(sort_key < bound if self._descending else sort_key > bound)
         return statement.order_by(*self._order).limit(row_count)
 
+    async def fetch_page_rows(
+        self, session: AsyncSession, statement: Select[*tuple[Any, ...]], page_request: PageRequest
+    ) -> tuple[list[RowValues], str | None]:
+        """Return one page of `statement`, and the next cursor."""
+        last_key = self.decode_last_key(page_request)
+        statement = self.select_rows_after(statement, last_key, page_request.limit + 1)
+        return self.split_page(await fetch_row_values(session, statement), page_request.limit)
+
     def split_page(self, rows: list[RowValues], limit: int) -> tuple[list[RowValues], str | None]:
         """Return the first `limit` rows, and a cursor if `rows` has more."""
         if len(rows) <= limit:
             return rows, None
-        last_key = tuple(rows[limit - 1][name] for name in self._sort_fields)
+        last_key = tuple(rows[limit - 1][column.name] for column in self._columns)
         return rows[:limit], encode_cursor(self._cursor_adapter, last_key)
 
 
-get_keyset = cache(Keyset)
+@cache
+def get_keyset(model: type[SQLModel], sort_fields: tuple[str, ...], *, descending: bool) -> Keyset:
+    return Keyset(get_table(model).c[sort_fields], descending=descending)
 
 
 async def fetch_rows(
@@ -97,9 +113,7 @@ async def fetch_rows(
     """Return one page of `statement` in the order of a Keyset, and the next cursor."""
     model = statement.column_descriptions[0]["entity"]
     keyset = get_keyset(model, sort_fields, descending=descending)
-    last_key = keyset.decode_last_key(page_request)
-    page_statement = keyset.select_rows_after(statement, last_key, page_request.limit + 1)
-    return keyset.split_page(await fetch_row_values(session, page_statement), page_request.limit)
+    return await keyset.fetch_page_rows(session, statement, page_request)
 
 
 async def fetch_page(

@@ -1,9 +1,18 @@
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum, auto
+from typing import ClassVar
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKeyConstraint, Index, text
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    Column,
+    Computed,
+    ForeignKeyConstraint,
+    Index,
+    text,
+)
 from sqlmodel import Field
 
 from kitcall.core.models import (
@@ -26,6 +35,22 @@ class ItemStatus(StrEnum):
 class Item(WorkspaceRecord, table=True):
     # No index holds the status or the holder, so that a checkout can leave every index untouched.
     __table_args__ = (
+        # A checkout does not change this column, so it can have an index. It is only for filters.
+        Column(
+            "inactive_status",
+            build_enum_type(ItemStatus),
+            Computed(
+                "CASE WHEN status IN ('in_repair', 'retired') THEN status END", persisted=True
+            ),
+        ),
+        Index(
+            "ix_item_inactive_status",
+            "workspace_id",
+            "inactive_status",
+            "sort_name",
+            "id",
+            postgresql_where=text("inactive_status IS NOT NULL"),
+        ),
         CheckConstraint("(status = 'checked_out') = (holder_id IS NOT NULL)", name="holder"),
         Index(None, "workspace_id", "sort_name", "id", postgresql_include=["search_text"]),
         Index(None, "workspace_id", "category", "sort_name", "id"),
@@ -49,6 +74,7 @@ class Item(WorkspaceRecord, table=True):
             postgresql_ops={"search_text": "gin_trgm_ops"},
         ),
     )
+    __mapper_args__: ClassVar = {"exclude_properties": ["inactive_status"]}
 
     name: str
     asset_tag: str

@@ -8,6 +8,7 @@ from kitcall.core.dependencies import SessionDep
 from kitcall.core.fields import SearchQuery
 from kitcall.core.pagination import Page, PageRequestDep
 from kitcall.core.records import get_record_or_raise
+from kitcall.core.rows import convert_rows
 from kitcall.items import (
     cases,
     copies,
@@ -47,13 +48,14 @@ async def list_items(
     category: Annotated[SearchQuery, Query()] = "",
 ) -> Page[ItemPublic]:
     """By name, with names that start with the first term first. An empty filter is ignored."""
-    return await search.search_items(
+    rows, next_cursor = await search.search_items(
         session,
         caller.workspace.id,
         page_request,
         query=query,
         conditions=build_item_conditions(status=status or None, category=category),
     )
+    return Page(results=convert_rows(ItemPublic, rows), next_cursor=next_cursor)
 
 
 @router.post("/items", status_code=201, response_model=ItemPublic)

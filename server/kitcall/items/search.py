@@ -7,16 +7,15 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
-from kitcall.core.pagination import Keyset, Page, PageRequest, SortKey
-from kitcall.core.rows import RowValues, convert_rows, fetch_row_values
+from kitcall.core.pagination import Keyset, PageRequest, SortKey
+from kitcall.core.rows import RowValues, fetch_row_values, get_table
 from kitcall.core.text import fold_text, split_search_terms
 from kitcall.items.models import Item
-from kitcall.items.schemas import ItemPublic
 
 # Folding can expand a character, and both must fit in a B-tree index entry of about 2,700 bytes.
 MAX_SORT_NAME_LENGTH = 200
 MAX_SEARCH_TEXT_BYTES = 1800
-BY_NAME = Keyset(Item, ("sort_name", "id"))
+BY_NAME = Keyset(get_table(Item).c["sort_name", "id"])
 ITEM_KEY = tuple_(col(Item.id), col(Item.workspace_id))
 
 Conditions = Sequence[ColumnElement[bool]]
@@ -30,6 +29,11 @@ def build_search_fields(name: str, asset_tag: str, serial: str | None) -> dict[s
     }
 
 
+def match_terms(terms: Sequence[str]) -> Conditions:
+    """Return the conditions that an item's name, tag or serial contain every term."""
+    return [col(Item.search_text).contains(term, autoescape=True) for term in terms]
+
+
 async def search_items(
     session: AsyncSession,
     workspace_id: UUID,
@@ -37,22 +41,17 @@ async def search_items(
     *,
     query: str,
     conditions: Conditions,
-) -> Page[ItemPublic]:
-    """Return the items that meet `conditions`, and whose name, tag or serial contain every term."""
+) -> tuple[list[RowValues], str | None]:
+    """Return a page of the items that meet `conditions` and match `query`, and the next cursor."""
     terms = split_search_terms(query)
-    conditions = [
-        col(Item.workspace_id) == workspace_id,
-        *conditions,
-        *(col(Item.search_text).contains(term, autoescape=True) for term in terms),
-    ]
+    conditions = [col(Item.workspace_id) == workspace_id, *conditions, *match_terms(terms)]
     last_key = BY_NAME.decode_last_key(page_request)
     row_count = page_request.limit + 1
     if terms:
         rows = await fetch_prefix_matches_first(session, conditions, terms[0], last_key, row_count)
     else:
         rows = await fetch_row_values(session, select_items(conditions, last_key, row_count))
-    rows, next_cursor = BY_NAME.split_page(rows, page_request.limit)
-    return Page(results=convert_rows(ItemPublic, rows), next_cursor=next_cursor)
+    return BY_NAME.split_page(rows, page_request.limit)
 
 
 async def fetch_prefix_matches_first(

@@ -23,7 +23,7 @@ async def list_board_rows(
     status: BoardFilter | None = None,
     holder_id: Annotated[UUID | None, Query(alias="holderId")] = None,
 ) -> Page[BoardRow]:
-    """List items by name, each with its holder's name and due time."""
+    """List items with their holder's name and due time: by name, or by due time if overdue."""
     return await board.list_board_rows(
         session, caller.workspace.id, page_request, query=query, status=status, holder_id=holder_id
     )

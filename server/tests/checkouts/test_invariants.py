@@ -1,10 +1,12 @@
 """Any sequence of field commands, however stale, keeps items, checkouts and tickets consistent."""
 
+from collections import Counter
 from dataclasses import dataclass, field
 from typing import NamedTuple
 
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
+from pydantic.alias_generators import to_camel
 
 from tests.support.gear import build_checkout_body, create_item
 from tests.support.items import set_ticket_status
@@ -112,6 +114,15 @@ def assert_checkout_is_consistent(checkout):
     assert checkout["state"] == ("partial" if returned_count else "open")
 
 
+async def assert_counts_match(admin, items):
+    counts = await admin.get_json("/board/counts")
+    members = (await admin.get_json("/members"))["results"]
+    assert Counter(counts) == Counter(to_camel(item["status"]) for item in items)
+    assert Counter({member["id"]: member["heldItemCount"] for member in members}) == Counter(
+        item["holderId"] for item in items if item["holderId"]
+    )
+
+
 @settings(
     max_examples=15,
     derandomize=True,
@@ -139,3 +150,4 @@ async def test_synced_records_stay_consistent(admin, member, commands):
             assert_item_is_consistent(item, checkouts, tickets)
         for checkout in checkouts:
             assert_checkout_is_consistent(checkout)
+        await assert_counts_match(admin, replica["items"].values())

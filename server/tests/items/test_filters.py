@@ -36,6 +36,21 @@ async def test_repair_filter_omits_a_ticketed_item_that_is_still_out(admin):
     assert await list_names(admin, status="in_repair") == ["FX3"]
 
 
+async def test_retired_filter_lists_only_retired_items(admin):
+    await create_item(admin, name="Tripod")
+    retired_item = await create_item(admin, name="FX3")
+    await admin.post_json(f"/items/{retired_item['id']}/retire")
+
+    assert await list_names(admin, status="retired") == ["FX3"]
+
+
+async def test_item_with_the_longest_expanding_texts_is_found_by_its_tag(admin):
+    text = "".join(chr(0xAC00 + index * 53) for index in range(200))
+    await create_item(admin, name=text, serial=text[::-1], assetTag="K-1")
+
+    assert await list_names(admin, query="k-1") == [text]
+
+
 @pytest.mark.parametrize("query", ["%", "_", "\\"])
 async def test_search_treats_wildcards_as_text(admin, query):
     await create_item(admin, name="50% ND_filter \\ 4x4")

@@ -196,6 +196,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_checkout_workspace_id_due_at_id"),
+        "checkout",
+        ["workspace_id", "due_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_index(
         op.f("ix_checkout_workspace_id_shoot_id"),
         "checkout",
         ["workspace_id", "shoot_id"],
@@ -458,6 +465,22 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("search_text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "inactive_status",
+            sa.Enum(
+                "available",
+                "checked_out",
+                "in_repair",
+                "retired",
+                name="itemstatus",
+                native_enum=False,
+                length=32,
+            ),
+            sa.Computed(
+                "CASE WHEN status IN ('in_repair', 'retired') THEN status END", persisted=True
+            ),
+            nullable=True,
+        ),
         sa.CheckConstraint(
             "(status = 'checked_out') = (holder_id IS NOT NULL)", name=op.f("ck_item_holder")
         ),
@@ -468,6 +491,13 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_item")),
+    )
+    op.create_index(
+        "ix_item_inactive_status",
+        "item",
+        ["workspace_id", "inactive_status", "sort_name", "id"],
+        unique=False,
+        postgresql_where=sa.text("inactive_status IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_item_search_text"),
