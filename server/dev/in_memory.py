@@ -7,11 +7,12 @@ from typing import Any
 from uuid import uuid4
 
 from limits.aio.storage import MemoryStorage
-from sqlalchemy import AsyncAdaptedQueuePool, event
+from sqlalchemy import AsyncAdaptedQueuePool, Column, Uuid, event
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.ext.compiler import compiles
 from sqlalchemy.sql.compiler import SQLCompiler
 from sqlmodel import SQLModel
+from sqlmodel.sql.sqltypes import UTCDateTime
 
 # Importing the routes registers every table.
 import kitcall.routers  # noqa: F401
@@ -22,6 +23,7 @@ from kitcall.core.rate_limit import RateLimiter
 from kitcall.core.settings import Settings
 from kitcall.realtime.managers import LocalManager
 from kitcall.realtime.publisher import EventPublisher
+from kitcall.writes.bulk_insert import JsonRows
 
 # Stands in for the table that PostgreSQL's triggers keep.
 CREATE_ITEM_COUNT_VIEW = """
@@ -42,6 +44,23 @@ def compile_is_any_of(element: IsAnyOf, compiler: SQLCompiler, **options: Any) -
     column, ids = element.clauses
     rows = compiler.process(UnnestIds(ids), **options)
     return f"{compiler.process(column, **options)} IN (SELECT value FROM {rows})"
+
+
+@compiles(JsonRows, "sqlite")
+def compile_json_rows(element: JsonRows, compiler: SQLCompiler, **options: Any) -> str:
+    columns = [f'{extract_value(column)} AS "{column.name}"' for column in element.target.columns]
+    array = compiler.process(element.clauses, **options)
+    return f"(SELECT {', '.join(columns)} FROM json_each({array}))"
+
+
+def extract_value(column: Column[Any]) -> str:
+    """Return SQL that reads `column` from a JSON object, in the form that SQLAlchemy stores."""
+    value = f"json_extract(value, '$.{column.name}')"
+    if isinstance(column.type, Uuid):
+        return f"replace({value}, '-', '')"
+    if isinstance(column.type, UTCDateTime):
+        return f"strftime('%Y-%m-%d %H:%M:%f000', {value})"
+    return value
 
 
 def copy_partial_index_conditions() -> None:

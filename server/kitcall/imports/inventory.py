@@ -1,15 +1,16 @@
 """Loads the part of a workspace's inventory that a sheet's rows can refer to."""
 
-from asyncio import to_thread
-from collections.abc import AsyncIterator, Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, inspect, select
+from sqlalchemy import ColumnElement, Row, bindparam, inspect, select
+from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kitcall.accounts.models import Member
+from kitcall.core.id_arrays import IdArray, IsAnyOf
 from kitcall.core.text import fold_text
 from kitcall.crew.models import OutsideCrew
 from kitcall.imports.rows import ImportRow
@@ -20,8 +21,8 @@ from kitcall.kits.models import Kit
 from kitcall.notes.models import GearNote
 
 GENERATED_TAG_PREFIX = "KC-"
-# Small batches keep the event loop responsive, and memory low.
-BATCH_SIZE = 2000
+# PostgreSQL accepts 65,535 bound parameters in one statement.
+MAX_IN_LIST_LENGTH = 10_000
 ITEM = inspect(Item, raiseerr=True).columns
 CODE = inspect(ItemCode, raiseerr=True).columns
 NOTE = inspect(GearNote, raiseerr=True).columns
@@ -32,6 +33,8 @@ LOADED_COLUMNS = [ITEM[name] for name in ("id", "status", "holder_id", *COLUMN_N
 
 # A row with LOADED_COLUMNS.
 StoredItem = Row[*tuple[Any, ...]]
+Rows = Sequence[Row[*tuple[Any, ...]]]
+Columns = Sequence[ColumnElement[Any]]
 
 
 @dataclass
@@ -71,62 +74,96 @@ def collect_references(rows: Sequence[ImportRow]) -> References:
     )
 
 
-async def load_inventory(
-    session: AsyncSession, workspace_id: UUID, import_rows: Sequence[ImportRow]
-) -> Inventory:
-    """Scan the identifiers and filter them here, which is faster than sending long IN lists."""
-    references = await to_thread(collect_references, import_rows)
-    connection = await session.connection()
-    inventory = Inventory()
+@dataclass(frozen=True)
+class InventoryLoader:
+    """Fills an Inventory. Text identifiers are scanned and compared here, as the planner does."""
 
-    def select_in_workspace(*columns: ColumnElement[Any]) -> Select[*tuple[Any, ...]]:
-        return select(*columns).where(columns[0].table.c.workspace_id == workspace_id)
+    connection: AsyncConnection
+    workspace_id: UUID
+    references: References
+    inventory: Inventory = field(default_factory=Inventory)
 
-    async def scan_table(
-        *columns: ColumnElement[Any],
-    ) -> AsyncIterator[Sequence[Row[*tuple[Any, ...]]]]:
-        async for rows in (await connection.stream(select_in_workspace(*columns))).partitions(
-            BATCH_SIZE
+    async def fetch_rows(self, columns: Columns, *conditions: ColumnElement[Any]) -> Rows:
+        is_in_workspace = columns[0].table.c.workspace_id == self.workspace_id
+        return (
+            await self.connection.execute(select(*columns).where(is_in_workspace, *conditions))
+        ).all()
+
+    async def fetch_rows_by_text(
+        self, columns: Columns, text_column: ColumnElement[Any], texts: Sequence[str]
+    ) -> Rows:
+        rows: list[Row[*tuple[Any, ...]]] = []
+        for start_index in range(0, len(texts), MAX_IN_LIST_LENGTH):
+            batch = texts[start_index : start_index + MAX_IN_LIST_LENGTH]
+            rows += await self.fetch_rows(columns, text_column.in_(batch))
+        return rows
+
+    async def fetch_texts(self, column: ColumnElement[Any]) -> list[str]:
+        return [text for (text,) in await self.fetch_rows([column], column.is_not(None))]
+
+    async def load_codes(self) -> None:
+        keys = await self.fetch_texts(CODE.key)
+        self.inventory.generated_tag_keys += [
+            key for key in keys if key.startswith(GENERATED_TAG_PREFIX)
+        ]
+        known_keys = list(self.references.code_keys.intersection(keys))
+        codes = await self.fetch_rows_by_text([CODE.key, CODE.item_id], CODE.key, known_keys)
+        self.inventory.item_ids_by_key.update((key, item_id) for key, item_id in codes)
+
+    async def load_items(self) -> None:
+        """Call after load_codes."""
+        references = self.references
+        serials = [
+            serial
+            for serial in await self.fetch_texts(ITEM.serial)
+            if serial.upper() in references.serials
+        ]
+        matches = [
+            *await self.fetch_rows([ITEM.id], ITEM.is_case),
+            *await self.fetch_rows_by_text([ITEM.id], ITEM.serial, serials),
+            *await self.fetch_rows_by_text([ITEM.id], ITEM.nfc_uid, list(references.nfc_uids)),
+        ]
+        item_ids = {
+            *references.item_ids,
+            *self.inventory.item_ids_by_key.values(),
+            *(match.id for match in matches),
+        }
+        items = await self.fetch_rows(LOADED_COLUMNS, has_any_id(ITEM.id, item_ids))
+        self.inventory.items.update((item.id, item) for item in items)
+
+    async def load_notes(self) -> None:
+        """Call after load_items."""
+        if self.references.has_notes:
+            is_of_item = has_any_id(NOTE.item_id, self.inventory.items)
+            notes = await self.fetch_rows([NOTE.item_id, NOTE.text], is_of_item)
+            self.inventory.notes.update((item_id, text) for item_id, text in notes)
+
+    async def load_kits(self) -> None:
+        for name, item_ids in await self.fetch_rows([KIT.name, KIT.item_ids]):
+            folded_name = fold_text(name)
+            self.inventory.kit_memberships.update((item_id, folded_name) for item_id in item_ids)
+
+    async def load_people(self) -> None:
+        for member in await self.fetch_rows(
+            [MEMBER.id, MEMBER.name, MEMBER.email], MEMBER.is_active
         ):
-            yield rows
+            self.inventory.member_ids_by_email[member.email] = member.id
+            self.inventory.names_by_member_id[member.id] = member.name
+        for crew_id, name in await self.fetch_rows([CREW.id, CREW.name]):
+            self.inventory.names_by_crew_id[crew_id] = name
 
-    async for rows in scan_table(CODE.key, CODE.item_id):
-        for key, item_id in rows:
-            if key in references.code_keys:
-                inventory.item_ids_by_key[key] = item_id
-            if key.startswith(GENERATED_TAG_PREFIX):
-                inventory.generated_tag_keys.append(key)
 
-    item_ids = set(inventory.item_ids_by_key.values())
-    async for rows in scan_table(ITEM.id, ITEM.is_case, ITEM.nfc_uid, ITEM.serial):
-        item_ids.update(
-            item_id
-            for item_id, is_case, nfc_uid, serial in rows
-            if is_case
-            or item_id in references.item_ids
-            or nfc_uid in references.nfc_uids
-            or (serial and serial.upper() in references.serials)
-        )
+def has_any_id(column: ColumnElement[Any], ids: Iterable[UUID]) -> IsAnyOf:
+    return IsAnyOf(column, bindparam("ids", ids, type_=IdArray()))
 
-    ordered_ids = list(item_ids)
-    for start_index in range(0, len(ordered_ids), BATCH_SIZE):
-        batch = ordered_ids[start_index : start_index + BATCH_SIZE]
-        items = select_in_workspace(*LOADED_COLUMNS).where(ITEM.id.in_(batch))
-        inventory.items.update((item.id, item) for item in await connection.execute(items))
-        if references.has_notes:
-            notes = select_in_workspace(NOTE.item_id, NOTE.text).where(NOTE.item_id.in_(batch))
-            inventory.notes.update(
-                (note.item_id, note.text) for note in await connection.execute(notes)
-            )
 
-    for kit in await connection.execute(select_in_workspace(KIT.name, KIT.item_ids)):
-        kit_name = fold_text(kit.name)
-        inventory.kit_memberships.update((item_id, kit_name) for item_id in kit.item_ids)
-
-    members = select_in_workspace(MEMBER.id, MEMBER.name, MEMBER.email).where(MEMBER.is_active)
-    for member in await connection.execute(members):
-        inventory.member_ids_by_email[member.email] = member.id
-        inventory.names_by_member_id[member.id] = member.name
-    crew = await connection.execute(select_in_workspace(CREW.id, CREW.name))
-    inventory.names_by_crew_id = {person.id: person.name for person in crew}
-    return inventory
+async def load_inventory(
+    session: AsyncSession, workspace_id: UUID, rows: Sequence[ImportRow]
+) -> Inventory:
+    loader = InventoryLoader(await session.connection(), workspace_id, collect_references(rows))
+    await loader.load_codes()
+    await loader.load_items()
+    await loader.load_notes()
+    await loader.load_kits()
+    await loader.load_people()
+    return loader.inventory

@@ -16,7 +16,7 @@ from openpyxl.utils.escape import unescape
 
 from kitcall.core.body_limit import MEBIBYTE
 from kitcall.core.errors import ApiError, InvalidInputError, TooLargeError
-from kitcall.imports.schemas import TextEncoding
+from kitcall.imports.models import TextEncoding
 from kitcall.imports.table import (
     MAX_COLUMN_COUNT,
     MAX_HEADER_ROW_NUMBER,

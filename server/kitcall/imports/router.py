@@ -5,10 +5,11 @@ from fastapi import APIRouter, Form, Response, UploadFile
 
 from kitcall.accounts.dependencies import ADMIN_ONLY, CallerDep
 from kitcall.core.dependencies import ContextDep, SessionDep
+from kitcall.core.fields import NO_NUL_PATTERN
 from kitcall.core.records import get_record_or_raise
 from kitcall.imports import service
-from kitcall.imports.models import InventoryImport
-from kitcall.imports.schemas import ImportOptions, ImportPreview, ImportPublic, TextEncoding
+from kitcall.imports.models import InventoryImport, TextEncoding
+from kitcall.imports.schemas import ImportOptions, ImportPublic, PreviewRequestPublic
 from kitcall.writes.writer import WriterDep
 
 router = APIRouter(tags=["imports"], dependencies=ADMIN_ONLY)
@@ -21,24 +22,35 @@ async def upload_import(
     session: SessionDep,
     context: ContextDep,
     encoding: Annotated[TextEncoding | None, Form()] = None,
-    sheet_name: Annotated[str | None, Form(alias="sheetName", max_length=200)] = None,
-) -> ImportPreview:
-    """Upload a CSV or XLSX file of at most 20 MB and 50,000 rows. No item changes yet."""
+    sheet_name: Annotated[
+        str | None, Form(alias="sheetName", max_length=200, pattern=NO_NUL_PATTERN)
+    ] = None,
+) -> ImportPublic:
+    """Store a CSV or XLSX file of at most 20 MB and 50,000 rows. A preview checks its content."""
     return await service.upload_file(
         context.settings, session, caller, file, encoding=encoding, sheet_name=sheet_name
     )
 
 
-@router.post("/imports/{import_id}/preview")
-async def preview_import(
+@router.post("/imports/{import_id}/previews", status_code=202)
+async def request_import_preview(
     import_id: UUID,
     body: ImportOptions,
     caller: CallerDep,
     session: SessionDep,
     context: ContextDep,
-) -> ImportPreview:
+) -> PreviewRequestPublic:
+    """Ask the worker what the import would change. This discards the import's earlier previews."""
     record = await get_record_or_raise(session, InventoryImport, caller.workspace.id, import_id)
-    return await service.preview_import(context.settings, session, caller.workspace, record, body)
+    return await service.request_preview(context, session, record, body)
+
+
+@router.get("/imports/{import_id}/previews/{preview_id}")
+async def get_import_preview(
+    import_id: UUID, preview_id: UUID, caller: CallerDep, session: SessionDep
+) -> PreviewRequestPublic:
+    """Poll while the state is `pending`, which it is for at most 3 minutes."""
+    return await service.get_preview_request(session, caller.workspace.id, import_id, preview_id)
 
 
 @router.post("/imports/{import_id}/commit", status_code=202, response_model=ImportPublic)

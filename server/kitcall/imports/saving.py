@@ -5,7 +5,7 @@ from collections.abc import Awaitable, Callable, Sequence
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, insert, update
+from sqlalchemy import bindparam, update
 from sqlmodel import col
 
 from kitcall.core.clock import get_now
@@ -18,6 +18,7 @@ from kitcall.items.models import Item, ItemCode, ItemEventKind, ItemStatus
 from kitcall.items.search import build_search_fields
 from kitcall.notes.models import GearNote
 from kitcall.repairs.models import RepairTicket, TicketStatus
+from kitcall.writes.bulk_insert import insert_rows
 from kitcall.writes.transaction import Transaction
 
 BATCH_SIZE = 1000
@@ -48,10 +49,8 @@ async def save_plan(
 async def insert_records(
     transaction: Transaction, model: type[WorkspaceRecord], rows: list[dict[str, Any]]
 ) -> None:
-    if rows:
-        statement = insert(model).values(workspace_id=transaction.workspace.id)
-        await transaction.execute_many(statement, rows)
-        transaction.mark_changed(model, [row["id"] for row in rows])
+    await insert_rows(transaction, model, rows)
+    transaction.mark_changed(model, [row["id"] for row in rows])
 
 
 def build_item_columns(item: PlannedItem) -> dict[str, Any]:
@@ -115,12 +114,8 @@ async def update_stored_items(transaction: Transaction, items: Sequence[PlannedI
 
 
 async def insert_codes(transaction: Transaction, items: Sequence[PlannedItem]) -> None:
-    rows = [
-        {"workspace_id": transaction.workspace.id, "key": key, "item_id": item.id}
-        for item in items
-        for key in item.new_code_keys
-    ]
-    await transaction.execute_many(insert(ItemCode), rows)
+    rows = [{"key": key, "item_id": item.id} for item in items for key in item.new_code_keys]
+    await insert_rows(transaction, ItemCode, rows)
 
 
 async def insert_notes(transaction: Transaction, items: Sequence[PlannedItem]) -> None:

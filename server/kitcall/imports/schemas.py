@@ -3,23 +3,12 @@ from uuid import UUID
 
 from pydantic import Field
 
+from kitcall.core.error_handlers import ErrorResponse
 from kitcall.core.schemas import ApiModel
 from kitcall.imports.fields import ImportField
-from kitcall.imports.models import ImportState
+from kitcall.imports.models import ImportState, PreviewState
 from kitcall.imports.problems import ProblemCode
 from kitcall.imports.table import MAX_COLUMN_COUNT, MAX_HEADER_ROW_NUMBER
-
-
-class TextEncoding(StrEnum):
-    UTF_8 = auto()
-    UTF_16_LE = auto()
-    CP1252 = auto()
-    MAC_ROMAN = auto()
-    CP850 = auto()
-    CP1250 = auto()
-    CP1251 = auto()
-    CP932 = auto()
-    GB18030 = auto()
 
 
 class DecimalSeparator(StrEnum):
@@ -134,6 +123,13 @@ class ImportPreview(ApiModel):
     items: list[ImportedItem] = Field(description="The first items of each action.")
     problems: list[ImportProblem] = Field(description="Those that skip a row come first.")
     problem_count: int
+
+
+class PreviewRequestPublic(ApiModel):
+    id: UUID
+    state: PreviewState
+    preview: ImportPreview | None = Field(description="Null unless the request has succeeded.")
+    error: ErrorResponse | None = Field(description="Null unless the request has failed.")
 
 
 class ImportPublic(ApiModel):

@@ -1,35 +1,37 @@
-"""The API's part of an import. Reading and planning run in threads, outside the workspace lock."""
+"""The API's part of an import. It never reads the file: that takes too much memory."""
 
 from asyncio import to_thread
+from datetime import timedelta
 from uuid import UUID
 
 from fastapi import UploadFile
+from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kitcall.accounts.callers import Caller
-from kitcall.accounts.models import Workspace
 from kitcall.core.body_limit import MEBIBYTE
 from kitcall.core.clock import get_now
-from kitcall.core.errors import ConflictError, InvalidInputError, TooLargeError
+from kitcall.core.context import AppContext
+from kitcall.core.error_handlers import ErrorResponse
+from kitcall.core.errors import ConflictError, NotFoundError, TooLargeError
+from kitcall.core.records import get_record_or_raise
 from kitcall.core.settings import Settings
 from kitcall.imports import storage
-from kitcall.imports.inventory import load_inventory
-from kitcall.imports.models import ImportState, InventoryImport
-from kitcall.imports.preview import build_preview
-from kitcall.imports.readers import read_table
-from kitcall.imports.rows import ParsedSheet, parse_sheet
-from kitcall.imports.schemas import (
-    ImportCounts,
-    ImportOptions,
-    ImportPreview,
-    ImportPublic,
+from kitcall.imports.models import (
+    ImportState,
+    InventoryImport,
+    PreviewRequest,
+    PreviewState,
     TextEncoding,
 )
-from kitcall.imports.table import Table, build_sheet
+from kitcall.imports.schemas import ImportCounts, ImportOptions, ImportPublic, PreviewRequestPublic
 from kitcall.writes.transaction import Transaction
 
 MAX_FILE_BYTES = 20 * MEBIBYTE
 MAX_FILE_NAME_LENGTH = 200
+# It also ends the retries of a file whose preview kills the worker.
+PREVIEW_TIMEOUT = timedelta(minutes=3)
+PREVIEW_JOB_NAME = "build_import_previews"
 RUN_JOB_NAME = "run_imports"
 
 
@@ -41,71 +43,71 @@ async def upload_file(
     *,
     encoding: TextEncoding | None,
     sheet_name: str | None,
-) -> ImportPreview:
-    """Store the file's cells as a draft. It is not synced, so it needs no workspace write."""
+) -> ImportPublic:
+    """Store the file as a draft. It is not synced, so it needs no workspace write."""
     if (file.size or 0) > MAX_FILE_BYTES:
         message = f"the file exceeds {MAX_FILE_BYTES} bytes"
         raise TooLargeError("file_too_large", message, field="file")
-    await release_connection(session)
-    table = await to_thread(read_table, await file.read(), encoding=encoding, sheet_name=sheet_name)
-
     record = InventoryImport(
         workspace_id=caller.workspace.id,
         file_name=(file.filename or "").replace("\x00", "")[:MAX_FILE_NAME_LENGTH],
+        encoding=encoding,
+        sheet_name=sheet_name,
         created_by=caller.member.id,
         created_at=get_now(),
     )
-    preview = await preview_table(session, caller.workspace, record, table, ImportOptions())
-    await to_thread(storage.write_table, storage.get_import_directory(settings, record), table)
+    await to_thread(storage.write_upload, storage.get_import_directory(settings, record), file.file)
     session.add(record)
     await session.commit()
-    return preview
+    return build_public_import(record, progress_percent=0)
 
 
-async def release_connection(session: AsyncSession) -> None:
-    """End the read transaction, so that slow work in a thread holds no pooled connection."""
+async def request_preview(
+    context: AppContext, session: AsyncSession, record: InventoryImport, options: ImportOptions
+) -> PreviewRequestPublic:
+    await delete_preview_requests(session, record)
+    request = PreviewRequest(
+        workspace_id=record.workspace_id,
+        import_id=record.id,
+        options=options.model_dump(mode="json"),
+        created_at=get_now(),
+    )
+    session.add(request)
     await session.commit()
+    context.jobs.enqueue_job(PREVIEW_JOB_NAME)
+    return build_public_request(request)
 
 
-async def preview_import(
-    settings: Settings,
-    session: AsyncSession,
-    workspace: Workspace,
-    record: InventoryImport,
-    options: ImportOptions,
-) -> ImportPreview:
-    await release_connection(session)
-    table = await to_thread(storage.load_table, storage.get_import_directory(settings, record))
-    return await preview_table(session, workspace, record, table, options)
+async def delete_preview_requests(session: AsyncSession, record: InventoryImport) -> None:
+    """Delete the import's requests, except for one that a worker has locked."""
+    is_in_workspace = col(PreviewRequest.workspace_id) == record.workspace_id
+    unlocked_ids = (
+        select(PreviewRequest.id)
+        .where(is_in_workspace, PreviewRequest.import_id == record.id)
+        .with_for_update(skip_locked=True)
+    )
+    await session.exec(
+        delete(PreviewRequest).where(is_in_workspace, col(PreviewRequest.id).in_(unlocked_ids))
+    )
 
 
-async def preview_table(
-    session: AsyncSession,
-    workspace: Workspace,
-    record: InventoryImport,
-    table: Table,
-    options: ImportOptions,
-) -> ImportPreview:
-    sheet = await to_thread(build_sheet, table, options.header_row_number)
-    parsed = await to_thread(parse_sheet, sheet, options, workspace)
-    inventory = await load_inventory(session, workspace.id, parsed.rows)
-    await release_connection(session)
-    return await to_thread(build_preview, record, table, sheet, parsed, inventory)
+async def get_preview_request(
+    session: AsyncSession, workspace_id: UUID, import_id: UUID, preview_id: UUID
+) -> PreviewRequestPublic:
+    request = await get_record_or_raise(session, PreviewRequest, workspace_id, preview_id)
+    if request.import_id != import_id:
+        raise NotFoundError(PreviewRequest.__name__, preview_id)
+    return build_public_request(request)
 
 
-def load_answered_sheet(
-    settings: Settings, workspace: Workspace, record: InventoryImport, options: ImportOptions
-) -> ParsedSheet:
-    """Parse the stored file, and refuse it while a question is open. This blocks."""
-    table = storage.load_table(storage.get_import_directory(settings, record))
-    parsed = parse_sheet(build_sheet(table, options.header_row_number), options, workspace)
-    for question in parsed.questions:
-        if not question.is_answered:
-            message = (
-                f"row {question.row_number}: {question.value!r} needs {question.kind} to be set"
-            )
-            raise InvalidInputError("question_unanswered", message)
-    return parsed
+def build_public_request(request: PreviewRequest) -> PreviewRequestPublic:
+    if request.state is PreviewState.PENDING and request.created_at < get_now() - PREVIEW_TIMEOUT:
+        message = f"no worker built the preview in {PREVIEW_TIMEOUT.total_seconds():.0f} seconds"
+        error = ErrorResponse(code="preview_timeout", message=message)
+        return PreviewRequestPublic(
+            id=request.id, state=PreviewState.FAILED, preview=None, error=error
+        )
+    return PreviewRequestPublic.model_validate(request)
 
 
 async def start_import(

@@ -19,6 +19,7 @@ TABLE_NAMES = {
     "note_id": "gear_note",
     "parent_case_id": "item",
     "parent_id": "shoot",
+    "preview_id": "preview_request",
     "run_id": "checklist_run",
     "target_id": "shoot",
     "template_id": "checklist_template",

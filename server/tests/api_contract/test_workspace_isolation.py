@@ -42,7 +42,8 @@ async def seed_workspace(app, context):
     await admin.post("/invitations", {"email": f"{uuid4().hex}@crew.example", "sendMail": False})
     photo_path = f"/items/{demo.get_item_id('C-0007')}/photo"
     item = await admin.send("PUT", photo_path, files={"file": ("photo.jpg", build_jpeg())})
-    await admin.send("POST", "/imports", files={"file": ("gear.csv", b"Name,Tag\nTripod,T-1\n")})
+    upload = await admin.send("POST", "/imports", files={"file": ("gear.csv", b"Name\nTripod\n")})
+    await admin.post(f"/imports/{upload['id']}/previews", {})
     workspace_id = (await admin.get("/me"))["workspaceId"]
 
     # Frees the demo's addresses for the next company.

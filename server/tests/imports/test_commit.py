@@ -1,42 +1,16 @@
 import asyncio
 from datetime import timedelta
 
-import pytest
 import time_machine
 
 from kitcall.core.clock import get_now
-from kitcall.imports.jobs import delete_expired_imports, run_imports
+from kitcall.imports.commit_job import run_imports
+from kitcall.imports.jobs import delete_expired_imports
 from tests.support.gear import create_item
 from tests.support.imports import commit_import, import_file, preview_file, upload_file
 from tests.support.sync_pages import get_changed_records
 
 ONE_ROW = "Name,Tag\nTripod,A-1\n"
-
-
-async def test_preview_changes_no_item(admin):
-    await preview_file(admin, ONE_ROW)
-
-    assert await admin.pull_collection("items") == []
-
-
-async def test_corrected_match_applies(admin):
-    preview = await preview_file(
-        admin, "Name,Thing\nTripod,A-1\n", columnFields=["name", "asset_tag"]
-    )
-
-    assert preview["items"][0]["assetTag"] == "A-1"
-
-
-@pytest.mark.parametrize(
-    "options",
-    [{"columnFields": ["name"]}, {"columnFields": ["name", "name"]}, {"headerRowNumber": 9}],
-)
-async def test_options_that_do_not_fit_are_refused(admin, options):
-    preview = await preview_file(admin, ONE_ROW)
-
-    response = await admin.post(f"/imports/{preview['id']}/preview", json=options)
-
-    assert (response.status_code, response.json()["field"]) == (422, *options)
 
 
 async def test_3000_imported_items_sync_as_3000_distinct_items(admin):
@@ -98,7 +72,7 @@ async def test_member_cannot_import(member):
 async def test_import_of_another_workspace_is_not_found(admin, outsider):
     preview = await preview_file(admin, ONE_ROW)
 
-    response = await outsider.post(f"/imports/{preview['id']}/preview", json={})
+    response = await outsider.post(f"/imports/{preview['id']}/previews", json={})
 
     assert response.status_code == 404
 

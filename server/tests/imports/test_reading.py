@@ -8,6 +8,7 @@ from tests.support.imports import (
     import_items,
     list_problems,
     preview_file,
+    run_preview,
     upload_file,
 )
 
@@ -53,9 +54,11 @@ async def test_variant_reads_like_clean_file(admin, content):
 
 
 async def test_chosen_encoding_decodes_file(admin):
-    response = await upload_file(admin, "Name\nSvětlo\n".encode("cp1250"), encoding="cp1250")
+    content = "Name\nSvětlo\n".encode("cp1250")
 
-    assert response.json()["items"][0]["name"] == "Světlo"
+    preview = await preview_file(admin, content, form={"encoding": "cp1250"})
+
+    assert preview["items"][0]["name"] == "Světlo"
 
 
 async def test_repeated_header_uses_column_with_values(admin):
@@ -109,9 +112,9 @@ async def test_workbook_opens_sheet_with_gear(admin):
 async def test_workbook_opens_chosen_sheet(admin):
     content = build_workbook({"Grip": [["Name"], ["Tripod"]], "Sound": [["Name"], ["Boom"]]})
 
-    response = await upload_file(admin, content, sheetName="Sound")
+    preview = await preview_file(admin, content, form={"sheetName": "Sound"})
 
-    assert response.json()["items"][0]["name"] == "Boom"
+    assert preview["items"][0]["name"] == "Boom"
 
 
 @pytest.mark.parametrize(
@@ -125,10 +128,15 @@ async def test_workbook_opens_chosen_sheet(admin):
         pytest.param(b'Name\n"Tripod\nSlate\n', "malformed_csv", id="open quote"),
         pytest.param(b"Name" + b",x" * 200, "too_many_columns", id="columns"),
         pytest.param(b"Name\n" + b"Tripod\n" * 50_001, "too_many_rows", id="rows"),
-        pytest.param(b"x" * (20 * 1024 * 1024 + 1), "file_too_large", id="bytes"),
     ],
 )
 async def test_unusable_file_is_refused(admin, content, code):
-    response = await upload_file(admin, content)
+    request = await run_preview(admin, content)
 
-    assert (response.is_client_error, response.json()["code"]) == (True, code)
+    assert (request["state"], request["error"]["code"]) == ("failed", code)
+
+
+async def test_file_over_20_megabytes_is_refused(admin):
+    response = await upload_file(admin, b"x" * (20 * 1024 * 1024 + 1))
+
+    assert (response.status_code, response.json()["code"]) == (413, "file_too_large")

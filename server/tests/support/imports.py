@@ -1,8 +1,10 @@
+import asyncio
 import io
 
 import openpyxl
 
-from kitcall.imports.jobs import run_imports
+from kitcall.imports.commit_job import run_imports
+from kitcall.imports.preview_job import build_import_previews
 from tests.support.clients import read_json
 
 
@@ -26,11 +28,31 @@ async def upload_file(client, content, **form):
     return await client.post("/imports", files={"file": ("gear.csv", data)}, data=form)
 
 
+async def request_preview(client, import_id, **options):
+    """Return the path of a new preview request."""
+    path = f"/imports/{import_id}/previews"
+    return f"{path}/{(await client.post_json(path, options))['id']}"
+
+
+async def run_preview(client, content, *, form=None, **options):
+    """Upload `content`, run the preview job, and return the finished request."""
+    record = read_json(await upload_file(client, content, **(form or {})))
+    path = await request_preview(client, record["id"], **options)
+    await build_import_previews(client.target.state.context)
+    return await wait_until_answered(client, path)
+
+
+async def wait_until_answered(client, path):
+    """A context that runs its own jobs may have claimed the request."""
+    while (request := await client.get_json(path))["state"] == "pending":  # noqa: ASYNC110
+        await asyncio.sleep(0.01)
+    return request
+
+
 async def preview_file(client, content, **options):
-    preview = read_json(await upload_file(client, content))
-    if not options:
-        return preview
-    return await client.post_json(f"/imports/{preview['id']}/preview", options)
+    request = await run_preview(client, content, **options)
+    assert request["state"] == "succeeded", request
+    return request["preview"]
 
 
 async def commit_import(client, preview, **options):

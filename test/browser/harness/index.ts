@@ -8,7 +8,7 @@ import {type Account, inviteMember, signUp} from './accounts';
 import {type Inbox, startInbox} from './inbox';
 
 export {type Account, generateEmail, PASSWORD} from './accounts';
-export {fillField, pressButton, readText} from './pageActions';
+export {downloadBytes, fillField, pressButton, readText} from './pageActions';
 
 const TEST_TIMEOUT_MS = 120_000;
 const ACTION_TIMEOUT_MS = 20_000;

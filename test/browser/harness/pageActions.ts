@@ -1,3 +1,4 @@
+import {readFile} from 'node:fs/promises';
 import type {Locator, Page} from 'playwright-core';
 
 export function fillField(
@@ -18,4 +19,15 @@ export function pressButton(
 /** Waits for the element, and returns its visible text with single spaces. */
 export async function readText(locator: Locator): Promise<string> {
   return (await locator.innerText()).replace(/\s+/g, ' ').trim();
+}
+
+export async function downloadBytes(
+  page: Page,
+  click: () => Promise<void>,
+): Promise<Buffer> {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    click(),
+  ]);
+  return readFile(await download.path());
 }

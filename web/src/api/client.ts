@@ -2,7 +2,9 @@ import {createApiClient} from '../../../src/services/apiClient';
 import type {Page} from '../../../src/services/types';
 import {endSession, getToken} from './session';
 
-const MAX_PAGE_SIZE = 500;
+export const MAX_PAGE_SIZE = 500;
+// A large file takes longer than the client's default allows.
+export const FILE_TIMEOUT_MS = 300_000;
 
 /** Calls the API as the signed-in member. */
 export const api = createApiClient(window.location.origin, {

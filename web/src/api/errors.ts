@@ -1,4 +1,5 @@
 import {ApiError} from '../../../src/services/ApiError';
+import type {Schemas} from '../../../src/services/types';
 
 const MESSAGES: Record<string, string> = {
   admin_required: 'Only an admin can do this.',
@@ -18,9 +19,24 @@ const MESSAGES: Record<string, string> = {
   too_many_attempts: 'Too many attempts. Try again later.',
 };
 
-/** Returns `error` if a request caused it. */
-export function getApiError(error: unknown): ApiError | undefined {
-  return error instanceof ApiError ? error : undefined;
+/** The failure of work that a request left to the server's worker. */
+export class JobError extends Error {
+  readonly code: string;
+  readonly field: string | undefined;
+
+  constructor({code, message, field}: Schemas['ErrorResponse']) {
+    super(message);
+    this.name = 'JobError';
+    this.code = code;
+    this.field = field ?? undefined;
+  }
+}
+
+/** Returns `error` if a request or its job caused it. */
+export function getApiError(error: unknown): ApiError | JobError | undefined {
+  return error instanceof ApiError || error instanceof JobError
+    ? error
+    : undefined;
 }
 
 /** `messages` adds the texts, by error code, that only one page needs. */

@@ -2,6 +2,7 @@ import type {Query} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 import {RealtimeConnection} from '../../../src/services/RealtimeConnection';
 import {coalesceRuns} from '../../../src/utils/coalesceRuns';
+import {delay} from '../utils/delay';
 import {queryClient} from './queryClient';
 import {getToken} from './session';
 
@@ -28,7 +29,7 @@ const refreshQueries = coalesceRuns(async () => {
     {cancelRefetch: false},
   );
   await queryClient.invalidateQueries({predicate: isLiveQuery});
-  await new Promise(resolve => setTimeout(resolve, MIN_REFRESH_INTERVAL_MS));
+  await delay(MIN_REFRESH_INTERVAL_MS);
 });
 
 export type ConnectionState = 'connecting' | 'live' | 'offline';

@@ -89,9 +89,7 @@ select:enabled {
   cursor: pointer;
 }
 
-input[type='checkbox'],
-input[type='radio'],
-progress {
+input[type='checkbox'] {
   accent-color: var(--accent);
 }
 

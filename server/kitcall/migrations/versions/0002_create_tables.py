@@ -348,6 +348,25 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("file_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column(
+            "encoding",
+            sa.Enum(
+                "utf_8",
+                "utf_16_le",
+                "cp1252",
+                "mac_roman",
+                "cp850",
+                "cp1250",
+                "cp1251",
+                "cp932",
+                "gb18030",
+                name="textencoding",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("sheet_name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column(
             "state",
             sa.Enum(
                 "uploaded",
@@ -384,6 +403,54 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_inventory_import_state_created_at"),
         "inventory_import",
+        ["state", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "preview_request",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("import_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending", "succeeded", "failed", name="previewstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column(
+            "options",
+            sa.JSON().with_variant(postgresql.JSONB(astext_type=sa.Text()), "postgresql"),
+            nullable=False,
+        ),
+        sa.Column(
+            "preview",
+            sa.JSON().with_variant(postgresql.JSONB(astext_type=sa.Text()), "postgresql"),
+            nullable=True,
+        ),
+        sa.Column(
+            "error",
+            sa.JSON().with_variant(postgresql.JSONB(astext_type=sa.Text()), "postgresql"),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "import_id"],
+            ["inventory_import.workspace_id", "inventory_import.id"],
+            name=op.f("fk_preview_request_workspace_id_import_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspace.id"],
+            name=op.f("fk_preview_request_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_preview_request")),
+    )
+    op.create_index(
+        op.f("ix_preview_request_state_created_at"),
+        "preview_request",
         ["state", "created_at"],
         unique=False,
     )
@@ -1301,6 +1368,8 @@ def downgrade() -> None:
     op.drop_table("item")
     op.drop_index(op.f("ix_invitation_workspace_id_email"), table_name="invitation")
     op.drop_table("invitation")
+    op.drop_index(op.f("ix_preview_request_state_created_at"), table_name="preview_request")
+    op.drop_table("preview_request")
     op.drop_index(op.f("ix_inventory_import_state_created_at"), table_name="inventory_import")
     op.drop_table("inventory_import")
     op.drop_index(op.f("ix_gear_note_workspace_id_item_id_created_at_id"), table_name="gear_note")

@@ -3,11 +3,11 @@ import type {Schemas} from '../../../../src/services/types';
 import type {Tone} from '../../../../src/theme/colors';
 import {useProfile} from '../../api/profile';
 import {Avatar, Identity} from '../../components/Identity';
+import {ItemThumbnail} from '../../components/ItemThumbnail';
 import {Pill} from '../../components/Pill';
 import {Table} from '../../components/Table';
 import {formatDateTime} from '../../utils/format';
 import styles from './Board.module.css';
-import {ItemThumbnail} from './ItemThumbnail';
 import {STATUS_LABELS} from './useBoardFilters';
 
 type Row = Schemas['BoardRow'];

@@ -4,17 +4,17 @@ import {useState} from 'react';
 import {useNavigate, useSearchParams} from 'react-router';
 import {MAX_LABEL_COUNT} from '../../../../src/domain/labels';
 import {getErrorMessage} from '../../api/errors';
+import {buildItemsQuery, fetchMatchingIds} from '../../api/labels';
 import {Button} from '../../components/Button';
 import {ActionRow, Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {Identity} from '../../components/Identity';
 import {Input} from '../../components/Input';
+import {ItemThumbnail} from '../../components/ItemThumbnail';
 import {Notice} from '../../components/Notice';
 import {Pill} from '../../components/Pill';
 import {QueryContent} from '../../components/QueryContent';
 import {formatCount} from '../../utils/format';
-import {ItemThumbnail} from '../board/ItemThumbnail';
-import {buildItemsQuery, fetchMatchingIds} from './api';
 import styles from './Labels.module.css';
 
 interface LabelItemsCardProps {

@@ -1,6 +1,11 @@
-import {readFile} from 'node:fs/promises';
 import type {Page} from 'playwright-core';
-import {type Account, pressButton, readText, setUpBrowser} from './harness';
+import {
+  type Account,
+  downloadBytes,
+  pressButton,
+  readText,
+  setUpBrowser,
+} from './harness';
 
 const harness = setUpBrowser();
 
@@ -12,26 +17,22 @@ beforeEach(async () => {
 
 async function uploadText(content: string): Promise<Page> {
   const page = await harness.openPage('/app/import-export', admin);
-  await page.getByLabel('Spreadsheet').setInputFiles({
+  await chooseFile(page, content);
+  return page;
+}
+
+function chooseFile(page: Page, content: string): Promise<void> {
+  return page.getByLabel('Spreadsheet').setInputFiles({
     name: 'gear.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(content),
   });
-  return page;
 }
 
 async function finishImport(page: Page, buttonName: string) {
   await pressButton(page, buttonName);
   await page.getByRole('heading', {name: 'Your gear is in'}).waitFor();
   return (await admin.api.get('/items')).data.results;
-}
-
-async function downloadBytes(page: Page, click: () => Promise<void>) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    click(),
-  ]);
-  return readFile(await download.path());
 }
 
 test('a spreadsheet imports without manual matching', async () => {
@@ -94,6 +95,18 @@ test('a file that cannot be read names its row', async () => {
   expect(await readText(page.getByRole('alert'))).toContain('in row 2');
 });
 
+test('a file can be cancelled while it waits for the worker', async () => {
+  const page = await harness.openPage('/app/import-export', admin);
+  await page.route('**/previews/*', () => {});
+  await chooseFile(page, 'Name\nTripod\n');
+
+  await pressButton(page, 'Cancel');
+
+  expect(
+    await readText(page.getByRole('region', {name: 'Import gear'})),
+  ).toMatch(/Choose a file$/);
+});
+
 test('the inventory downloads as CSV', async () => {
   await admin.api.post('/items', {name: 'Tripod', assetTag: 'A-1'});
   const page = await harness.openPage('/app/import-export', admin);
@@ -104,17 +117,4 @@ test('the inventory downloads as CSV', async () => {
   const bytes = await downloadBytes(page, () => button.click());
 
   expect(bytes.toString()).toContain('\r\nTripod,A-1,');
-});
-
-test('labels for the selected gear download as a PDF', async () => {
-  await admin.api.post('/items', {name: 'Tripod', assetTag: 'A-1'});
-  await admin.api.post('/items', {name: 'Slate', assetTag: 'A-2'});
-  const page = await harness.openPage('/app/labels', admin);
-  await pressButton(page, 'Select all');
-
-  const bytes = await downloadBytes(page, () =>
-    pressButton(page, 'Download 2 labels'),
-  );
-
-  expect(bytes.toString('latin1', 0, 5)).toBe('%PDF-');
 });

@@ -1,36 +1,29 @@
-import type {UseMutationResult} from '@tanstack/react-query';
 import {FileSpreadsheet, Upload as UploadIcon} from 'lucide-react';
 import {useRef, useState} from 'react';
-import type {Schemas} from '../../../../src/services/types';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {Notice} from '../../components/Notice';
-import type {Upload} from './api';
+import {ProgressBar} from '../../components/ProgressBar';
 import styles from './Import.module.css';
-import {getImportErrorMessage} from './importTexts';
+import {FILE_TOO_LARGE_MESSAGE, getImportErrorMessage} from './importTexts';
+import type {Uploader} from './useUploader';
 
 const MAX_FILE_BYTES = 20 * 1024 * 1024;
 
-export type Uploading = UseMutationResult<
-  Schemas['ImportPreview'],
-  Error,
-  Upload
->;
-
-export function UploadCard({uploading}: {uploading: Uploading}) {
+export function UploadCard({uploader}: {uploader: Uploader}) {
   const inputRef = useRef<HTMLInputElement>(null);
   const [isDraggedOver, setIsDraggedOver] = useState(false);
   const [isTooLarge, setIsTooLarge] = useState(false);
 
   function acceptFile(file: File | undefined) {
-    if (!file || uploading.isPending) {
+    if (!file) {
       return;
     }
-    uploading.reset();
+    uploader.reset();
     setIsTooLarge(file.size > MAX_FILE_BYTES);
     if (file.size <= MAX_FILE_BYTES) {
-      uploading.mutate({file});
+      uploader.send({file});
     }
   }
 
@@ -51,17 +44,26 @@ export function UploadCard({uploading}: {uploading: Uploading}) {
           setIsDraggedOver(false);
           acceptFile(event.dataTransfer.files[0]);
         }}>
-        <EmptyState
-          icon={FileSpreadsheet}
-          title="Drop a CSV or XLSX file here"
-          hint="Up to 20 MB and 50,000 rows. A column of names is enough.">
-          <Button
-            icon={UploadIcon}
-            isLoading={uploading.isPending}
-            onClick={() => inputRef.current?.click()}>
-            {uploading.isPending ? 'Reading the file' : 'Choose a file'}
-          </Button>
-        </EmptyState>
+        {uploader.pendingUpload ? (
+          <EmptyState
+            icon={FileSpreadsheet}
+            title={`Reading ${uploader.pendingUpload.file.name}`}
+            hint="A large file can take a minute. Nothing changes yet.">
+            <ProgressBar label="Reading the file" />
+            <Button variant="secondary" onClick={uploader.reset}>
+              Cancel
+            </Button>
+          </EmptyState>
+        ) : (
+          <EmptyState
+            icon={FileSpreadsheet}
+            title="Drop a CSV or XLSX file here"
+            hint="Up to 20 MB and 50,000 rows. A column of names is enough.">
+            <Button icon={UploadIcon} onClick={() => inputRef.current?.click()}>
+              Choose a file
+            </Button>
+          </EmptyState>
+        )}
         <input
           ref={inputRef}
           type="file"
@@ -75,13 +77,9 @@ export function UploadCard({uploading}: {uploading: Uploading}) {
           }}
         />
       </div>
-      {isTooLarge && (
-        <Notice tone="danger">
-          This file is over 20 MB. Split it into smaller files.
-        </Notice>
-      )}
-      {uploading.isError && (
-        <Notice tone="danger">{getImportErrorMessage(uploading.error)}</Notice>
+      {isTooLarge && <Notice tone="danger">{FILE_TOO_LARGE_MESSAGE}</Notice>}
+      {uploader.error && (
+        <Notice tone="danger">{getImportErrorMessage(uploader.error)}</Notice>
       )}
     </Card>
   );

@@ -2,34 +2,32 @@ import {useMutation, useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 import type {Schemas} from '../../../../src/services/types';
 import {getApiError} from '../../api/errors';
+import {buildPreviewQuery, startImport} from '../../api/imports';
 import {Button} from '../../components/Button';
 import {ActionRow} from '../../components/Card';
 import {Notice} from '../../components/Notice';
 import {formatQuantity} from '../../utils/format';
-import {buildPreviewQuery, startImport, type Upload} from './api';
 import {ColumnsCard} from './ColumnsCard';
 import {FileCard} from './FileCard';
 import styles from './Import.module.css';
 import {getImportErrorMessage} from './importTexts';
 import {PreviewCard} from './PreviewCard';
 import {QuestionsCard} from './QuestionsCard';
-import type {Uploading} from './UploadCard';
+import type {Draft, Uploader} from './useUploader';
 
 type Preview = Schemas['ImportPreview'];
 type Options = Schemas['ImportOptions'];
 
 interface ImportReviewProps {
-  upload: Upload;
-  firstPreview: Preview;
-  uploading: Uploading;
+  draft: Draft;
+  uploader: Uploader;
   onStarted(): void;
   onCancel(): void;
 }
 
 export function ImportReview({
-  upload,
-  firstPreview,
-  uploading,
+  draft: {upload, preview: firstPreview},
+  uploader,
   onStarted,
   onCancel,
 }: ImportReviewProps) {
@@ -40,7 +38,7 @@ export function ImportReview({
   if (query.data && query.data !== preview) {
     setPreview(query.data);
   }
-  const starting = useMutation({
+  const startMutation = useMutation({
     mutationFn: () => startImport(preview.id, options),
     onSuccess: onStarted,
     onError: error => {
@@ -53,19 +51,19 @@ export function ImportReview({
 
   const changeOptions = (changes: Options) =>
     setOptions({...options, ...changes});
-  const error = query.error ?? uploading.error ?? starting.error;
-  const isLoading = query.isFetching || uploading.isPending;
-  const obstacle = describeObstacle(preview);
+  const error = query.error ?? uploader.error ?? startMutation.error;
+  const isLoading = query.isFetching || Boolean(uploader.pendingUpload);
+  const blockingReason = getBlockingReason(preview);
   const {createdCount, updatedCount} = preview.counts;
 
   return (
     <div className={styles.review}>
       <FileCard
         preview={preview}
-        upload={upload}
+        upload={uploader.pendingUpload ?? upload}
         headerRowNumber={options.headerRowNumber ?? preview.headerRowNumber}
         onChangeHeaderRow={headerRowNumber => setOptions({headerRowNumber})}
-        onChangeUpload={changes => uploading.mutate({...upload, ...changes})}
+        onChangeUpload={changes => uploader.send({...upload, ...changes})}
       />
       <QuestionsCard
         preview={preview}
@@ -88,7 +86,8 @@ export function ImportReview({
           <p role="status">
             {isLoading
               ? 'Updating the preview…'
-              : (obstacle ?? 'Everything is saved together, or nothing is.')}
+              : (blockingReason ??
+                'Everything is saved together, or nothing is.')}
           </p>
           <ActionRow>
             {query.isError && (
@@ -100,9 +99,9 @@ export function ImportReview({
               Cancel
             </Button>
             <Button
-              disabled={isLoading || query.isError || Boolean(obstacle)}
-              isLoading={starting.isPending}
-              onClick={() => starting.mutate()}>
+              disabled={isLoading || query.isError || Boolean(blockingReason)}
+              isLoading={startMutation.isPending}
+              onClick={() => startMutation.mutate()}>
               Import {formatQuantity(createdCount + updatedCount, 'item')}
             </Button>
           </ActionRow>
@@ -113,7 +112,7 @@ export function ImportReview({
 }
 
 /** Returns what keeps the import from starting, if anything does. */
-function describeObstacle({columns, questions, counts}: Preview) {
+function getBlockingReason({columns, questions, counts}: Preview) {
   const fields = columns.map(column => column.field);
   if (!fields.includes('name') && !fields.includes('model')) {
     return 'Choose the column that holds the items’ names.';

@@ -45,13 +45,20 @@ export const ENCODING_LABELS: Record<Schemas['TextEncoding'], string> = {
   gb18030: 'Chinese',
 };
 
+export const FILE_TOO_LARGE_MESSAGE =
+  'This file is over 20 MB. Split it into smaller files.';
+
 const ERROR_MESSAGES = {
-  body_too_large: 'This file is over 20 MB. Split it into smaller files.',
+  body_too_large: FILE_TOO_LARGE_MESSAGE,
   empty_file: 'This file has no rows.',
   file_too_large: 'This file is too large. Split it into files under 20 MB.',
   import_expired: 'This upload has expired. Choose the file again.',
   invalid_input: 'The file doesn’t have that row or sheet.',
   not_found: 'This upload has expired. Choose the file again.',
+  preview_failed:
+    'Kitcall couldn’t read this file. Save it as a new XLSX file and try again.',
+  preview_timeout:
+    'The server didn’t get to this file in time. Try again, and tell whoever runs your server if it keeps happening.',
   too_many_columns: 'This file has over 200 columns. Remove the spare ones.',
   too_many_rows: 'This file has over 50,000 rows. Split it into smaller files.',
   too_many_units:

@@ -1,12 +1,12 @@
 import {useMutation} from '@tanstack/react-query';
 import {Download, History, type LucideIcon, Package} from 'lucide-react';
 import type {Schemas} from '../../../../src/services/types';
+import {downloadFile} from '../../api/downloads';
 import {getErrorMessage} from '../../api/errors';
 import {Button} from '../../components/Button';
 import {ActionRow, Card} from '../../components/Card';
 import {Identity, Thumbnail} from '../../components/Identity';
 import {Notice} from '../../components/Notice';
-import {downloadFile} from './api';
 import styles from './Import.module.css';
 
 const FORMATS: Schemas['SpreadsheetFormat'][] = ['xlsx', 'csv'];

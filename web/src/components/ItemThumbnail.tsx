@@ -15,11 +15,11 @@ import {
   Video,
 } from 'lucide-react';
 import type {ReactNode} from 'react';
-import {getItemKind, type ItemKind} from '../../../../src/domain/itemKinds';
-import type {Schemas} from '../../../../src/services/types';
-import {buildThumbnailQuery} from '../../api/board';
-import {Thumbnail} from '../../components/Identity';
-import {useObjectUrl} from '../../utils/useObjectUrl';
+import {getItemKind, type ItemKind} from '../../../src/domain/itemKinds';
+import type {Schemas} from '../../../src/services/types';
+import {buildThumbnailQuery} from '../api/board';
+import {useObjectUrl} from '../utils/useObjectUrl';
+import {Thumbnail} from './Identity';
 
 const ICONS: Record<ItemKind, LucideIcon> = {
   lens: Aperture,

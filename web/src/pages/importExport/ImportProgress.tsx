@@ -2,14 +2,14 @@ import {useQuery} from '@tanstack/react-query';
 import {CircleCheck, FileSpreadsheet, TriangleAlert} from 'lucide-react';
 import {useNavigate} from 'react-router';
 import type {Schemas} from '../../../../src/services/types';
+import {buildImportQuery} from '../../api/imports';
 import {Button} from '../../components/Button';
 import {ActionRow, Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {Notice} from '../../components/Notice';
+import {ProgressBar} from '../../components/ProgressBar';
 import {QueryContent} from '../../components/QueryContent';
 import {formatQuantity} from '../../utils/format';
-import {buildImportQuery} from './api';
-import styles from './Import.module.css';
 import {ImportCounts} from './ImportCounts';
 import {getImportErrorMessage} from './importTexts';
 
@@ -38,11 +38,9 @@ export function ImportProgress({
                 icon={FileSpreadsheet}
                 title={`Importing ${fileName}`}
                 hint="You can leave this page. The gear appears on every phone when it’s done.">
-                <progress
-                  className={styles.progress}
-                  aria-label="Import progress"
-                  max={100}
-                  value={progressPercent}
+                <ProgressBar
+                  label="Import progress"
+                  percent={progressPercent}
                 />
               </EmptyState>
             );

@@ -10,6 +10,7 @@ import {
   type LabelLayout,
 } from '../../../../src/domain/labels';
 import type {Schemas} from '../../../../src/services/types';
+import {downloadFile} from '../../api/downloads';
 import {getErrorMessage} from '../../api/errors';
 import {useProfile} from '../../api/profile';
 import {Button} from '../../components/Button';
@@ -17,7 +18,6 @@ import {Card} from '../../components/Card';
 import {Select} from '../../components/Input';
 import {Notice} from '../../components/Notice';
 import {formatQuantity} from '../../utils/format';
-import {downloadFile} from './api';
 import styles from './Labels.module.css';
 
 interface LabelSheetCardProps {

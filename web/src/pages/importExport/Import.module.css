@@ -140,26 +140,3 @@ tr .lastColumn {
     color: var(--muted-text);
   }
 }
-
-.progress {
-  overflow: hidden;
-  width: min(100%, 360px);
-  height: 10px;
-  border: 0;
-  border-radius: var(--radii-round);
-  background: var(--border);
-  appearance: none;
-
-  &::-webkit-progress-bar {
-    background: none;
-  }
-
-  &::-webkit-progress-value {
-    background: var(--accent);
-    transition: inline-size 0.3s;
-  }
-
-  &::-moz-progress-bar {
-    background: var(--accent);
-  }
-}

@@ -1,10 +1,10 @@
 import {FileSpreadsheet} from 'lucide-react';
 import type {Schemas} from '../../../../src/services/types';
+import type {Upload} from '../../api/imports';
 import {ActionRow, Card} from '../../components/Card';
 import {Identity, Thumbnail} from '../../components/Identity';
 import {Select} from '../../components/Input';
 import {formatQuantity} from '../../utils/format';
-import type {Upload} from './api';
 import styles from './Import.module.css';
 import {ENCODING_LABELS} from './importTexts';
 
@@ -52,7 +52,7 @@ export function FileCard({
             <Select
               isCompact
               aria-label="Sheet"
-              value={preview.sheetName ?? ''}
+              value={upload.sheetName ?? preview.sheetName ?? ''}
               onChange={({target}) =>
                 onChangeUpload({sheetName: target.value})
               }>

@@ -1,32 +1,20 @@
-import {useMutation} from '@tanstack/react-query';
-import {useState} from 'react';
 import {useSearchParams} from 'react-router';
-import type {Schemas} from '../../../../src/services/types';
 import {Page} from '../../components/Page';
-import {type Upload, uploadFile} from './api';
 import {ExportCard} from './ExportCard';
 import {ImportProgress} from './ImportProgress';
 import {ImportReview} from './ImportReview';
 import {UploadCard} from './UploadCard';
-
-interface Draft {
-  upload: Upload;
-  preview: Schemas['ImportPreview'];
-}
+import {useUploader} from './useUploader';
 
 export function ImportExportPage() {
   // A started import is in the URL, so that its progress survives a reload.
   const [params, setParams] = useSearchParams();
   const startedId = params.get('import');
-  const [draft, setDraft] = useState<Draft>();
-  const uploading = useMutation({
-    mutationFn: uploadFile,
-    onSuccess: (preview, upload) => setDraft({upload, preview}),
-  });
+  const uploader = useUploader();
+  const {draft} = uploader;
 
   function startOver() {
-    setDraft(undefined);
-    uploading.reset();
+    uploader.reset();
     setParams({});
   }
 
@@ -46,9 +34,8 @@ export function ImportExportPage() {
         <div hidden={Boolean(startedId)}>
           <ImportReview
             key={draft.preview.id}
-            upload={draft.upload}
-            firstPreview={draft.preview}
-            uploading={uploading}
+            draft={draft}
+            uploader={uploader}
             onStarted={() => setParams({import: draft.preview.id})}
             onCancel={startOver}
           />
@@ -56,7 +43,7 @@ export function ImportExportPage() {
       )}
       {!startedId && !draft && (
         <>
-          <UploadCard uploading={uploading} />
+          <UploadCard uploader={uploader} />
           <ExportCard />
         </>
       )}
