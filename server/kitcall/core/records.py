@@ -1,4 +1,4 @@
-from collections.abc import Collection, Iterator, Sequence
+from collections.abc import Collection
 from typing import TypeVar
 from uuid import UUID
 
@@ -9,16 +9,6 @@ from kitcall.core.errors import NotFoundError
 from kitcall.core.models import WorkspaceRecord
 
 RecordT = TypeVar("RecordT", bound=WorkspaceRecord)
-ValueT = TypeVar("ValueT")
-
-# PostgreSQL accepts 65,535 bound parameters in one statement.
-MAX_BATCH_SIZE = 10_000
-
-
-def split_into_batches(values: Sequence[ValueT]) -> Iterator[Sequence[ValueT]]:
-    """Yield slices of `values` that each fit in one IN list."""
-    for start_index in range(0, len(values), MAX_BATCH_SIZE):
-        yield values[start_index : start_index + MAX_BATCH_SIZE]
 
 
 async def get_record(

@@ -10,11 +10,12 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Row, inspect, select
+from sqlalchemy import ColumnElement, Row, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kitcall.accounts.models import Member, Workspace
 from kitcall.checkouts.models import Checkout, CheckoutLine
+from kitcall.core.rows import get_table
 from kitcall.crew.models import OutsideCrew
 from kitcall.exports.spreadsheets import SpreadsheetRow
 from kitcall.items.models import Item
@@ -22,8 +23,7 @@ from kitcall.shoots.models import Shoot
 
 BATCH_SIZE = 1000
 ITEM, CHECKOUT, LINE, MEMBER, CREW, SHOOT = (
-    inspect(model, raiseerr=True).columns
-    for model in (Item, Checkout, CheckoutLine, Member, OutsideCrew, Shoot)
+    get_table(model).c for model in (Item, Checkout, CheckoutLine, Member, OutsideCrew, Shoot)
 )
 HISTORY_HEADERS = [
     *("Checked out at", "Item", "Asset tag", "Holder", "Holder type", "Shoot", "Due back"),

@@ -2,7 +2,6 @@
 
 import csv
 import io
-import re
 from asyncio import to_thread
 from collections.abc import AsyncIterable, Iterable, Iterator, Sequence
 from datetime import datetime
@@ -14,14 +13,13 @@ from typing import IO, Any
 import xlsxwriter  # type: ignore[import-untyped]
 from fastapi.responses import StreamingResponse
 
-from kitcall.pdf.responses import build_content_disposition
+from kitcall.core.downloads import build_download_headers
+from kitcall.exports.formulas import escape_formula
 
 # A datetime is aware, and already in the time zone that the reader expects.
 CellValue = str | int | Decimal | datetime | None
 SpreadsheetRow = Sequence[CellValue]
 
-# Leading apostrophes count too, so that unescape_formula restores every text exactly.
-FORMULA_START = re.compile(r"'*[=+\-@\t\r\n\uff1d\uff0b\uff0d\uff20]")
 MAX_WORKSHEET_ROW_COUNT = 1_048_576
 COLUMN_WIDTH = 20
 CHUNK_BYTES = 256 * 1024
@@ -41,14 +39,6 @@ MEDIA_TYPES = {
 def describe_responses(*formats: SpreadsheetFormat) -> dict[int | str, dict[str, Any]]:
     """Return a route's `responses`, so that the OpenAPI file names the media types."""
     return {200: {"content": {MEDIA_TYPES[format_]: {} for format_ in formats}}}
-
-
-def escape_formula(text: str) -> str:
-    return f"'{text}" if FORMULA_START.match(text) else text
-
-
-def unescape_formula(text: str) -> str:
-    return text[1:] if text.startswith("'") and FORMULA_START.match(text) else text
 
 
 class CsvWriter:
@@ -131,10 +121,7 @@ async def build_spreadsheet_response(
     return StreamingResponse(
         read_and_close(output),
         media_type=MEDIA_TYPES[spreadsheet_format],
-        headers={
-            "Content-Disposition": build_content_disposition(file_stem, spreadsheet_format),
-            "Cache-Control": "no-store",
-        },
+        headers=build_download_headers(file_stem, spreadsheet_format),
     )
 
 

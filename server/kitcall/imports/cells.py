@@ -5,7 +5,7 @@ from datetime import datetime
 from decimal import ROUND_HALF_UP, Decimal
 
 from kitcall.core.fields import CENT
-from kitcall.exports.spreadsheets import unescape_formula
+from kitcall.exports.formulas import unescape_formula
 from kitcall.imports.columns import ColumnIndexes
 from kitcall.imports.currencies import is_currency, is_workspace_currency
 from kitcall.imports.dates import parse_date

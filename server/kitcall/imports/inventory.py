@@ -5,12 +5,13 @@ from dataclasses import dataclass, field
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, bindparam, inspect, select
+from sqlalchemy import ColumnElement, Row, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kitcall.accounts.models import Member
 from kitcall.core.id_arrays import IdArray, IsAnyOf
+from kitcall.core.rows import get_table
 from kitcall.core.text import fold_text
 from kitcall.crew.models import OutsideCrew
 from kitcall.imports.rows import ImportRow
@@ -23,12 +24,12 @@ from kitcall.notes.models import GearNote
 GENERATED_TAG_PREFIX = "KC-"
 # PostgreSQL accepts 65,535 bound parameters in one statement.
 MAX_IN_LIST_LENGTH = 10_000
-ITEM = inspect(Item, raiseerr=True).columns
-CODE = inspect(ItemCode, raiseerr=True).columns
-NOTE = inspect(GearNote, raiseerr=True).columns
-KIT = inspect(Kit, raiseerr=True).columns
-CREW = inspect(OutsideCrew, raiseerr=True).columns
-MEMBER = inspect(Member, raiseerr=True).columns
+ITEM = get_table(Item).c
+CODE = get_table(ItemCode).c
+NOTE = get_table(GearNote).c
+KIT = get_table(Kit).c
+CREW = get_table(OutsideCrew).c
+MEMBER = get_table(Member).c
 LOADED_COLUMNS = [ITEM[name] for name in ("id", "status", "holder_id", *COLUMN_NAMES)]
 
 # A row with LOADED_COLUMNS.
@@ -84,10 +85,8 @@ class InventoryLoader:
     inventory: Inventory = field(default_factory=Inventory)
 
     async def fetch_rows(self, columns: Columns, *conditions: ColumnElement[Any]) -> Rows:
-        is_in_workspace = columns[0].table.c.workspace_id == self.workspace_id
-        return (
-            await self.connection.execute(select(*columns).where(is_in_workspace, *conditions))
-        ).all()
+        statement = select(*columns).where(columns[0].table.c.workspace_id == self.workspace_id)
+        return (await self.connection.execute(statement.where(*conditions))).all()
 
     async def fetch_rows_by_text(
         self, columns: Columns, text_column: ColumnElement[Any], texts: Sequence[str]
@@ -144,9 +143,8 @@ class InventoryLoader:
             self.inventory.kit_memberships.update((item_id, folded_name) for item_id in item_ids)
 
     async def load_people(self) -> None:
-        for member in await self.fetch_rows(
-            [MEMBER.id, MEMBER.name, MEMBER.email], MEMBER.is_active
-        ):
+        members = await self.fetch_rows([MEMBER.id, MEMBER.name, MEMBER.email], MEMBER.is_active)
+        for member in members:
             self.inventory.member_ids_by_email[member.email] = member.id
             self.inventory.names_by_member_id[member.id] = member.name
         for crew_id, name in await self.fetch_rows([CREW.id, CREW.name]):

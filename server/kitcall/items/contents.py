@@ -1,11 +1,17 @@
 from collections.abc import Iterable
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from kitcall.core.records import split_into_batches
+from kitcall.core.id_arrays import IsAnyOf, bind_ids
 from kitcall.items.models import Item
+
+SELECT_CHILD_IDS = select(Item.id).where(
+    Item.workspace_id == bindparam("workspace_id"),
+    IsAnyOf(col(Item.parent_case_id), bind_ids("case_ids")),
+)
 
 
 async def expand_cases(
@@ -15,12 +21,8 @@ async def expand_cases(
     expanded_ids = set(item_ids)
     level_ids = list(expanded_ids)
     while level_ids:
-        child_ids: set[UUID] = set()
-        for batch in split_into_batches(level_ids):
-            statement = select(Item.id).where(
-                Item.workspace_id == workspace_id, col(Item.parent_case_id).in_(batch)
-            )
-            child_ids.update(await session.exec(statement))
+        parameters = {"workspace_id": workspace_id, "case_ids": level_ids}
+        child_ids = set(await session.exec(SELECT_CHILD_IDS, params=parameters))
         level_ids = list(child_ids - expanded_ids)
         expanded_ids |= child_ids
     return expanded_ids

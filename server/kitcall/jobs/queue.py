@@ -9,6 +9,8 @@ from kitcall.core.settings import Settings
 
 logger = logging.getLogger(__name__)
 
+MAX_WORKER_MEMORY_KIB = 300 * 1024
+
 
 class JobQueue(Protocol):
     def enqueue_job(self, job_name: str) -> None:
@@ -26,6 +28,8 @@ def create_celery(settings: Settings) -> Celery:
         task_acks_late=True,
         task_reject_on_worker_lost=True,
         task_ignore_result=True,
+        # Python keeps the memory of a large import, so its process is replaced afterwards.
+        worker_max_memory_per_child=MAX_WORKER_MEMORY_KIB,
         worker_prefetch_multiplier=1,
     )
     return celery

@@ -7,7 +7,7 @@ from decimal import Decimal
 from babel.dates import format_date
 from fastapi import Response
 from reportlab.lib.pagesizes import A4, landscape
-from reportlab.platypus import Flowable, Spacer, TableStyle
+from reportlab.platypus import Flowable, Spacer
 
 from kitcall.accounts.models import Workspace
 from kitcall.core.clock import get_today
@@ -18,17 +18,16 @@ from kitcall.exports.spreadsheets import (
 )
 from kitcall.manifests.schemas import Manifest
 from kitcall.manifests.service import LOCALE
-from kitcall.pdf import colors
+from kitcall.pdf.columns import build_columns
 from kitcall.pdf.document import build_document, get_content_width
 from kitcall.pdf.responses import PdfResponse, render_pdf_response
-from kitcall.pdf.tables import build_columns, build_data_table
+from kitcall.pdf.tables import Column, DataTable
 from kitcall.pdf.text import BODY, CAPTION, HEADING, TITLE, build_paragraph
 
 PAGE_SIZE = landscape(A4)
 COLUMN_WIDTH_RATIOS = (0.06, 0.31, 0.2, 0.07, 0.1, 0.12, 0.14)
 NUMERIC_COLUMN_INDEXES = (3, 4, 5)
 MISSING_MARK = "missing"
-TOTALS_ROW_STYLE = TableStyle([("BACKGROUND", (0, -1), (-1, -1), colors.ACCENT_TINT)])
 
 
 def convert_to_kilograms(grams: int | None) -> Decimal | None:
@@ -86,13 +85,11 @@ def format_cell(value: object) -> str:
 
 def render_manifest(manifest: Manifest, owner: str, issued_on: date) -> bytes:
     width = get_content_width(PAGE_SIZE)
-    table = build_data_table(
-        build_headings(manifest),
-        [list(map(format_cell, row)) for row in build_rows(manifest)],
-        [ratio * width for ratio in COLUMN_WIDTH_RATIOS],
-        numeric_column_indexes=NUMERIC_COLUMN_INDEXES,
-    )
-    table.setStyle(TOTALS_ROW_STYLE)
+    columns = [
+        Column(heading, COLUMN_WIDTH_RATIOS[index] * width, index in NUMERIC_COLUMN_INDEXES)
+        for index, heading in enumerate(build_headings(manifest))
+    ]
+    rows = [list(map(format_cell, row)) for row in build_rows(manifest)]
     subject = [
         build_paragraph("For", CAPTION),
         build_paragraph(manifest.title, HEADING),
@@ -108,7 +105,7 @@ def render_manifest(manifest: Manifest, owner: str, issued_on: date) -> bytes:
         Spacer(0, 14),
         build_columns([subject, issuer], [0.6 * width, 0.4 * width]),
         Spacer(0, 14),
-        table,
+        DataTable(columns, rows, has_totals_row=True),
         Spacer(0, 10),
         build_paragraph("Weights and values are for all pieces of a line.", CAPTION),
     ]

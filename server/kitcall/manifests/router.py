@@ -17,13 +17,16 @@ CSV_RESPONSES = describe_responses(SpreadsheetFormat.CSV)
 
 
 async def load_shoot_manifest(shoot_id: UUID, caller: CallerDep, session: SessionDep) -> Manifest:
-    return await service.load_shoot_manifest(session, caller.workspace, shoot_id)
+    # Closing the session frees its connection while the request waits for the PDF thread.
+    async with session:
+        return await service.load_shoot_manifest(session, caller.workspace, shoot_id)
 
 
 async def load_checkout_manifest(
     checkout_id: UUID, caller: CallerDep, session: SessionDep
 ) -> Manifest:
-    return await service.load_checkout_manifest(session, caller.workspace, checkout_id)
+    async with session:
+        return await service.load_checkout_manifest(session, caller.workspace, checkout_id)
 
 
 ShootManifestDep = Annotated[Manifest, Depends(load_shoot_manifest, scope="function")]

@@ -6,7 +6,6 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from babel.dates import format_date, format_interval
-from sqlalchemy import inspect
 from sqlalchemy import select as select_columns
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -14,20 +13,20 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from kitcall.accounts.models import Workspace
 from kitcall.checkouts.models import OPEN_LINE_STATUSES, Checkout, CheckoutLine
 from kitcall.core.errors import InvalidInputError
+from kitcall.core.id_arrays import IsAnyOf, bind_ids
 from kitcall.core.records import get_record_or_raise
+from kitcall.core.rows import get_table
 from kitcall.core.text import fold_text
 from kitcall.crew.people import get_person_names
-from kitcall.items.contents import expand_cases
 from kitcall.items.models import Item, ItemStatus
-from kitcall.kits.id_lists import parse_ids
-from kitcall.kits.models import Kit
 from kitcall.manifests.schemas import Manifest, ManifestField, ManifestLine
-from kitcall.shoots.models import Shoot, ShootKit
+from kitcall.shoots.models import Shoot
+from kitcall.shoots.queries import load_kit_item_ids
 
 # Customs forms are in English, with the day before the month.
 LOCALE = "en_GB"
 MAX_PIECE_COUNT = 10_000
-ITEM = inspect(Item, raiseerr=True).columns
+ITEM = get_table(Item).c
 
 
 class Piece(NamedTuple):
@@ -48,14 +47,7 @@ async def load_shoot_manifest(
 ) -> Manifest:
     """List the shoot's kits with the contents of their cases, and all that is out for it."""
     shoot = await get_record_or_raise(session, Shoot, workspace.id, shoot_id)
-    kit_ids = select(ShootKit.kit_id).where(
-        ShootKit.workspace_id == workspace.id, ShootKit.shoot_id == shoot_id
-    )
-    kits = await session.exec(
-        select(Kit).where(Kit.workspace_id == workspace.id, col(Kit.id).in_(kit_ids))
-    )
-    kit_item_ids = [item_id for kit in kits for item_id in parse_ids(kit.item_ids)]
-    item_ids = await expand_cases(session, workspace.id, kit_item_ids)
+    item_ids = await load_kit_item_ids(session, shoot)
 
     checkout_ids = select(Checkout.id).where(
         Checkout.workspace_id == workspace.id, Checkout.shoot_id == shoot_id
@@ -107,9 +99,10 @@ async def load_pieces(
         message = f"the manifest would have {len(item_ids)} pieces; the limit is {MAX_PIECE_COUNT}"
         raise InvalidInputError("list_too_long", message)
     statement = select_columns(*(ITEM[name] for name in Piece._fields)).where(
-        ITEM.workspace_id == workspace_id, ITEM.id.in_(item_ids)
+        ITEM.workspace_id == workspace_id, IsAnyOf(ITEM.id, bind_ids("item_ids"))
     )
-    return [Piece(*row) for row in await (await session.connection()).execute(statement)]
+    connection = await session.connection()
+    return [Piece(*row) for row in await connection.execute(statement, {"item_ids": item_ids})]
 
 
 def build_manifest(pieces: Iterable[Piece], *, title: str, details: str, currency: str) -> Manifest:

@@ -1,15 +1,11 @@
 import asyncio
-import re
 from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
 from typing import Any
-from urllib.parse import quote
 
 from fastapi import Response
 
-from kitcall.core.text import fold_text
-
-MAX_FILE_STEM_LENGTH = 100
+from kitcall.core.downloads import build_download_headers
 
 # One thread, because reportlab's registered fonts hold a read position that every document shares.
 RENDER_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="pdf")
@@ -24,21 +20,7 @@ class PdfResponse(Response):
     media_type = "application/pdf"
 
 
-def build_content_disposition(file_stem: str, extension: str) -> str:
-    """Return an RFC 6266 header value. `file_stem` may be any text that a user entered."""
-    stem = re.sub(r"[\W_]+", "-", file_stem)[:MAX_FILE_STEM_LENGTH].strip("-") or "kitcall"
-    ascii_stem = stem if stem.isascii() else re.sub(r"[^a-z0-9-]", "_", fold_text(stem))
-    return (
-        f'attachment; filename="{ascii_stem}.{extension}"; '
-        f"filename*=UTF-8''{quote(stem)}.{extension}"
-    )
-
-
 async def render_pdf_response(render: Callable[[], bytes], *, file_stem: str) -> PdfResponse:
     """Call `render` outside the event loop, and return its PDF as a download."""
     content = await asyncio.get_running_loop().run_in_executor(RENDER_EXECUTOR, render)
-    headers = {
-        "Content-Disposition": build_content_disposition(file_stem, "pdf"),
-        "Cache-Control": "no-store",
-    }
-    return PdfResponse(content, headers=headers)
+    return PdfResponse(content, headers=build_download_headers(file_stem, "pdf"))

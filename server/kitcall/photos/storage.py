@@ -17,7 +17,7 @@ from kitcall.core.settings import Settings
 from kitcall.photos.images import encode_photo
 
 MAX_PHOTO_BYTES = 20 * MEBIBYTE
-# Each image in progress can hold 64 MB of pixels.
+# Each image in progress can hold 50 MB.
 ENCODING_THREAD_LIMITER = anyio.CapacityLimiter(1)
 
 

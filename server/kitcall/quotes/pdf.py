@@ -10,9 +10,10 @@ from reportlab.platypus import Flowable, KeepTogether, Spacer, Table
 from kitcall.accounts.models import Member, Workspace
 from kitcall.customers.models import Customer
 from kitcall.pdf import colors
+from kitcall.pdf.columns import build_columns
 from kitcall.pdf.document import build_document, get_content_width
 from kitcall.pdf.fonts import REGULAR_FONT
-from kitcall.pdf.tables import CELL_PADDING, build_columns, build_data_table
+from kitcall.pdf.tables import HORIZONTAL_PADDING, Column, DataTable
 from kitcall.pdf.text import BODY, CAPTION, HEADING, STRONG, TITLE, align_right, build_paragraph
 from kitcall.quotes.models import Quote, QuoteKind
 from kitcall.quotes.pdf_labels import PdfLabels
@@ -83,7 +84,7 @@ def build_summary(document: QuoteDocument) -> Table:
     )
 
 
-def build_line_table(document: QuoteDocument) -> Table:
+def build_line_table(document: QuoteDocument) -> DataTable:
     labels = document.labels
     rows = [
         [
@@ -95,12 +96,14 @@ def build_line_table(document: QuoteDocument) -> Table:
         ]
         for line in parse_lines(document.quote)
     ]
-    return build_data_table(
-        [labels.description, labels.quantity, labels.unit_price, labels.days, labels.amount],
-        rows,
-        [CONTENT_WIDTH * share for share in (0.42, 0.1, 0.19, 0.09, 0.2)],
-        numeric_column_indexes=range(1, 5),
-    )
+    columns = [
+        Column(labels.description, 0.42 * CONTENT_WIDTH),
+        Column(labels.quantity, 0.1 * CONTENT_WIDTH, is_numeric=True),
+        Column(labels.unit_price, 0.19 * CONTENT_WIDTH, is_numeric=True),
+        Column(labels.days, 0.09 * CONTENT_WIDTH, is_numeric=True),
+        Column(labels.amount, 0.2 * CONTENT_WIDTH, is_numeric=True),
+    ]
+    return DataTable(columns, rows)
 
 
 def build_totals_table(document: QuoteDocument) -> Table:
@@ -129,8 +132,8 @@ def build_totals_table(document: QuoteDocument) -> Table:
         hAlign="RIGHT",
         style=[
             ("FONTNAME", (0, 0), (-1, -1), REGULAR_FONT),
-            ("LEFTPADDING", (0, 0), (-1, -1), CELL_PADDING),
-            ("RIGHTPADDING", (0, 0), (-1, -1), CELL_PADDING),
+            ("LEFTPADDING", (0, 0), (-1, -1), HORIZONTAL_PADDING),
+            ("RIGHTPADDING", (0, 0), (-1, -1), HORIZONTAL_PADDING),
             ("BOTTOMPADDING", (0, -2), (-1, -1), 9),
             ("TOPPADDING", (0, -1), (-1, -1), 9),
             ("BACKGROUND", (0, -1), (-1, -1), colors.ACCENT_TINT),

@@ -10,24 +10,10 @@ from kitcall.checkouts.rejections import build_rejected_lines, load_item_states
 from kitcall.checkouts.returns import return_items
 from kitcall.checkouts.schemas import RejectedLine, ReturnRequest
 from kitcall.core.errors import NotFoundError
-from kitcall.items.contents import expand_cases
-from kitcall.kits.id_lists import parse_ids
-from kitcall.kits.models import Kit
-from kitcall.shoots.models import Shoot, ShootKit
+from kitcall.shoots.models import Shoot
+from kitcall.shoots.queries import load_kit_item_ids
 from kitcall.shoots.schemas import CheckoutItems, ExtraGear, ExtraGearReturn, ExtraGearReturnResult
 from kitcall.writes.transaction import Transaction
-
-
-async def load_kit_item_ids(session: AsyncSession, shoot: Shoot) -> set[UUID]:
-    """Return the items of the shoot's kits, with the contents of their cases."""
-    assigned_kit_ids = select(ShootKit.kit_id).where(
-        ShootKit.workspace_id == shoot.workspace_id, ShootKit.shoot_id == shoot.id
-    )
-    select_lists = select(col(Kit.item_ids)).where(
-        Kit.workspace_id == shoot.workspace_id, col(Kit.id).in_(assigned_kit_ids)
-    )
-    item_ids = (id_ for ids in await session.exec(select_lists) for id_ in parse_ids(ids))
-    return await expand_cases(session, shoot.workspace_id, item_ids)
 
 
 async def load_extra_gear(session: AsyncSession, shoot: Shoot) -> ExtraGear:

@@ -4,7 +4,7 @@ from datetime import date
 from uuid import UUID
 
 from sqlalchemy import bindparam
-from sqlmodel import select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kitcall.core.id_arrays import IsAnyOf, bind_ids
@@ -15,6 +15,9 @@ from kitcall.core.rows import (
     fetch_row_values,
     get_table,
 )
+from kitcall.items.contents import expand_cases
+from kitcall.kits.id_lists import parse_ids
+from kitcall.kits.models import Kit
 from kitcall.shoots.models import Shoot, ShootKit
 from kitcall.shoots.schemas import ShootPublic
 
@@ -39,6 +42,18 @@ async def load_kit_ids(
     for row in await fetch_row_values(session, SELECT_KIT_IDS, parameters):
         kit_ids[row["shoot_id"]].append(row["kit_id"])
     return kit_ids
+
+
+async def load_kit_item_ids(session: AsyncSession, shoot: Shoot) -> set[UUID]:
+    """Return the items of the shoot's kits, with the contents of their cases."""
+    assigned_kit_ids = select(ShootKit.kit_id).where(
+        ShootKit.workspace_id == shoot.workspace_id, ShootKit.shoot_id == shoot.id
+    )
+    select_lists = select(col(Kit.item_ids)).where(
+        Kit.workspace_id == shoot.workspace_id, col(Kit.id).in_(assigned_kit_ids)
+    )
+    item_ids = (id_ for ids in await session.exec(select_lists) for id_ in parse_ids(ids))
+    return await expand_cases(session, shoot.workspace_id, item_ids)
 
 
 async def add_kit_ids(

@@ -21,7 +21,7 @@ from kitcall.writes.transaction import WORKSPACE_ID, Transaction
 class JsonRows(FunctionElement[Any]):
     """The objects of a JSON array, as rows with the column types of `target`."""
 
-    # The cache key would have to include `target`.
+    # Not cached, because the cache key would lack `target`.
     inherit_cache = False
 
     def __init__(self, target: Table, parameter_name: str) -> None:

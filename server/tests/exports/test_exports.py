@@ -6,7 +6,7 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from kitcall.exports.spreadsheets import escape_formula, unescape_formula
+from kitcall.exports.formulas import escape_formula, unescape_formula
 from tests.support.gear import check_out, create_item, return_items
 from tests.support.imports import import_file, preview_file
 from tests.support.shoots import create_outside_crew, create_shoot

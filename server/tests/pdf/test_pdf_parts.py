@@ -1,10 +1,11 @@
+import re
+
 import pytest
 from reportlab.pdfbase.pdfmetrics import stringWidth
 
 from kitcall.pdf.document import build_document
 from kitcall.pdf.fonts import REGULAR_FONT
-from kitcall.pdf.responses import build_content_disposition
-from kitcall.pdf.tables import build_data_table
+from kitcall.pdf.tables import Column, DataTable
 from kitcall.pdf.text import build_paragraph, truncate_text
 from tests.support.pdf import extract_page_texts
 
@@ -26,9 +27,17 @@ def test_paragraph_composes_combining_accents():
 
 
 def test_table_repeats_its_headings_on_each_page():
-    table = build_data_table(["Description"], [["Sony FX6"]] * 60, [200])
+    table = DataTable([Column("Description", 200)], [["Sony FX6"]] * 60)
 
     assert ["Description" in text for text in render_story(table)] == [True, True, True]
+
+
+def test_table_prints_each_row_once_across_pages():
+    rows = [[f"TAG{index}", "long name " * (index % 9)] for index in range(200)]
+
+    page_texts = render_story(DataTable([Column("Tag", 80), Column("Name", 120)], rows))
+
+    assert re.findall(r"TAG\d+", " ".join(page_texts)) == [row[0] for row in rows]
 
 
 def test_truncate_text_keeps_text_that_fits():
@@ -40,18 +49,3 @@ def test_truncate_text_ends_long_text_with_an_ellipsis_inside_the_width():
 
     assert line.endswith("…")
     assert 85 < stringWidth(line, REGULAR_FONT, 10) <= 100
-
-
-@pytest.mark.parametrize(
-    ("file_stem", "ascii_name", "encoded_name"),
-    [
-        ("Q-0042 Bright Studio", "Q-0042-Bright-Studio", "Q-0042-Bright-Studio"),
-        ("Müller", "muller", "M%C3%BCller"),
-        ('../a"\r\nb', "a-b", "a-b"),
-        ("???", "kitcall", "kitcall"),
-    ],
-)
-def test_content_disposition_holds_only_safe_characters(file_stem, ascii_name, encoded_name):
-    assert build_content_disposition(file_stem, "pdf") == (
-        f"attachment; filename=\"{ascii_name}.pdf\"; filename*=UTF-8''{encoded_name}.pdf"
-    )

@@ -94,6 +94,15 @@ async def test_small_file_with_too_many_pixels_is_refused(admin, item_path, side
     assert get_error(await upload_photo(admin, item_path, content)) == (413, "photo_too_large")
 
 
+@pytest.mark.parametrize(
+    "content",
+    [build_image(size=(2100, 2100), progressive=True), build_image("WEBP", size=(1700, 1700))],
+    ids=["progressive JPEG", "WebP"],
+)
+async def test_image_whose_decoder_needs_too_much_memory_is_refused(admin, item_path, content):
+    assert get_error(await upload_photo(admin, item_path, content)) == (413, "photo_too_large")
+
+
 async def test_photo_of_another_workspace_is_not_found(admin, outsider, item_path):
     photo_url = await store_photo(admin, item_path, build_image())
 
