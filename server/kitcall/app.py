@@ -8,7 +8,6 @@ from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 
 from kitcall.core.body_limit import BodyLimitMiddleware
-from kitcall.core.compression import MIN_COMPRESSED_BYTES
 from kitcall.core.context import AppContext
 from kitcall.core.error_handlers import ERROR_RESPONSES, add_error_handlers
 from kitcall.realtime.handshake import add_handshake_handler
@@ -45,7 +44,7 @@ def create_app(context: AppContext) -> FastAPI:
     add_handshake_handler(context)
     app.mount("/socket.io", socketio.ASGIApp(context.events.socket_server))
 
-    app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_BYTES, compresslevel=1)
+    app.add_middleware(GZipMiddleware, minimum_size=64 * 1024, compresslevel=1)
     app.add_middleware(BodyLimitMiddleware, routes=app.routes)
     if context.settings.cors_origins:
         app.add_middleware(

@@ -34,6 +34,7 @@ export class Session {
   readonly store: AppStore;
   private token: string;
   private tokenRefreshedAt = 0;
+  private isRevokingToken = false;
   private readonly cleanups: (() => void)[] = [];
 
   /** Opens the stored data, without any request. Rejects with StorageError if it is unreadable. */
@@ -72,7 +73,11 @@ export class Session {
     this.store = persistedStore.store;
     this.api = createApiClient(account.serverUrl, {
       getToken: this.getToken,
-      onUnauthorized,
+      onUnauthorized: error => {
+        if (!this.isRevokingToken) {
+          onUnauthorized(error);
+        }
+      },
     });
     this.realtime = new RealtimeConnection(account.serverUrl, this.getToken);
     this.engine = new SyncEngine({
@@ -94,6 +99,23 @@ export class Session {
       getSecretName(this.account, 'token'),
       token,
     );
+  }
+
+  /**
+   * Runs a request that revokes the token. A pull can get its 401 before that request's response
+   * arrives, and must not end the session.
+   */
+  async runTokenRevocation(request: () => Promise<void>): Promise<void> {
+    this.isRevokingToken = true;
+    this.realtime.close();
+    try {
+      await request();
+    } catch (error) {
+      this.reconnect();
+      throw error;
+    } finally {
+      this.isRevokingToken = false;
+    }
   }
 
   /** Starts syncing: now, on each event and connection, on a network change, and on a timer. */

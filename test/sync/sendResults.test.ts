@@ -1,3 +1,4 @@
+import {changePassword} from '../../src/services/account.api';
 import {needsAttention} from '../../src/sync/queue/PendingOp';
 import {createWorkspace, PASSWORD} from '../harness/members';
 import {openSyncedClient} from '../harness/SyncClient';
@@ -157,6 +158,21 @@ test('a 401 ends the session and keeps the queue', async () => {
 
   expect(client.unauthorizedErrors[0].code).toBe('invalid_token');
   expect(client.queue).toMatchObject([{status: 'queued', attempts: 0}]);
+});
+
+test("a pull during the phone's own password change keeps the session", async () => {
+  const {session} = client;
+
+  await session.runTokenRevocation(async () => {
+    const token = await changePassword(session.api, {
+      currentPassword: PASSWORD,
+      newPassword: 'another password',
+    });
+    await session.engine.pull();
+    await session.setToken(token);
+  });
+
+  expect(client.unauthorizedErrors).toEqual([]);
 });
 
 describe('a refusal', () => {

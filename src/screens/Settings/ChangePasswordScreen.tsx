@@ -14,7 +14,6 @@ import {changePassword} from '../../services/account.api';
 import type {Schemas} from '../../services/types';
 import {withFormErrors} from '../../utils/forms';
 import {buildNewPassword} from '../../utils/validation';
-import {runWithRealtimeClosed} from './runWithRealtimeClosed';
 
 export function ChangePasswordScreen() {
   const {t} = useTranslation();
@@ -27,7 +26,7 @@ export function ChangePasswordScreen() {
       newPassword: buildNewPassword(t),
     }),
     onSubmit: withFormErrors(async values => {
-      await runWithRealtimeClosed(session, async () =>
+      await session.runTokenRevocation(async () =>
         session.setToken(await changePassword(session.api, values)),
       );
       session.reconnect();

@@ -11,7 +11,6 @@ import {
 } from '../../hooks';
 import {deleteAccount} from '../../services/account.api';
 import {withFormErrors} from '../../utils/forms';
-import {runWithRealtimeClosed} from './runWithRealtimeClosed';
 
 /** What a deletion covers. It is `blocked` for the last admin of a team. */
 export type DeletionScope = 'account' | 'workspace' | 'blocked';
@@ -53,7 +52,7 @@ export function useAccountDeletion() {
       });
       if (isConfirmed) {
         const body = {password, deleteWorkspace: scope === 'workspace'};
-        await runWithRealtimeClosed(session, () =>
+        await session.runTokenRevocation(() =>
           deleteAccount(session.api, body),
         );
         await sessionManager.signOut('deleted');
