@@ -66,7 +66,8 @@ function DrawerNavigator() {
   const colors = useColors();
   const window = useWindowDimensions();
   const drawerStyle = {
-    width: Math.min(window.width * 0.84, MAX_MENU_WIDTH),
+    width: Math.min(Math.round(window.width * 0.84), MAX_MENU_WIDTH),
+    backgroundColor: 'transparent',
     borderTopRightRadius: radii.card,
     borderBottomRightRadius: radii.card,
     overflow: 'hidden' as const,

@@ -5,11 +5,12 @@ import {
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Avatar, joinDetails, Pill, Text, Touchable} from '../components';
+import {Avatar, joinDetails, Text} from '../components';
 import {useCurrentMember, useIsNfcSupported, useWorkspace} from '../hooks';
-import {createStyles, radii, sizes, spacing, useColors} from '../theme';
+import {createStyles, sizes, spacing, useColors} from '../theme';
 import {RouteName} from './routeNames';
-import {SECTION_ICONS, type SectionName} from './sections';
+import type {SectionName} from './sections';
+import {SectionRow, SectionTile} from './SideMenuLinks';
 import {openScreen, TAB_NAMES, TAB_SCREENS} from './tabs';
 import {useSectionBadges} from './useSectionBadges';
 
@@ -57,23 +58,14 @@ export function SideMenu({navigation}: DrawerContentComponentProps) {
       <Text role="heading" variant="caption" isMuted style={styles.groupTitle}>
         {title}
       </Text>
-      {sections.map(section => {
-        const IconComponent = SECTION_ICONS[section];
-        const badge = badges[section];
-        return (
-          <Touchable
-            key={section}
-            role="menuitem"
-            onPress={() => openSection(section)}
-            style={styles.link}>
-            <IconComponent color={colors.text} size={sizes.icon} />
-            <Text variant="label" style={styles.fill}>
-              {t(`navigation.sections.${section}`)}
-            </Text>
-            {badge && <Pill {...badge} />}
-          </Touchable>
-        );
-      })}
+      {sections.map(section => (
+        <SectionRow
+          key={section}
+          section={section}
+          badge={badges[section]}
+          onPress={() => openSection(section)}
+        />
+      ))}
     </View>
   );
 
@@ -98,23 +90,12 @@ export function SideMenu({navigation}: DrawerContentComponentProps) {
         <View style={styles.tiles}>
           {TAB_NAMES.map(tab => {
             const [section] = TAB_SCREENS[tab];
-            const IconComponent = SECTION_ICONS[section];
             return (
-              <Touchable
+              <SectionTile
                 key={tab}
-                role="menuitem"
+                section={section}
                 onPress={() => openSection(section)}
-                style={styles.tile}>
-                <IconComponent color={colors.accent} size={sizes.icon} />
-                <Text
-                  variant="badge"
-                  color={colors.accent}
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={1.1}
-                  style={styles.tileLabel}>
-                  {t(`navigation.sections.${section}`)}
-                </Text>
-              </Touchable>
+              />
             );
           })}
         </View>
@@ -145,28 +126,9 @@ const useStyles = createStyles(colors => ({
   fill: {flex: 1},
   tiles: {
     paddingTop: sizes.pageMargin,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 10,
     flexDirection: 'row',
-    gap: 6,
+    gap: spacing.xs,
   },
-  tile: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: 50,
-    paddingVertical: 10,
-    paddingHorizontal: 2,
-    alignItems: 'center',
-    gap: 2,
-    borderRadius: radii.thumbnail,
-    backgroundColor: colors.accentTint,
-  },
-  tileLabel: {fontSize: 11},
   groupTitle: {marginTop: spacing.md, marginBottom: 2, marginHorizontal: 22},
-  link: {
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: 22,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 14,
-  },
 }));

@@ -49,6 +49,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
           variant="badge"
           color={color}
           numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={1.15}
           style={styles.label}>
           {t(`navigation.sections.${section}`)}
