@@ -7,7 +7,7 @@ export interface MentionCandidate {
 }
 
 /** The characters from `start` up to `end` of a text, which name one member after an @. */
-export interface Mention {
+interface Mention {
   memberId: string;
   start: number;
   end: number;
@@ -21,12 +21,12 @@ export interface CommentDraft {
 }
 
 /** The text between an @ at index `start` and the caret. */
-export interface MentionQuery {
+interface MentionQuery {
   start: number;
   text: string;
 }
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   memberId: string | null;
 }

@@ -9,7 +9,7 @@ export const TASK_FILTERS = ['mine', 'all', 'done'] as const;
 export type TaskFilter = (typeof TASK_FILTERS)[number];
 
 export const DUE_GROUPS = ['overdue', 'today', 'upcoming', 'undated'] as const;
-export type DueGroup = (typeof DUE_GROUPS)[number];
+type DueGroup = (typeof DUE_GROUPS)[number];
 
 /** `mine` and `all` hold open tasks; `done` holds everyone's completed tasks. */
 export function matchesTaskFilter(

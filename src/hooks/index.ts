@@ -9,7 +9,7 @@ export {useIsNfcSupported} from './useIsNfcSupported';
 export {useIsOffline} from './useIsOffline';
 export {useNow, useToday} from './useNow';
 export {usePendingOp} from './usePendingOp';
-export {usePersonName} from './usePeople';
+export {usePeople, usePersonName} from './usePeople';
 export {usePreferences} from './usePreferences';
 export {useRecordCreation} from './useRecordCreation';
 export {useRecordForm} from './useRecordForm';

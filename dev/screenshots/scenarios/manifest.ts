@@ -46,13 +46,14 @@ export const scenarios: Scenario[] = [
       await press('Manifest');
       await capture('shoot');
       await press('Back');
-      await setFaults({delayMs: 12_000});
-      await press('Manifest');
-      await capture('loading');
-      await press('Back');
       await setOffline(true);
       await press('Manifest');
       await capture('offline');
+      await press('Back');
+      await setOffline(false);
+      await setFaults({delayMs: 12_000});
+      await press('Manifest');
+      await capture('loading');
     },
   },
   {

@@ -64,6 +64,20 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'rejected',
+    async run({api, open, press, fill, setFaults, capture}) {
+      const shoot = await api.findRecord('shoots', {name: 'Studio promo'});
+      await open(`/edit-shoot/${shoot.id}`);
+      await setFaults({refusalStatus: 422});
+      await fill('Location', 'Studio 4');
+      await press('Save');
+      await press('Sync: 1 to review');
+      await capture('rejected edit');
+      await press('Edit');
+      await capture('rejected edit, reopened');
+    },
+  },
+  {
     name: 'new-workspace',
     account: 'newWorkspace',
     async run({api, open, press, fill, scroll, capture}) {

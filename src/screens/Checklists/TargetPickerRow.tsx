@@ -8,6 +8,7 @@ import type {ChecklistTarget} from '../../domain/checklists';
 import {sortOldestFirst} from '../../domain/chronology';
 import {listUpcomingShoots} from '../../domain/shoots';
 import {useData, useDataSelector, useToday} from '../../hooks';
+import {sizes} from '../../theme';
 import {formatDateRange, formatShortDate} from '../../utils/dates';
 import {getTargetName} from './targetName';
 
@@ -63,7 +64,7 @@ function TargetSheet({
       value: id,
       label: name,
       description: formatDateRange(start, end),
-      leading: <IconTile icon={Clapperboard} size={40} />,
+      leading: <IconTile icon={Clapperboard} size={sizes.smallThumbnail} />,
     }),
   );
   const checkoutOptions = sortOldestFirst(data.checkouts.getAll())
@@ -76,7 +77,7 @@ function TargetSheet({
         t('common.itemCount', {count: itemIds.length}),
         formatShortDate(createdAt),
       ]),
-      leading: <IconTile icon={ArrowLeftRight} size={40} />,
+      leading: <IconTile icon={ArrowLeftRight} size={sizes.smallThumbnail} />,
     }));
 
   return (

@@ -5,7 +5,7 @@ import {
   Card,
   FormField,
   getFieldError,
-  HeaderButton,
+  InvalidFormHint,
   MissingRecordScreen,
   OutdatedNotice,
   Screen,
@@ -37,21 +37,15 @@ function TemplateEditor(options: TemplateFormOptions) {
   return (
     <Screen
       title={t(template ? 'checklists.editTemplate' : 'checklists.newTemplate')}
-      actions={
-        template && (
-          <HeaderButton
-            icon={Trash}
-            label={t('checklists.deleteTemplate.action')}
-            onPress={confirmDeletion}
-          />
-        )
-      }
       footer={
-        <Button
-          label={t('common.save')}
-          isDisabled={form.isSubmitting}
-          onPress={saveAndLeave}
-        />
+        <>
+          <InvalidFormHint form={form} />
+          <Button
+            label={t('common.save')}
+            isDisabled={form.isSubmitting}
+            onPress={saveAndLeave}
+          />
+        </>
       }>
       {isOutdated && <OutdatedNotice onReload={reloadForm} />}
       <Card>
@@ -69,6 +63,14 @@ function TemplateEditor(options: TemplateFormOptions) {
         error={getFieldError(form, 'steps')}
         onChange={steps => form.setFieldValue('steps', steps)}
       />
+      {template && (
+        <Button
+          variant="danger"
+          icon={Trash}
+          label={t('checklists.deleteTemplate.action')}
+          onPress={confirmDeletion}
+        />
+      )}
     </Screen>
   );
 }

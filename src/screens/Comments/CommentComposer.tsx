@@ -1,13 +1,11 @@
-import Send from 'lucide-react-native/icons/send';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TextInput, View} from 'react-native';
-import {FieldError, IconButton} from '../../components';
+import type {TextInput} from 'react-native';
+import {Composer} from '../../components';
 import type {CommentParent} from '../../domain/comments';
 import {EMPTY_DRAFT} from '../../domain/mentions';
 import {useDiscardGuard, useEnqueue} from '../../hooks';
 import {createComment} from '../../sync/operations/comments.operations';
-import {createStyles, fonts, sizes, spacing, useColors} from '../../theme';
 import {generateId} from '../../utils/ids';
 import {MAX_TEXT_LENGTH} from '../../utils/validation';
 import {MentionSuggestions} from './MentionSuggestions';
@@ -21,8 +19,6 @@ interface CommentComposerProps extends CommentParent {
 /** The comment input with its @ suggestions, for the `footer` of a Screen. */
 export function CommentComposer({onSent, ...parent}: CommentComposerProps) {
   const {t} = useTranslation();
-  const colors = useColors();
-  const styles = useStyles();
   const enqueue = useEnqueue();
   const inputRef = useRef<TextInput>(null);
   const [isSending, setIsSending] = useState(false);
@@ -52,58 +48,16 @@ export function CommentComposer({onSent, ...parent}: CommentComposerProps) {
           inputRef.current?.focus();
         }}
       />
-      <View style={styles.box}>
-        <TextInput
-          ref={inputRef}
-          multiline
-          aria-label={t('comments.field')}
-          placeholder={t('comments.placeholder')}
-          placeholderTextColor={colors.mutedText}
-          selectionColor={colors.accent}
-          maxFontSizeMultiplier={2}
-          style={styles.input}
-          {...draft.inputProps}
-        />
-        <IconButton
-          icon={Send}
-          label={t('comments.send')}
-          color={canSend ? colors.accent : colors.text}
-          isDisabled={!canSend}
-          onPress={sendComment}
-        />
-      </View>
-      {isTooLong && (
-        <FieldError
-          message={t('validation.tooLong', {count: MAX_TEXT_LENGTH})}
-        />
-      )}
+      <Composer
+        ref={inputRef}
+        label={t('comments.field')}
+        sendLabel={t('comments.send')}
+        placeholder={t('comments.placeholder')}
+        canSend={canSend}
+        error={isTooLong && t('validation.tooLong', {count: MAX_TEXT_LENGTH})}
+        onSend={sendComment}
+        {...draft.inputProps}
+      />
     </>
   );
 }
-
-const useStyles = createStyles(colors => ({
-  box: {
-    minHeight: sizes.control,
-    paddingVertical: 2.5,
-    paddingRight: 6,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    borderRadius: sizes.control / 2,
-    borderWidth: 1.5,
-    borderColor: colors.border,
-  },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    maxHeight: 124,
-    alignSelf: 'center',
-    paddingLeft: 18,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.sm,
-    fontFamily: fonts.regular,
-    fontSize: 14,
-    color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
-}));

@@ -78,7 +78,7 @@ export function OutsideCrewSheet({
           <ListRow
             title={person.name}
             subtitle={[person.jobTitle, person.company]}
-            leading={<Avatar name={person.name} size={40} />}
+            leading={<Avatar name={person.name} size={sizes.smallThumbnail} />}
             trailing={
               person.id === value && (
                 <Check color={colors.accent} size={sizes.icon} />
@@ -93,7 +93,7 @@ export function OutsideCrewSheet({
             <ListRow
               title={t('crew.picker.add', {name})}
               subtitle={t('crew.picker.addHint')}
-              leading={<IconTile icon={UserPlus} size={40} />}
+              leading={<IconTile icon={UserPlus} size={sizes.smallThumbnail} />}
               onPress={createPerson}
             />
           ) : null

@@ -65,6 +65,12 @@ export function PersonCard({person}: {person: Person}) {
 const styles = StyleSheet.create({
   identity: {alignItems: 'center', paddingTop: spacing.sm, gap: 2},
   name: {marginTop: spacing.sm},
-  pills: {marginTop: spacing.xs, flexDirection: 'row', gap: spacing.xs},
+  pills: {
+    marginTop: spacing.xs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
   contact: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
 });

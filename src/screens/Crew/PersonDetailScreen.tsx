@@ -9,11 +9,12 @@ import {
   ListScreen,
   MissingRecordScreen,
   RowCard,
+  SyncPill,
 } from '../../components';
 import {isMember} from '../../domain/crew';
 import type {Item} from '../../domain/records';
 import {compareByStart, type Shoot, shootsByPerson} from '../../domain/shoots';
-import {useCollection, useToday} from '../../hooks';
+import {useCollection, usePeople, useToday} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {buildSection} from '../../utils/listSections';
@@ -21,7 +22,6 @@ import {ShootRow} from '../Shoots/ShootRow';
 import {HeldItemRow} from './HeldItemRow';
 import {PersonCard} from './PersonCard';
 import {useHeldItems} from './useHeldItems';
-import {usePeople} from './usePeople';
 
 export function PersonDetailScreen({
   navigation,
@@ -35,18 +35,18 @@ export function PersonDetailScreen({
   const today = useToday();
 
   const rows = useMemo<(Item | Shoot | string)[]>(() => {
-    const theirShoots = [...shootsByPerson.find(shoots, personId)].sort(
+    const personShoots = [...shootsByPerson.find(shoots, personId)].sort(
       compareByStart,
     );
     return [
       ...buildSection(t('crew.holds'), heldItems),
       ...buildSection(
         t('crew.upcomingShoots'),
-        theirShoots.filter(shoot => shoot.end >= today),
+        personShoots.filter(shoot => shoot.end >= today),
       ),
       ...buildSection(
         t('crew.pastShoots'),
-        theirShoots.filter(shoot => shoot.end < today).reverse(),
+        personShoots.filter(shoot => shoot.end < today).reverse(),
       ),
     ];
   }, [heldItems, personId, shoots, t, today]);
@@ -58,15 +58,20 @@ export function PersonDetailScreen({
     <ListScreen
       title={t('crew.title')}
       actions={
-        !isMember(person) && (
-          <HeaderButton
-            icon={Pencil}
-            label={t('crew.editPerson')}
-            onPress={() =>
-              navigation.navigate(RouteName.OutsideCrewEdit, {crewId: personId})
-            }
-          />
-        )
+        <>
+          <SyncPill isHiddenWhenSynced />
+          {!isMember(person) && (
+            <HeaderButton
+              icon={Pencil}
+              label={t('crew.editPerson')}
+              onPress={() =>
+                navigation.navigate(RouteName.OutsideCrewEdit, {
+                  crewId: personId,
+                })
+              }
+            />
+          )}
+        </>
       }
       listHeader={<PersonCard person={person} />}
       rows={rows}

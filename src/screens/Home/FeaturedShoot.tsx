@@ -12,11 +12,10 @@ import {
 } from '../../components';
 import {getNextKitAction} from '../../domain/kitProgress';
 import {countDays, getDayNumber, type Shoot} from '../../domain/shoots';
-import {useIsNarrow, useToday} from '../../hooks';
+import {useIsNarrow, usePeople, useToday} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import {spacing, useColors} from '../../theme';
 import {formatDateRange} from '../../utils/dates';
-import {usePeople} from '../Crew/usePeople';
 import {useShootKits} from '../Kits/useKitData';
 
 export function FeaturedShoot({shoot}: {shoot: Shoot}) {

@@ -2,7 +2,6 @@ import Briefcase from 'lucide-react-native/icons/briefcase';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Search from 'lucide-react-native/icons/search';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -12,7 +11,6 @@ import {
   FieldError,
   FormField,
   getFieldError,
-  IconButton,
   IconTile,
   InvalidFormHint,
   ItemPickerSheet,
@@ -21,6 +19,7 @@ import {
   ListScreen,
   MissingRecordScreen,
   OutdatedNotice,
+  RemoveButton,
   RowCard,
 } from '../../components';
 import {toggleId} from '../../domain/idLists';
@@ -115,8 +114,7 @@ function KitEditor(options: KitFormOptions) {
             }
             trailing={null}
             action={
-              <IconButton
-                icon={X}
+              <RemoveButton
                 label={t('kits.removeItem', {name: item.name})}
                 onPress={() => toggleItem(item.id)}
               />

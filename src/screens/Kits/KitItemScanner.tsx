@@ -3,10 +3,10 @@ import {
   Button,
   InlineScanner,
   ItemRow,
-  Rows,
   type Scan,
   type ScanFeedback,
   ScanHint,
+  ScannedRows,
 } from '../../components';
 import {expandCases} from '../../domain/kits';
 import {useCollection} from '../../hooks';
@@ -53,7 +53,7 @@ export function KitItemScanner({itemIds, onAdd, onClose}: KitItemScannerProps) {
       {itemIds.length === 0 && (
         <ScanHint title={t('kits.scan.hintTitle')} hint={t('kits.caseHint')} />
       )}
-      <Rows>
+      <ScannedRows>
         {items
           .getMany(itemIds.slice(-RECENT_ITEM_COUNT).reverse())
           .map(item => (
@@ -64,7 +64,7 @@ export function KitItemScanner({itemIds, onAdd, onClose}: KitItemScannerProps) {
               trailing={item.status === 'available' ? null : undefined}
             />
           ))}
-      </Rows>
+      </ScannedRows>
     </InlineScanner>
   );
 }

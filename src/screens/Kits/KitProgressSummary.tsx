@@ -4,9 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import {PendingPill, ProgressBar, Text} from '../../components';
 import type {Person} from '../../domain/crew';
 import type {KitProgress} from '../../domain/kitProgress';
-import {useDataSelector} from '../../hooks';
+import {useDataSelector, usePeople} from '../../hooks';
 import {spacing} from '../../theme';
-import {usePeople} from '../Crew/usePeople';
 import {KitStatePill} from './KitStatePill';
 
 function describeProgress(
@@ -38,12 +37,14 @@ function describeProgress(
 /** A kit's name and state on a shoot, with a bar that shows how much of it is out. */
 export function KitProgressSummary({progress}: {progress: KitProgress}) {
   const {t} = useTranslation();
-  const {kit, state, outItems, itemCount, holderIds} = progress;
+  const {kit, state, outItems, availableItems, itemCount, holderIds} = progress;
   const description = describeProgress(t, progress, usePeople(holderIds));
   const isPending = useDataSelector(
     data =>
       data.pendingIds.has(kit.id) ||
-      outItems.some(item => data.pendingIds.has(item.id)),
+      [...outItems, ...availableItems].some(item =>
+        data.pendingIds.has(item.id),
+      ),
   );
 
   return (
@@ -52,8 +53,10 @@ export function KitProgressSummary({progress}: {progress: KitProgress}) {
         <Text variant="row" numberOfLines={2} style={styles.name}>
           {kit.name}
         </Text>
-        {isPending && <PendingPill />}
-        <KitStatePill state={state} />
+        <View style={styles.pills}>
+          {isPending && <PendingPill />}
+          <KitStatePill state={state} />
+        </View>
       </View>
       <ProgressBar progress={outItems.length / itemCount} label={kit.name} />
       <Text variant="caption" isMuted>
@@ -69,6 +72,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    gap: spacing.xs,
+  },
+  pills: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: spacing.xs,
   },
   name: {flexGrow: 1, flexBasis: '35%'},

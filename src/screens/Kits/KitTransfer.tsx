@@ -10,8 +10,11 @@ import {
   Card,
   EmptyState,
   HeaderButton,
+  joinDetails,
   ListScreen,
   SegmentedControl,
+  SyncPill,
+  Text,
 } from '../../components';
 import {
   isActionPossible,
@@ -21,14 +24,15 @@ import {
 import type {Shoot} from '../../domain/shoots';
 import {useDiscardGuard, useToday, useWorkspace} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
-import {getDateInTimeZone} from '../../utils/dates';
+import {formatDateRange, getDateInTimeZone} from '../../utils/dates';
 import {buildSection} from '../../utils/listSections';
 import {BookingWarning} from '../Bookings/BookingWarning';
 import {useOpenCart} from '../Cart/useOpenCart';
-import {KitChecklistRow, UnlistedItemRow} from './KitChecklistRow';
+import {KitChecklistRow} from './KitChecklistRow';
 import {KitChecklistScanner} from './KitChecklistScanner';
 import {KitProgressSummary} from './KitProgressSummary';
 import {PickupTermsCard} from './PickupTermsCard';
+import {UnlistedItemRow} from './UnlistedItemRow';
 import {useKitChecklist} from './useKitChecklist';
 import {useKitTransfer} from './useKitTransfer';
 
@@ -108,13 +112,16 @@ export function KitTransfer({
 
   return (
     <ListScreen
-      title={shoot.name}
+      title={t(`kits.${action}.action`)}
       actions={
-        <HeaderButton
-          icon={Pencil}
-          label={t('kits.editKit')}
-          onPress={openKitEditor}
-        />
+        <>
+          <SyncPill isHiddenWhenSynced />
+          <HeaderButton
+            icon={Pencil}
+            label={t('kits.editKit')}
+            onPress={openKitEditor}
+          />
+        </>
       }
       accessory={
         isActionPossible(progress, isPickup ? 'return' : 'pickUp') && (
@@ -135,6 +142,12 @@ export function KitTransfer({
       listHeader={
         <>
           <Card>
+            <Text variant="caption" isMuted numberOfLines={2}>
+              {joinDetails([
+                shoot.name,
+                formatDateRange(shoot.start, shoot.end),
+              ])}
+            </Text>
             <KitProgressSummary progress={progress} />
           </Card>
           {isPickup && hasList && (

@@ -210,3 +210,18 @@ test('the pickup list of an empty kit leads to its editor', async () => {
 
   expect(await screen.findByText('Find gear')).toBeOnTheScreen();
 });
+
+test('a kit that is returned offline shows as pending', async () => {
+  const {admin, boom, recorder, kit, shoot} = await createProduction();
+  await admin.checkOut([boom, recorder], {shootId: shoot.id, kitId: kit.id});
+  const phone = await launchApp(admin);
+  phone.goOffline();
+
+  await openPath(`shoots/${shoot.id}`);
+  await press('Return kit');
+  await press('Return all 2');
+
+  expect(
+    await screen.findByRole('button', {name: /^Sound kit.*Pending.*Returned/}),
+  ).toBeOnTheScreen();
+});

@@ -42,7 +42,7 @@ export function NotificationRow({notification}: {notification: Notification}) {
           {notification.text}
         </Text>
         <Text variant="caption" isMuted numberOfLines={2}>
-          {joinDetails([subject, formatDateTime(notification.createdAt)])}
+          {joinDetails([formatDateTime(notification.createdAt), subject])}
         </Text>
       </View>
       {isUnread && <View style={styles.unreadDot} />}

@@ -7,6 +7,7 @@ import {
   Card,
   FormField,
   getFieldError,
+  InvalidFormHint,
   ItemPickerSheet,
   ItemRow,
   MissingRecordScreen,
@@ -50,11 +51,14 @@ function TicketEditor(props: TicketFormOptions) {
     <Screen
       title={t(ticket ? 'repairs.editTicket' : 'repairs.newTicket')}
       footer={
-        <Button
-          label={t('common.save')}
-          isDisabled={form.isSubmitting}
-          onPress={saveAndLeave}
-        />
+        <>
+          <InvalidFormHint form={form} />
+          <Button
+            label={t('common.save')}
+            isDisabled={form.isSubmitting}
+            onPress={saveAndLeave}
+          />
+        </>
       }>
       {isOutdated && <OutdatedNotice onReload={reloadForm} />}
       <RowCard>

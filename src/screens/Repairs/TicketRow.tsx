@@ -23,7 +23,7 @@ export const TicketRow = memo(({ticket}: {ticket: RepairTicket}) => {
   return item ? (
     <ItemRow
       item={item}
-      subtitle={[formatShortDate(ticket.createdAt), ticket.issue]}
+      subtitle={[ticket.issue, formatShortDate(ticket.createdAt)]}
       trailing={
         isPending ? (
           <PendingPill />

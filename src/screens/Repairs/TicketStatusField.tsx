@@ -8,7 +8,11 @@ import {spacing} from '../../theme';
 
 type Status = RepairTicket['status'];
 
-const STATUSES: Status[] = ['open', 'in_progress', 'fixed', 'scrapped'];
+// A narrow screen breaks the line between the unresolved and the resolved statuses.
+const STATUS_GROUPS: Status[][] = [
+  ['open', 'in_progress'],
+  ['fixed', 'scrapped'],
+];
 
 interface TicketStatusFieldProps {
   item: Item | undefined;
@@ -57,13 +61,17 @@ export function TicketStatusField({
           {t('repairs.fields.status')}
         </Text>
         <View style={styles.chips}>
-          {STATUSES.map(status => (
-            <Chip
-              key={status}
-              label={t(`repairs.status.${status}`)}
-              isSelected={status === value}
-              onPress={() => selectStatus(status)}
-            />
+          {STATUS_GROUPS.map(statuses => (
+            <View key={statuses.join()} style={styles.chips}>
+              {statuses.map(status => (
+                <Chip
+                  key={status}
+                  label={t(`repairs.status.${status}`)}
+                  isSelected={status === value}
+                  onPress={() => selectStatus(status)}
+                />
+              ))}
+            </View>
           ))}
         </View>
         {isScrapRefused && isOut && (
@@ -82,5 +90,10 @@ export function TicketStatusField({
 
 const styles = StyleSheet.create({
   label: {marginHorizontal: 6},
-  chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs},
+  chips: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xs,
+  },
 });

@@ -2,7 +2,7 @@ import type {FormikProps} from 'formik';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
@@ -11,13 +11,11 @@ import {
   PersonPickerSheet,
   RowCard,
   SelectRow,
-  SelectSheet,
 } from '../../components';
 import {toggleId} from '../../domain/idLists';
-import {searchKits} from '../../domain/kits';
-import {useCollection, useRecordCreation} from '../../hooks';
+import {useCollection, usePeople, useRecordCreation} from '../../hooks';
 import {ShootClashWarning} from '../Bookings/ShootClashWarning';
-import {usePeople} from '../Crew/usePeople';
+import {KitPickerSheet} from '../Kits/KitPickerSheet';
 import type {ShootFormValues} from './shootForm';
 
 function joinNames(records: {name: string}[]): string {
@@ -35,10 +33,6 @@ export function ShootAssignmentFields({
   const {values} = form;
   const crew = usePeople(values.crewIds);
   const [openSheet, setOpenSheet] = useState<'crew' | 'kits' | null>(null);
-  const kitOptions = useMemo(
-    () => searchKits(kits).map(kit => ({value: kit.id, label: kit.name})),
-    [kits],
-  );
   const closeSheet = () => setOpenSheet(null);
   const togglePerson = (personId: string) =>
     form.setFieldValue('crewIds', toggleId(values.crewIds, personId));
@@ -93,11 +87,8 @@ export function ShootAssignmentFields({
         />
       )}
       {openSheet === 'kits' && (
-        <SelectSheet
-          title={t('kits.title')}
-          options={kitOptions}
-          values={values.kitIds}
-          emptyText={t('kits.empty.title')}
+        <KitPickerSheet
+          kitIds={values.kitIds}
           onSelect={toggleKit}
           onClose={closeSheet}
           footer={

@@ -11,11 +11,11 @@ import {
   Touchable,
 } from '../../components';
 import {countDays, getTravelTotal, type Shoot} from '../../domain/shoots';
+import {usePeople} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
-import {sizes, spacing, useColors} from '../../theme';
+import {sizes, useColors} from '../../theme';
 import {formatMoney} from '../../utils/numbers';
 import {PersonRow} from '../Crew/PersonRow';
-import {usePeople} from '../Crew/usePeople';
 
 function TravelRate({shoot}: {shoot: Shoot}) {
   const {t} = useTranslation();
@@ -106,5 +106,5 @@ export function ShootCrewCard({shoot}: {shoot: Shoot}) {
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', flexWrap: 'wrap'},
   column: {flexGrow: 1, maxWidth: '100%'},
-  crew: {minHeight: sizes.touchTarget, gap: spacing.xs / 2},
+  crew: {minHeight: sizes.touchTarget},
 });

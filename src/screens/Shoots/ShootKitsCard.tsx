@@ -17,6 +17,7 @@ import {
 import {isActionPossible, type KitAction} from '../../domain/kitProgress';
 import type {Shoot} from '../../domain/shoots';
 import {RouteName} from '../../navigation/routeNames';
+import {sizes} from '../../theme';
 import {KitProgressSummary} from '../Kits/KitProgressSummary';
 import {useShootKits} from '../Kits/useKitData';
 
@@ -97,7 +98,9 @@ export function ShootKitsCard({shoot}: {shoot: Shoot}) {
                 count: (sheetAction === 'pickUp' ? availableItems : outItems)
                   .length,
               }),
-              leading: <IconTile icon={Briefcase} size={40} />,
+              leading: (
+                <IconTile icon={Briefcase} size={sizes.smallThumbnail} />
+              ),
             }),
           )}
           onSelect={kitId => openKit(kitId, sheetAction)}

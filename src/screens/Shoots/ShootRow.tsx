@@ -1,18 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import moment from 'moment';
-import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ListRow, PendingPill, Pill, Text} from '../../components';
-import {buildShootQuery, findBookings} from '../../domain/bookings';
-import {checkoutsByShoot} from '../../domain/kits';
-import {countDays, getDayNumber, type Shoot} from '../../domain/shoots';
-import {useDataSelector, useIsPending, useToday} from '../../hooks';
+import {joinDetails, Text, Touchable} from '../../components';
+import {getDayNumber, type Shoot} from '../../domain/shoots';
+import {useToday} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
-import {createStyles, radii, sizes, useColors} from '../../theme';
+import {createStyles, radii, sizes, spacing, useColors} from '../../theme';
 import {formatDateRange} from '../../utils/dates';
-import {useBookingData} from '../Bookings/useBookingData';
+import {ShootPill} from './ShootPill';
 
 function DateTile({day, isHighlighted}: {day: string; isHighlighted: boolean}) {
   const colors = useColors();
@@ -40,75 +36,66 @@ function DateTile({day, isHighlighted}: {day: string; isHighlighted: boolean}) {
   );
 }
 
-function ShootPill({shoot}: {shoot: Shoot}) {
-  const {t} = useTranslation();
-  const data = useBookingData();
-  const today = useToday();
-  const isPending = useIsPending(shoot.id);
-  const hasGearOut = useDataSelector(
-    ({checkouts}) => checkoutsByShoot.find(checkouts, shoot.id).length > 0,
-  );
-  const hasClash = useMemo(() => {
-    const query = buildShootQuery(data, shoot, today);
-    return !!query && findBookings(data, query).length > 0;
-  }, [data, shoot, today]);
-  const dayNumber = getDayNumber(shoot, today);
-  const dayCount = countDays(shoot);
-
-  if (isPending) {
-    return <PendingPill />;
-  }
-  if (hasClash) {
-    return (
-      <Pill tone="warning" icon={TriangleAlert} label={t('shoots.clash')} />
-    );
-  }
-  if (dayNumber) {
-    return (
-      <Pill
-        tone="info"
-        label={
-          dayCount > 1
-            ? t('shoots.dayOf', {day: dayNumber, total: dayCount})
-            : t('common.today')
-        }
-      />
-    );
-  }
-  return shoot.end < today && hasGearOut ? (
-    <Pill tone="warning" label={t('shoots.gearOut')} />
-  ) : null;
-}
-
 export function ShootRow({shoot}: {shoot: Shoot}) {
   const {t} = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   const today = useToday();
   const isRunning = !!getDayNumber(shoot, today);
+  const crewCount = shoot.crewIds.length;
   const kitCount = shoot.kitIds.length;
+  const assignments = joinDetails([
+    crewCount > 0 && t('shoots.crewCount', {count: crewCount}),
+    kitCount > 0 && t('shoots.kitCount', {count: kitCount}),
+  ]);
   return (
-    <ListRow
-      title={shoot.name}
-      subtitle={[
-        formatDateRange(shoot.start, shoot.end),
-        shoot.location,
-        kitCount > 0 && t('shoots.kitCount', {count: kitCount}),
-      ]}
-      leading={
-        <DateTile
-          day={isRunning ? today : shoot.start}
-          isHighlighted={isRunning}
-        />
-      }
-      trailing={<ShootPill shoot={shoot} />}
+    <Touchable
       onPress={() =>
         navigation.navigate(RouteName.ShootDetail, {shootId: shoot.id})
       }
-    />
+      style={styles.row}>
+      <DateTile
+        day={isRunning ? today : shoot.start}
+        isHighlighted={isRunning}
+      />
+      <View style={styles.content}>
+        <Text variant="row" numberOfLines={3}>
+          {shoot.name}
+        </Text>
+        <Text variant="caption" isMuted numberOfLines={2}>
+          {joinDetails([
+            formatDateRange(shoot.start, shoot.end),
+            shoot.location,
+          ])}
+        </Text>
+        <View style={styles.status}>
+          {assignments !== '' && (
+            <Text variant="caption" isMuted>
+              {assignments}
+            </Text>
+          )}
+          <ShootPill shoot={shoot} />
+        </View>
+      </View>
+    </Touchable>
   );
 }
 
 const useStyles = createStyles(colors => ({
+  row: {
+    paddingVertical: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  content: {flex: 1},
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
   tile: {
     width: sizes.thumbnail,
     height: sizes.thumbnail,

@@ -1,6 +1,5 @@
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 import {
   HeaderButton,
@@ -10,10 +9,9 @@ import {
   SelectRow,
   SyncPill,
 } from '../../components';
-import {useDeleteRecord, useRecord} from '../../hooks';
+import {useRecord} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
-import {deleteTask} from '../../sync/operations/tasks.operations';
 import {CommentComposer} from '../Comments/CommentComposer';
 import {CommentsSection} from '../Comments/CommentsSection';
 import {useScrollToEnd} from '../Comments/useScrollToEnd';
@@ -27,21 +25,10 @@ export function TaskDetailScreen({
   const {taskId} = route.params;
   const task = useRecord('tasks', taskId);
   const shoot = useRecord('shoots', task?.shootId);
-  const deleteRecord = useDeleteRecord();
   const {scrollRef, scrollToEnd} = useScrollToEnd();
   if (!task) {
     return <MissingRecordScreen title={t('tasks.task')} />;
   }
-
-  const confirmDeletion = async () => {
-    const isDeleted = await deleteRecord(deleteTask({taskId}), {
-      title: t('tasks.delete.title'),
-      message: t('tasks.delete.message', {title: task.title}),
-    });
-    if (isDeleted) {
-      navigation.goBack();
-    }
-  };
 
   return (
     <Screen
@@ -51,11 +38,6 @@ export function TaskDetailScreen({
       actions={
         <>
           <SyncPill isHiddenWhenSynced />
-          <HeaderButton
-            icon={Trash}
-            label={t('tasks.delete.action')}
-            onPress={confirmDeletion}
-          />
           <HeaderButton
             icon={Pencil}
             label={t('tasks.editTask')}

@@ -1,22 +1,21 @@
-import User from 'lucide-react-native/icons/user';
-import {useState} from 'react';
+import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
   Card,
   DateRow,
   FormField,
+  InvalidFormHint,
   MissingRecordScreen,
   OutdatedNotice,
-  PersonPickerSheet,
   RowCard,
   Screen,
-  SelectRow,
   ShootPickerRow,
 } from '../../components';
-import {usePersonName, useRecord} from '../../hooks';
+import {useRecord} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
+import {AssigneeRow} from './AssigneeRow';
 import {type TaskFormOptions, useTaskForm} from './useTaskForm';
 
 export function TaskEditScreen({route}: ScreenProps<RouteName.TaskEdit>) {
@@ -31,16 +30,20 @@ export function TaskEditScreen({route}: ScreenProps<RouteName.TaskEdit>) {
 
 function TaskEditor(props: TaskFormOptions) {
   const {t} = useTranslation();
-  const {form, isOutdated, reloadForm, saveAndLeave} = useTaskForm(props);
+  const {form, isOutdated, reloadForm, saveAndLeave, confirmDeletion} =
+    useTaskForm(props);
   return (
     <Screen
       title={t(props.task ? 'tasks.editTask' : 'tasks.newTask')}
       footer={
-        <Button
-          label={t('common.save')}
-          isDisabled={form.isSubmitting}
-          onPress={saveAndLeave}
-        />
+        <>
+          <InvalidFormHint form={form} />
+          <Button
+            label={t('common.save')}
+            isDisabled={form.isSubmitting}
+            onPress={saveAndLeave}
+          />
+        </>
       }>
       {isOutdated && <OutdatedNotice onReload={reloadForm} />}
       <Card>
@@ -77,48 +80,14 @@ function TaskEditor(props: TaskFormOptions) {
           onChange={shootId => form.setFieldValue('shootId', shootId)}
         />
       </RowCard>
-    </Screen>
-  );
-}
-
-interface AssigneeRowProps {
-  assigneeId: string | null;
-  onChange: (assigneeId: string | null) => void;
-}
-
-function AssigneeRow({assigneeId, onChange}: AssigneeRowProps) {
-  const {t} = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <SelectRow
-        icon={User}
-        label={t('tasks.fields.assignee')}
-        value={usePersonName(assigneeId)}
-        placeholder={t('tasks.unassigned')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <PersonPickerSheet
-          title={t('tasks.fields.assignee')}
-          personType="member"
-          value={assigneeId}
-          onSelect={onChange}
-          onClose={() => setIsOpen(false)}
-          footer={
-            assigneeId && (
-              <Button
-                variant="secondary"
-                label={t('tasks.unassign')}
-                onPress={() => {
-                  setIsOpen(false);
-                  onChange(null);
-                }}
-              />
-            )
-          }
+      {props.task && (
+        <Button
+          variant="danger"
+          icon={Trash}
+          label={t('tasks.delete.action')}
+          onPress={confirmDeletion}
         />
       )}
-    </>
+    </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
   Checkbox,
   joinDetails,
@@ -27,6 +27,9 @@ import {
   toCalendarDate,
 } from '../../utils/dates';
 
+// Below this width, the due date moves under the text.
+const MIN_TEXT_WIDTH = 120;
+
 interface TaskRowProps {
   taskId: string;
   hasAssignee?: boolean;
@@ -45,6 +48,7 @@ export const TaskRow = memo(function TaskRowContent({
   onToggle,
 }: TaskRowProps) {
   const navigation = useNavigation();
+  const {fontScale} = useWindowDimensions();
   const enqueue = useEnqueue();
   const task = useRecord('tasks', taskId);
   const shoot = useRecord('shoots', task?.shootId);
@@ -70,11 +74,11 @@ export const TaskRow = memo(function TaskRowContent({
       <Touchable
         onPress={() => navigation.navigate(RouteName.TaskDetail, {taskId})}
         style={styles.content}>
-        <View style={styles.text}>
+        <View style={[styles.text, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
           <Text
             variant="label"
             isMuted={task.done}
-            numberOfLines={2}
+            numberOfLines={3}
             style={[styles.title, task.done && styles.doneTitle]}>
             {task.title}
           </Text>
@@ -130,10 +134,13 @@ const styles = StyleSheet.create({
     minHeight: 50,
     paddingVertical: 10,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
   },
-  text: {flex: 1},
+  text: {flexGrow: 1, flexShrink: 1},
   title: {fontSize: 15, lineHeight: 21},
   doneTitle: {textDecorationLine: 'line-through'},
 });

@@ -140,6 +140,7 @@ test('a task is deleted after a confirmation', async () => {
   await launchApp(mara);
   await openPath(`tasks/${task.id}`);
 
+  await press('Edit task');
   await press('Delete task');
   await press('Delete');
 

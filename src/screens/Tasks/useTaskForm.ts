@@ -1,9 +1,15 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 import type {Task} from '../../domain/tasks';
 import {useCurrentMember, usePendingOp, useRecordForm} from '../../hooks';
-import {createTask, updateTask} from '../../sync/operations/tasks.operations';
+import {RouteName} from '../../navigation/routeNames';
+import {
+  createTask,
+  deleteTask,
+  updateTask,
+} from '../../sync/operations/tasks.operations';
 import {trimToNull} from '../../utils/forms';
 import {generateId} from '../../utils/ids';
 import {getRejectedInput} from '../../utils/rejectedOperations';
@@ -12,6 +18,7 @@ import {
   buildRequiredText,
   MAX_TEXT_LENGTH,
 } from '../../utils/validation';
+import {closeRecordScreens} from '../Inventory/closeRecordScreens';
 
 type TaskFields = Pick<
   Task,
@@ -45,6 +52,7 @@ function toTaskFields(values: TaskValues): TaskFields {
 
 export function useTaskForm({task, shootId, operationId}: TaskFormOptions) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const memberId = useCurrentMember().id;
   const input = {
     assigneeId: memberId,
@@ -54,7 +62,7 @@ export function useTaskForm({task, shootId, operationId}: TaskFormOptions) {
   };
   const [taskId] = useState(() => input.id ?? generateId());
 
-  return useRecordForm({
+  const recordForm = useRecordForm({
     storedValues: task && toTaskValues(task),
     initialValues: toTaskValues(input),
     validationSchema: object({
@@ -66,4 +74,16 @@ export function useTaskForm({task, shootId, operationId}: TaskFormOptions) {
     buildCreation: fields => createTask({id: taskId, ...fields}),
     buildUpdate: changes => updateTask({taskId, changes}),
   });
+
+  const confirmDeletion = () =>
+    recordForm.deleteAndLeave(
+      deleteTask({taskId}),
+      {
+        title: t('tasks.delete.title'),
+        message: t('tasks.delete.message', {title: task?.title}),
+      },
+      () => closeRecordScreens(navigation, RouteName.TaskDetail),
+    );
+
+  return {...recordForm, confirmDeletion};
 }

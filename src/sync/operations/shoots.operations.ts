@@ -8,7 +8,7 @@ import {detachShootRecords} from '../effects/collaborationEffects';
 import {assignKit, unassignKit} from '../effects/kitEffects';
 import {defineOperation} from './defineOperation';
 
-export type ShootChanges = Partial<Omit<Shoot, 'id' | 'crewIds' | 'kitIds'>>;
+type ShootChanges = Partial<Omit<Shoot, 'id' | 'crewIds' | 'kitIds'>>;
 
 function getShootName(
   {shootId}: {shootId: string},
