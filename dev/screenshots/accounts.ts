@@ -89,7 +89,7 @@ export class Accounts {
         phone.press('Sign in'),
       ]);
       await phone.waitUntilSettled();
-      return await page.context().storageState();
+      return await page.evaluate(() => ({...localStorage}));
     } catch (error) {
       throw phone.uncaughtErrors[0] ?? error;
     } finally {

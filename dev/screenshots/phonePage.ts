@@ -1,6 +1,7 @@
-import type {Browser, BrowserContext, Page, Request} from 'playwright-core';
+import type {Browser, Page, Request} from 'playwright-core';
 
-export type StorageState = Awaited<ReturnType<BrowserContext['storageState']>>;
+/** The entries of a page's localStorage. */
+export type StorageState = Record<string, string>;
 
 const ACTION_TIMEOUT_MS = 10_000;
 const NAVIGATION_TIMEOUT_MS = 60_000;
@@ -32,19 +33,19 @@ export class PhonePage {
     browser: Browser,
     previewUrl: string,
     width: number,
-    storageState?: StorageState,
+    storageState: StorageState = {},
   ): Promise<PhonePage> {
     const page = await browser.newPage({
       baseURL: previewUrl,
       viewport: {width, height: width < 360 ? 640 : 844},
       timezoneId: 'Europe/Berlin',
       locale: 'en-GB',
-      storageState,
     });
     page.setDefaultTimeout(ACTION_TIMEOUT_MS);
     page.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
     // tsx wraps named functions in __name(), also those that are sent to the page.
     await page.addInitScript('window.__name = value => value');
+    await page.addInitScript(restoreStorage, storageState);
     return new PhonePage(page);
   }
 
@@ -89,6 +90,19 @@ export class PhonePage {
       );
       isSettled =
         !hadOpenRequest && !hasChanged && this.openRequests.size === 0;
+    }
+  }
+}
+
+/**
+ * Runs in the page, before the app, and restores the storage on the first load only. Playwright's
+ * `storageState` option writes from another page, which can race with the app's first read.
+ */
+function restoreStorage(storageState: StorageState): void {
+  if (!sessionStorage.getItem('isRestored')) {
+    sessionStorage.setItem('isRestored', 'true');
+    for (const [key, value] of Object.entries(storageState)) {
+      localStorage.setItem(key, value);
     }
   }
 }

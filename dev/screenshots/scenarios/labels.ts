@@ -6,7 +6,7 @@ export const scenarios: Scenario[] = [
     async run({open, press, setOffline, capture}) {
       await open('/labels');
       await capture('empty');
-      await press('Add a location');
+      await press('By location');
       await press('Bay 3');
       await press('Skip one more label');
       await capture('chosen');
