@@ -58,12 +58,12 @@ export function buildLabelUrl(publicUrl: string, itemId: string): string {
 }
 
 /** Returns the item id in a label URL or app link. Any host matches, since servers move. */
-export function parseLabelUrl(code: string): string | undefined {
+function parseLabelUrl(code: string): string | undefined {
   return LABEL_URL.exec(code.trim())?.[1]?.toLowerCase();
 }
 
 /** Returns the tag at the end of another product's label URL, if it ends in one. */
-export function parseForeignLabelUrl(code: string): string | undefined {
+function parseForeignLabelUrl(code: string): string | undefined {
   const path = URL_PATH.exec(code.trim())?.[1] ?? '';
   const [lastSegment, route = ''] = path.split('/').filter(Boolean).reverse();
   if (!lastSegment) {

@@ -32,10 +32,7 @@ function isInCaseWithLocation(items: Collection<Item>, item: Item): boolean {
 }
 
 /** Returns the items at `location`. An item in a case is wherever that case is. */
-export function getItemsAtLocation(
-  items: Collection<Item>,
-  location: string,
-): Item[] {
+function getItemsAtLocation(items: Collection<Item>, location: string): Item[] {
   return itemsByLocation
     .find(items, location)
     .filter(item => !item.parentCaseId || !isInCaseWithLocation(items, item))

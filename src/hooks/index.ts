@@ -2,7 +2,7 @@ export * from './useData';
 export {useDeleteRecord} from './useDeleteRecord';
 export {useDevice} from './useDevice';
 export {buildDiscardConfirmation, useDiscardGuard} from './useDiscardGuard';
-export {type Enqueue, useEnqueue} from './useEnqueue';
+export {useEnqueue} from './useEnqueue';
 export {useIsForeground} from './useIsForeground';
 export {useIsNarrow} from './useIsNarrow';
 export {useIsNfcSupported} from './useIsNfcSupported';
@@ -19,4 +19,5 @@ export {
   useSession,
   useSessionManager,
 } from './useSession';
+export {useShareDocument} from './useShareDocument';
 export {useSyncCounts} from './useSyncCounts';

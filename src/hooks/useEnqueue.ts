@@ -4,7 +4,7 @@ import type {OperationRequest} from '../sync/operations/defineOperation';
 import {useSession} from './useSession';
 
 /** Resolves with whether the operations were stored. A failure is shown to the user. */
-export type Enqueue = (...requests: OperationRequest[]) => Promise<boolean>;
+type Enqueue = (...requests: OperationRequest[]) => Promise<boolean>;
 
 /** With `rejectedOperationId`, the first request takes the position of that rejected operation. */
 export function useEnqueue(rejectedOperationId?: string): Enqueue {

@@ -1,4 +1,4 @@
-export type {Colors, ColorScheme, Tone} from './colors';
+export type {Colors, Tone} from './colors';
 export {radii, shadows, sizes, spacing} from './metrics';
 export {
   ColorSchemeContext,

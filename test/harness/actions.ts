@@ -10,7 +10,7 @@ import {Linking} from 'react-native';
 type Role = 'button' | 'checkbox' | 'link' | 'menuitem' | 'radio' | 'tab';
 
 /** Returns the visible texts, which explain a failure better than the element tree does. */
-export function getVisibleTexts() {
+function getVisibleTexts() {
   return screen
     .queryAllByText(/./)
     .map(({children}) =>

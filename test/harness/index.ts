@@ -5,14 +5,7 @@ export {
   waitFor,
   within,
 } from '@testing-library/react-native';
-export {
-  getVisibleTexts,
-  openPath,
-  openSection,
-  press,
-  typeInto,
-  waitForServer,
-} from './actions';
+export {openPath, openSection, press, typeInto, waitForServer} from './actions';
 export {addCleanup} from './cleanups';
 export {createWorkspace, generateEmail, PASSWORD, TestMember} from './members';
 export {launchApp, Phone} from './Phone';

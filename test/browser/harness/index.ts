@@ -13,7 +13,7 @@ export {downloadBytes, fillField, pressButton, readText} from './pageActions';
 const TEST_TIMEOUT_MS = 120_000;
 const ACTION_TIMEOUT_MS = 20_000;
 
-export class BrowserHarness {
+class BrowserHarness {
   server!: TestServer;
   inbox!: Inbox;
   private browser!: Browser;
