@@ -5,7 +5,7 @@ import {IconTile} from './IconTile';
 import {ListRow} from './ListRow';
 import {DISMISSAL_DELAY_MS, Sheet} from './Sheet';
 
-export interface SheetAction {
+interface SheetAction {
   icon: Icon;
   label: string;
   description?: string;

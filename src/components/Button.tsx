@@ -1,9 +1,13 @@
 import {Children, type ReactNode} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {useIsNarrow} from '../hooks/useIsNarrow';
 import {type Colors, radii, sizes, spacing, useColors} from '../theme';
 import type {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+
+// Below this width, which only large text reaches, the label needs the icon's room.
+const MIN_WIDTH_FOR_ICON = 290;
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'plain' | 'onDark';
 
@@ -44,6 +48,7 @@ export function Button({
   accessibilityLabel = label,
 }: ButtonProps) {
   const {text, background} = getButtonColors(useColors(), variant);
+  const isNarrow = useIsNarrow(MIN_WIDTH_FOR_ICON);
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -58,7 +63,8 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator color={text} />
       ) : (
-        IconComponent && (
+        IconComponent &&
+        !isNarrow && (
           <IconComponent color={text} size={isCompact ? 17 : sizes.icon} />
         )
       )}
@@ -90,7 +96,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: sizes.control,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingVertical: 6,
     borderRadius: radii.round,
     flexDirection: 'row',
     alignItems: 'center',

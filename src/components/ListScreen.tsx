@@ -68,7 +68,7 @@ export function ListScreen<Row extends {id: string}>({
         style={[
           styles.row,
           isFirst && styles.firstRow,
-          isLast && styles.lastRow,
+          isLast ? styles.lastRow : styles.innerRow,
         ]}>
         {!isFirst && <Divider />}
         {renderRow(row)}
@@ -127,6 +127,8 @@ const useStyles = createStyles(colors => ({
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },
+  // FlashList can leave a gap of one point between two rows, which would show the page.
+  innerRow: {boxShadow: `0 1px 0 ${colors.card}`},
   lastRow: {
     paddingBottom: spacing.xs,
     borderBottomLeftRadius: radii.card,

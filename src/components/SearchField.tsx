@@ -42,7 +42,7 @@ export function SearchField({
         returnKeyType="search"
         maxLength={200}
         maxFontSizeMultiplier={1.6}
-        style={[styles.input, {color}]}
+        style={[styles.input, value === '' && styles.emptyInput, {color}]}
       />
       {value !== '' && (
         <IconButton
@@ -76,4 +76,5 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  emptyInput: {marginRight: spacing.md},
 });

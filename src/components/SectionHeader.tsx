@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  title: {flex: 1},
+  title: {flex: 1, paddingVertical: spacing.sm},
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

@@ -50,7 +50,6 @@ export function SegmentedControl<Value extends string>({
                 color={isSelected ? selectedColor : otherColor}
                 align="center"
                 numberOfLines={1}
-                adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.3}
                 style={styles.label}>
                 {option.label}
@@ -64,22 +63,25 @@ export function SegmentedControl<Value extends string>({
 }
 
 const useStyles = createStyles(colors => ({
+  // Segments that do not fit, as with large text, move to a second row.
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     paddingHorizontal: spacing.xs,
-    borderRadius: radii.round,
+    borderRadius: sizes.touchTarget / 2,
     backgroundColor: colors.background,
   },
   trackOnDark: {backgroundColor: colors.headerControl},
   target: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,
   },
   segment: {
     flexGrow: 1,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 6,
     justifyContent: 'center',
     borderRadius: radii.round,
   },

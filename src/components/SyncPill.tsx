@@ -75,9 +75,10 @@ export function SyncPill({isHiddenWhenSynced}: {isHiddenWhenSynced?: boolean}) {
   const navigation = useNavigation();
   const isNarrow = useIsNarrow(MIN_WIDTH_FOR_LABEL);
   const pillProps = useSyncPillProps(isNarrow);
-  // Beside a list's title and buttons, a narrow header has room for the icon only.
-  const isIconOnly = isNarrow && isHiddenWhenSynced;
-  if (isHiddenWhenSynced && pillProps.icon === Check) {
+  const isSynced = pillProps.icon === Check;
+  // A narrow header has room for the label only if it has no buttons and the phone is not up to date.
+  const isIconOnly = isNarrow && (isHiddenWhenSynced || isSynced);
+  if (isHiddenWhenSynced && isSynced) {
     return null;
   }
   return (

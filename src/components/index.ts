@@ -1,4 +1,4 @@
-export {ActionSheet, type SheetAction} from './ActionSheet';
+export {ActionSheet} from './ActionSheet';
 export {Avatar, AvatarStack} from './Avatar';
 export {Button, type ButtonProps, ButtonRow} from './Button';
 export {Card, Divider, RowCard, Rows} from './Card';
@@ -33,6 +33,7 @@ export {PersonPickerSheet} from './PersonPickerSheet';
 export {PendingPill, Pill} from './Pill';
 export {ProgressBar} from './ProgressBar';
 export {RemoveButton} from './RemoveButton';
+export {SaveFooter} from './SaveFooter';
 export {InlineScanner} from './scanning/InlineScanner';
 export type {Scan, ScanFeedback} from './scanning/scan';
 export {ScanHint} from './scanning/ScanHint';

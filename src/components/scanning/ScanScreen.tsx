@@ -1,9 +1,6 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import Flashlight from 'lucide-react-native/icons/flashlight';
-import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import KeyboardIcon from 'lucide-react-native/icons/keyboard';
 import Nfc from 'lucide-react-native/icons/nfc';
-import X from 'lucide-react-native/icons/x';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking, ScrollView, StyleSheet, View} from 'react-native';
@@ -11,20 +8,18 @@ import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDevice} from '../../hooks/useDevice';
 import {useIsForeground} from '../../hooks/useIsForeground';
-import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {useIsNfcSupported} from '../../hooks/useIsNfcSupported';
-import {createStyles, radii, sizes, spacing, useColors} from '../../theme';
+import {createStyles, radii, spacing, useColors} from '../../theme';
 import {Button} from '../Button';
-import {HeaderButton} from '../Header';
 import {Text} from '../Text';
 import {CameraNotice} from './CameraNotice';
 import {CodeEntry} from './CodeEntry';
 import {ScanFrame} from './ScanFrame';
+import {ScanTopBar} from './ScanTopBar';
 import {useCameraState} from './useCameraState';
 import {type ScanListener, useScanHandler} from './useScanHandler';
 
-// Below this width, icons would push the second button onto a row of its own.
-const MIN_WIDTH_FOR_TOOL_ICONS = 300;
+const SHEET_PADDING = 18;
 
 export interface ScanScreenProps {
   /** A title, or a control such as a SegmentedControl. */
@@ -60,7 +55,6 @@ export function ScanScreen({
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const hasNfc = useIsNfcSupported() && !codeLabel;
-  const hasToolIcons = !useIsNarrow(MIN_WIDTH_FOR_TOOL_ICONS);
   const {cameraState, markUnavailable} = useCameraState();
   const {
     feedback,
@@ -91,36 +85,13 @@ export function ScanScreen({
           <View style={styles.shade} />
         </View>
       )}
-      <View style={[styles.topBar, {paddingTop: insets.top + spacing.sm}]}>
-        <HeaderButton
-          icon={X}
-          label={t('common.close')}
-          onPress={onClose ?? navigation.goBack}
-        />
-        <View style={styles.title}>
-          {typeof title === 'string' ? (
-            <Text
-              role="heading"
-              variant="row"
-              color={colors.onHeader}
-              align="center"
-              numberOfLines={2}>
-              {title}
-            </Text>
-          ) : (
-            title
-          )}
-        </View>
-        <View style={styles.torch}>
-          {cameraState === 'granted' && (
-            <HeaderButton
-              icon={isTorchOn ? FlashlightOff : Flashlight}
-              label={t(isTorchOn ? 'scanner.torchOff' : 'scanner.torchOn')}
-              onPress={() => setIsTorchOn(!isTorchOn)}
-            />
-          )}
-        </View>
-      </View>
+      <ScanTopBar
+        title={title}
+        hasTorch={cameraState === 'granted'}
+        isTorchOn={isTorchOn}
+        onToggleTorch={() => setIsTorchOn(!isTorchOn)}
+        onClose={onClose ?? navigation.goBack}
+      />
 
       <ScrollView
         scrollEnabled={isCameraBlocked}
@@ -147,7 +118,7 @@ export function ScanScreen({
             <Button
               isCompact
               variant="onDark"
-              icon={hasToolIcons ? Nfc : undefined}
+              icon={Nfc}
               label={t(isReadingNfc ? 'scanner.cancelNfc' : 'scanner.tapTag')}
               onPress={toggleNfcRead}
             />
@@ -156,7 +127,7 @@ export function ScanScreen({
             <Button
               isCompact
               variant="onDark"
-              icon={hasToolIcons ? KeyboardIcon : undefined}
+              icon={KeyboardIcon}
               label={t(isTyping ? 'scanner.stopTyping' : typeLabelKey)}
               onPress={() => setIsTyping(!isTyping)}
             />
@@ -181,7 +152,12 @@ export function ScanScreen({
             onSubmit={handleTypedCode}
           />
         )}
-        <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.results}
+          contentContainerStyle={styles.resultsContent}>
+          {children}
+        </ScrollView>
         {footer}
       </View>
     </KeyboardAvoidingView>
@@ -197,15 +173,6 @@ const useStyles = createStyles(colors => ({
     backgroundColor: 'rgba(0, 0, 0, 0.3)',
     pointerEvents: 'none',
   },
-  topBar: {
-    justifyContent: 'space-between',
-    paddingHorizontal: 10,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-  },
-  title: {flex: 1, maxWidth: 250},
-  torch: {width: sizes.touchTarget},
   viewfinder: {flex: 1},
   viewfinderContent: {
     padding: spacing.lg,
@@ -224,10 +191,13 @@ const useStyles = createStyles(colors => ({
   sheet: {
     maxHeight: '46%',
     paddingTop: spacing.md,
-    paddingHorizontal: 18,
+    paddingHorizontal: SHEET_PADDING,
     gap: spacing.sm,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
     backgroundColor: colors.card,
   },
+  // It spans the sheet, so that it does not clip a button that overlaps the padding.
+  results: {marginHorizontal: -SHEET_PADDING},
+  resultsContent: {paddingHorizontal: SHEET_PADDING},
 }));

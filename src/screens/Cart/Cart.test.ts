@@ -1,6 +1,7 @@
 import {
   act,
   createWorkspace,
+  fireEvent,
   launchApp,
   Phone,
   press,
@@ -192,6 +193,18 @@ describe('cart', () => {
     ).toBeOnTheScreen();
     expect(
       screen.getByRole('button', {name: /Card.*From A-cam case.*In repair/}),
+    ).toBeOnTheScreen();
+  });
+
+  test('a case expands to show its contents', async () => {
+    await createNestedCase();
+    await launchAndScan('K-1');
+    await press('Review 3 items');
+
+    await fireEvent.press(await screen.findByRole('button', {expanded: false}));
+
+    expect(
+      await screen.findByRole('button', {name: 'Remove Card'}),
     ).toBeOnTheScreen();
   });
 

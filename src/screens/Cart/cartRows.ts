@@ -1,5 +1,6 @@
 import type {TFunction} from 'i18next';
 import type {CartMode, CartPlan} from '../../domain/cart';
+import {searchItems} from '../../domain/inventory';
 import type {Item} from '../../domain/records';
 
 export interface CartRow {
@@ -22,12 +23,14 @@ export function buildCartRows(
 ): (CartRow | string)[] {
   const includedRows = plan.entries.flatMap(
     ({item, isIncluded, includedContents}): CartRow[] => {
-      const contentRows = includedContents.map(content => ({
-        id: content.id,
-        item: content,
-        isIncluded: true,
-        parentCase: item,
-      }));
+      const contentRows = searchItems
+        .sortRecords(includedContents)
+        .map(content => ({
+          id: content.id,
+          item: content,
+          isIncluded: true,
+          parentCase: item,
+        }));
       if (!isIncluded) {
         return contentRows;
       }

@@ -48,5 +48,5 @@ export function ItemDetailsSection({item}: {item: Item}) {
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
-  cell: {width: '47%'},
+  cell: {minWidth: '47%', maxWidth: '100%'},
 });

@@ -16,7 +16,7 @@ import {
 } from '../../components';
 import {usePhotoSource} from '../../components/Photo';
 import type {Item} from '../../domain/records';
-import {useIsNfcSupported} from '../../hooks';
+import {useIsNarrow, useIsNfcSupported} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import {createStyles, spacing} from '../../theme';
 import {PhotoViewer} from '../Photos/PhotoViewer';
@@ -25,12 +25,15 @@ const PHOTO_SIZE = 120;
 const PHOTO_BORDER_WIDTH = 6;
 // The photo rises this far above the card.
 const PHOTO_OFFSET = 66;
+// Below this width, three buttons with icons do not fit in one row.
+const MIN_WIDTH_FOR_BUTTON_ICONS = 375;
 
 export function ItemSummaryCard({item}: {item: Item}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const isNfcSupported = useIsNfcSupported();
+  const isNarrow = useIsNarrow(MIN_WIDTH_FOR_BUTTON_ICONS);
   const photoSource = usePhotoSource(item);
   const itemId = item.id;
   const thumbnail = <ItemThumbnail item={item} size={PHOTO_SIZE} />;
@@ -77,7 +80,7 @@ export function ItemSummaryCard({item}: {item: Item}) {
           <Button
             isCompact
             variant="secondary"
-            icon={FileText}
+            icon={isNarrow ? undefined : FileText}
             label={t('inventory.detail.note')}
             onPress={() =>
               navigation.navigate(RouteName.ItemNotes, {
@@ -90,7 +93,7 @@ export function ItemSummaryCard({item}: {item: Item}) {
             <Button
               isCompact
               variant="secondary"
-              icon={Nfc}
+              icon={isNarrow ? undefined : Nfc}
               label={t('inventory.detail.writeTag')}
               onPress={() => navigation.navigate(RouteName.NfcWrite, {itemId})}
             />
@@ -98,7 +101,7 @@ export function ItemSummaryCard({item}: {item: Item}) {
           <Button
             isCompact
             variant="secondary"
-            icon={Wrench}
+            icon={isNarrow ? undefined : Wrench}
             label={t('inventory.detail.repair')}
             onPress={() => navigation.navigate(RouteName.RepairEdit, {itemId})}
           />

@@ -14,7 +14,7 @@ async function chooseLocation() {
   await admin.createItem({location: 'Van'});
   const phone = await launchApp(admin);
   await openPath('labels');
-  await press('Add a location');
+  await press('By location');
   await press('Bay 2');
   return phone;
 }

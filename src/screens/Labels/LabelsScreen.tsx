@@ -11,8 +11,12 @@ import {
   RemoveButton,
 } from '../../components';
 import {getDefaultLayout, MAX_LABEL_COUNT} from '../../domain/labels';
-import {useCollection, useIsOffline, useWorkspace} from '../../hooks';
-import {useShareDocument} from '../../hooks/useShareDocument';
+import {
+  useCollection,
+  useIsOffline,
+  useShareDocument,
+  useWorkspace,
+} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {fetchLabelsPdf} from '../../services/documents.api';

@@ -134,6 +134,7 @@ const styles = StyleSheet.create({
   },
   text: {flex: 1},
   stepper: {
+    marginRight: -spacing.md,
     paddingVertical: spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
