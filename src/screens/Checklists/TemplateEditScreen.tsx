@@ -5,9 +5,9 @@ import {
   Card,
   FormField,
   getFieldError,
-  InvalidFormHint,
   MissingRecordScreen,
   OutdatedNotice,
+  SaveFooter,
   Screen,
 } from '../../components';
 import {useRecord} from '../../hooks';
@@ -37,16 +37,7 @@ function TemplateEditor(options: TemplateFormOptions) {
   return (
     <Screen
       title={t(template ? 'checklists.editTemplate' : 'checklists.newTemplate')}
-      footer={
-        <>
-          <InvalidFormHint form={form} />
-          <Button
-            label={t('common.save')}
-            isDisabled={form.isSubmitting}
-            onPress={saveAndLeave}
-          />
-        </>
-      }>
+      footer={<SaveFooter form={form} onSave={saveAndLeave} />}>
       {isOutdated && <OutdatedNotice onReload={reloadForm} />}
       <Card>
         <FormField

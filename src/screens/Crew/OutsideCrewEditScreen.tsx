@@ -4,10 +4,10 @@ import {
   Button,
   Card,
   FormField,
-  InvalidFormHint,
   MissingRecordScreen,
   Notice,
   OutdatedNotice,
+  SaveFooter,
   Screen,
 } from '../../components';
 import {itemsByHolder} from '../../domain/inventory';
@@ -43,16 +43,7 @@ function OutsideCrewEditor(options: OutsideCrewFormOptions) {
   return (
     <Screen
       title={t(person ? 'crew.editPerson' : 'crew.newPerson')}
-      footer={
-        <>
-          <InvalidFormHint form={form} />
-          <Button
-            label={t('common.save')}
-            isDisabled={form.isSubmitting}
-            onPress={saveAndLeave}
-          />
-        </>
-      }>
+      footer={<SaveFooter form={form} onSave={saveAndLeave} />}>
       {isOutdated && <OutdatedNotice onReload={reloadForm} />}
       <Card>
         <FormField

@@ -2,11 +2,10 @@ import Nfc from 'lucide-react-native/icons/nfc';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import {useTranslation} from 'react-i18next';
 import {
-  Button,
-  InvalidFormHint,
   MissingRecordScreen,
   Notice,
   OutdatedNotice,
+  SaveFooter,
   Screen,
 } from '../../components';
 import {useRecord} from '../../hooks';
@@ -44,16 +43,7 @@ function ItemEditor(props: ItemFormOptions) {
   return (
     <Screen
       title={t(props.item ? 'inventory.editItem' : 'inventory.newItem')}
-      footer={
-        <>
-          <InvalidFormHint form={form} />
-          <Button
-            label={t('common.save')}
-            isDisabled={form.isSubmitting}
-            onPress={saveItem}
-          />
-        </>
-      }>
+      footer={<SaveFooter form={form} onSave={saveItem} />}>
       {isOutdated && <OutdatedNotice onReload={reloadForm} />}
       {extraCodes.map(code => (
         <Notice

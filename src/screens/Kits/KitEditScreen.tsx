@@ -12,7 +12,6 @@ import {
   FormField,
   getFieldError,
   IconTile,
-  InvalidFormHint,
   ItemPickerSheet,
   ItemRow,
   ListRow,
@@ -21,6 +20,7 @@ import {
   OutdatedNotice,
   RemoveButton,
   RowCard,
+  SaveFooter,
 } from '../../components';
 import {toggleId} from '../../domain/idLists';
 import {expandCases} from '../../domain/kits';
@@ -143,16 +143,7 @@ function KitEditor(options: KitFormOptions) {
             </>
           )
         }
-        footer={
-          <>
-            <InvalidFormHint form={form} />
-            <Button
-              label={t('common.save')}
-              isDisabled={form.isSubmitting}
-              onPress={saveAndLeave}
-            />
-          </>
-        }
+        footer={<SaveFooter form={form} onSave={saveAndLeave} />}
       />
       {itemSource === 'search' && (
         <ItemPickerSheet

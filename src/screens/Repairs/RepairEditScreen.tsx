@@ -7,12 +7,12 @@ import {
   Card,
   FormField,
   getFieldError,
-  InvalidFormHint,
   ItemPickerSheet,
   ItemRow,
   MissingRecordScreen,
   OutdatedNotice,
   RowCard,
+  SaveFooter,
   Screen,
   SelectRow,
 } from '../../components';
@@ -50,16 +50,7 @@ function TicketEditor(props: TicketFormOptions) {
   return (
     <Screen
       title={t(ticket ? 'repairs.editTicket' : 'repairs.newTicket')}
-      footer={
-        <>
-          <InvalidFormHint form={form} />
-          <Button
-            label={t('common.save')}
-            isDisabled={form.isSubmitting}
-            onPress={saveAndLeave}
-          />
-        </>
-      }>
+      footer={<SaveFooter form={form} onSave={saveAndLeave} />}>
       {isOutdated && <OutdatedNotice onReload={reloadForm} />}
       <RowCard>
         {item ? (

@@ -6,10 +6,10 @@ import {
   Button,
   Card,
   FormField,
-  InvalidFormHint,
   MissingRecordScreen,
   OutdatedNotice,
   RowCard,
+  SaveFooter,
   Screen,
 } from '../../components';
 import {DateRangeRow} from '../../components/DateRangeRow';
@@ -41,16 +41,7 @@ function ShootEditor(options: ShootFormOptions) {
   return (
     <Screen
       title={t(options.shoot ? 'shoots.editShoot' : 'shoots.newShoot')}
-      footer={
-        <>
-          <InvalidFormHint form={form} />
-          <Button
-            label={t('common.save')}
-            isDisabled={form.isSubmitting}
-            onPress={saveShoot}
-          />
-        </>
-      }>
+      footer={<SaveFooter form={form} onSave={saveShoot} />}>
       {isOutdated && <OutdatedNotice onReload={reloadForm} />}
       <Card>
         <FormField

@@ -5,10 +5,10 @@ import {
   Card,
   DateRow,
   FormField,
-  InvalidFormHint,
   MissingRecordScreen,
   OutdatedNotice,
   RowCard,
+  SaveFooter,
   Screen,
   ShootPickerRow,
 } from '../../components';
@@ -35,16 +35,7 @@ function TaskEditor(props: TaskFormOptions) {
   return (
     <Screen
       title={t(props.task ? 'tasks.editTask' : 'tasks.newTask')}
-      footer={
-        <>
-          <InvalidFormHint form={form} />
-          <Button
-            label={t('common.save')}
-            isDisabled={form.isSubmitting}
-            onPress={saveAndLeave}
-          />
-        </>
-      }>
+      footer={<SaveFooter form={form} onSave={saveAndLeave} />}>
       {isOutdated && <OutdatedNotice onReload={reloadForm} />}
       <Card>
         <FormField
