@@ -1,8 +1,8 @@
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenDefinition} from '../../navigation/types';
-import {ITEM_DETAIL_SCREENS, type ItemDetailRoutes} from '../ItemDetail/routes';
 import {createItem, updateItem} from '../../sync/operations/items.operations';
 import {createReopenParamsGetter} from '../../utils/rejectedOperations';
+import {ITEM_DETAIL_SCREENS, type ItemDetailRoutes} from '../ItemDetail/routes';
 import {CaseContentsScreen} from './CaseContentsScreen';
 import {InventoryScreen} from './InventoryScreen';
 import {ItemEditScreen} from './ItemEditScreen';
