@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="color-scheme" content="light dark" />
-    <link rel="icon" href="./src/styles/icon.svg" />
+    <link rel="icon" href="../assets/branding/logo.svg" />
     <title>Kitcall</title>
   </head>
   <body>

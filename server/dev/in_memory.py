@@ -23,7 +23,7 @@ from kitcall.core.rate_limit import RateLimiter
 from kitcall.core.settings import Settings
 from kitcall.realtime.managers import LocalManager
 from kitcall.realtime.publisher import EventPublisher
-from kitcall.writes.bulk_insert import JsonRows
+from kitcall.writes.bulk_rows import JsonRows
 
 # Stands in for the table that PostgreSQL's triggers keep.
 CREATE_ITEM_COUNT_VIEW = """

@@ -57,6 +57,25 @@ test('changes made during an outage appear after it', async () => {
   expect(await readText(getRow(page, 'Sony FX6'))).toContain('Available');
 });
 
+test('the board filters by a holder from outside the team', async () => {
+  const {data: crew} = await admin.api.post('/outside-crew', {
+    name: 'Tomas Lind',
+  });
+  await createItem('Tripod');
+  await admin.api.post('/checkouts', {
+    itemIds: [await createItem('Sony FX6')],
+    assigneeId: crew.id,
+    assigneeType: 'crew',
+  });
+  const page = await harness.openPage('/app/', admin);
+  await getRow(page, 'Tripod').waitFor();
+
+  await page.getByLabel('Holder').selectOption('Tomas Lind');
+
+  await getRow(page, 'Tripod').waitFor({state: 'detached'});
+  expect(await readText(getRow(page, 'Sony FX6'))).toContain('Tomas Lind');
+});
+
 test('search ignores accents', async () => {
   await createItem('Étagère');
   await createItem('Sony FX6');

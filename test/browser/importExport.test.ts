@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import type {Page} from 'playwright-core';
 import {
   type Account,
@@ -101,6 +102,19 @@ test('a file can be cancelled while it waits for the worker', async () => {
   await chooseFile(page, 'Name\nTripod\n');
 
   await pressButton(page, 'Cancel');
+
+  expect(
+    await readText(page.getByRole('region', {name: 'Import gear'})),
+  ).toMatch(/Choose a file$/);
+});
+
+test('the link to an expired import leads to a new upload', async () => {
+  const page = await harness.openPage(
+    `/app/import-export?import=${randomUUID()}`,
+    admin,
+  );
+
+  await pressButton(page, 'Import another file');
 
   expect(
     await readText(page.getByRole('region', {name: 'Import gear'})),

@@ -66,7 +66,7 @@ async def save_kits(transaction: Transaction, plan: Plan) -> None:
     for name, item_ids in item_ids_by_name.items():
         kit = kits_by_name[name]
         if len(kit.item_ids) + len(item_ids) > MAX_KIT_ITEM_COUNT:
-            message = f"the kit {kit.name!r} would have more than {MAX_KIT_ITEM_COUNT} items"
+            message = f"the kit “{kit.name}” would have more than {MAX_KIT_ITEM_COUNT:,} items"
             raise InvalidInputError("list_too_long", message)
         await apply_item_change(transaction, kit, IdListChange(add=item_ids))
         transaction.save_record(kit)

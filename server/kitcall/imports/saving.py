@@ -5,9 +5,6 @@ from collections.abc import Awaitable, Callable, Sequence
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, update
-from sqlmodel import col
-
 from kitcall.core.clock import get_now
 from kitcall.core.models import WorkspaceRecord
 from kitcall.imports.assignments import save_checkouts, save_kits
@@ -18,14 +15,11 @@ from kitcall.items.models import Item, ItemCode, ItemEventKind, ItemStatus
 from kitcall.items.search import build_search_fields
 from kitcall.notes.models import GearNote
 from kitcall.repairs.models import RepairTicket, TicketStatus
-from kitcall.writes.bulk_insert import insert_rows
+from kitcall.writes.bulk_rows import insert_rows, update_rows
 from kitcall.writes.transaction import Transaction
 
 BATCH_SIZE = 1000
 REPAIR_ISSUE = "In repair when imported"
-UPDATE_ITEM = update(Item).where(
-    col(Item.workspace_id) == bindparam("item_workspace_id"), col(Item.id) == bindparam("item_id")
-)
 
 
 async def save_plan(
@@ -94,15 +88,8 @@ async def insert_tickets(transaction: Transaction, item_ids: Sequence[UUID]) -> 
 
 
 async def update_stored_items(transaction: Transaction, items: Sequence[PlannedItem]) -> None:
-    rows = [
-        {
-            "item_workspace_id": transaction.workspace.id,
-            "item_id": item.id,
-            **build_item_columns(item),
-        }
-        for item in items
-    ]
-    await transaction.execute_many(UPDATE_ITEM, rows)
+    rows = [{"id": item.id, **build_item_columns(item)} for item in items]
+    await update_rows(transaction, Item, rows)
     transaction.mark_changed(Item, [item.id for item in items])
 
     moved_ids_by_location: dict[str, list[UUID]] = defaultdict(list)

@@ -58,13 +58,13 @@ def build_rows(manifest: Manifest) -> list[SpreadsheetRow]:
 
 
 async def build_csv_response(manifest: Manifest) -> Response:
-    async def yield_rows() -> AsyncIterator[list[SpreadsheetRow]]:
+    async def iterate_batches() -> AsyncIterator[list[SpreadsheetRow]]:
         yield build_rows(manifest)
 
     return await build_spreadsheet_response(
         SpreadsheetFormat.CSV,
         build_headings(manifest),
-        yield_rows(),
+        iterate_batches(),
         file_stem=f"Manifest {manifest.title}",
     )
 

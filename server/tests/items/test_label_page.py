@@ -30,3 +30,9 @@ async def test_label_page_follows_the_browser_language(anonymous, header, expect
     response = await anonymous.get(f"/i/{uuid4()}", headers={"Accept-Language": header})
 
     assert expected_text in response.text
+
+
+async def test_label_page_explains_an_incomplete_link(anonymous):
+    response = await anonymous.get("/i/1b4e28ba")
+
+    assert (response.status_code, "This link is incomplete" in response.text) == (404, True)

@@ -10,6 +10,11 @@ export const membersQuery = queryOptions({
   queryFn: () => fetchAllPages<TeamMember>('/members'),
 });
 
+export const outsideCrewQuery = queryOptions({
+  queryKey: ['outsideCrew'],
+  queryFn: () => fetchAllPages<Schemas['OutsideCrewPublic']>('/outside-crew'),
+});
+
 export const invitationsQuery = queryOptions({
   queryKey: ['invitations'],
   queryFn: () => fetchAllPages<Invitation>('/invitations'),

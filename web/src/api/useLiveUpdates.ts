@@ -11,6 +11,7 @@ const LIVE_QUERY_NAMES: unknown[] = [
   'board',
   'invitations',
   'members',
+  'outsideCrew',
   'profile',
 ];
 const MIN_REFRESH_INTERVAL_MS = 500;

@@ -12,8 +12,13 @@
     overflow-wrap: anywhere;
   }
 
-  > p:not(:last-child) {
-    margin-bottom: var(--spacing-lg);
+  > h2 {
+    overflow-wrap: anywhere;
+  }
+
+  > p ~ * {
+    justify-content: center;
+    margin-top: var(--spacing-lg);
   }
 }
 

@@ -35,6 +35,11 @@
     text-overflow: ellipsis;
   }
 
+  &:has(> input:read-only) {
+    border-color: transparent;
+    background: var(--background);
+  }
+
   input::placeholder {
     color: var(--muted-text);
   }

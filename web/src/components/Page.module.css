@@ -11,4 +11,10 @@
   h1 {
     font: var(--font-display);
   }
+
+  @media (width < 400px) {
+    h1 {
+      font: var(--font-headline);
+    }
+  }
 }

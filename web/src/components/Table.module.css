@@ -30,6 +30,12 @@
     padding-inline-end: 0;
   }
 
+  @media (width >= 760px) {
+    [data-narrow-only] {
+      display: none;
+    }
+  }
+
   @media (width < 760px) {
     [data-wide-only] {
       display: none;

@@ -3,7 +3,7 @@ import styles from './Table.module.css';
 
 interface TableProps {
   label: string;
-  /** A `thead` and a `tbody`. Cells with `data-wide-only` are hidden in a narrow window. */
+  /** A `thead` and a `tbody`. `data-wide-only` and `data-narrow-only` hide a part by width. */
   children: ReactNode;
 }
 

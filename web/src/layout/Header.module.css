@@ -55,17 +55,29 @@
   }
 }
 
-/* A narrow window names only the current section, and leaves the other names to screen readers. */
+/* A narrow window shows the sections as tabs, with each name under its icon. */
 @media (width < 700px) {
   .header nav {
-    justify-content: space-between;
     gap: 0;
+
+    &:has(> :only-child) {
+      display: none;
+    }
   }
 
-  .header nav a:not([aria-current]) {
-    gap: 0;
-    padding: 0 var(--spacing-md);
-    font-size: 0;
+  .header nav a {
+    flex: 1 1 auto;
+    flex-direction: column;
+    justify-content: center;
+    gap: 2px;
+    height: var(--sizes-control);
+    padding: 0 var(--spacing-xs);
+    border-radius: var(--radii-thumbnail);
+    font: var(--font-badge);
+  }
+
+  .header [data-wide-only] {
+    display: none;
   }
 }
 

@@ -18,7 +18,15 @@ const MEMBER_LINKS = [{to: '/', label: 'Gear', icon: Package}];
 const ADMIN_LINKS = [
   ...MEMBER_LINKS,
   {to: '/team', label: 'Team', icon: Users},
-  {to: '/import-export', label: 'Import and export', icon: FileSpreadsheet},
+  {
+    to: '/import-export',
+    label: (
+      <span>
+        Import<span data-wide-only> and export</span>
+      </span>
+    ),
+    icon: FileSpreadsheet,
+  },
   {to: '/labels', label: 'Labels', icon: QrCode},
   {to: '/workspace', label: 'Workspace', icon: Settings},
 ];

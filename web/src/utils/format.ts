@@ -9,6 +9,10 @@ export function formatQuantity(count: number, noun: string): string {
   return `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+export function formatMoney(amount: string, currency: string): string {
+  return Number(amount).toLocaleString(LOCALE, {style: 'currency', currency});
+}
+
 /** Returns "Fri 15 Jan, 18:00", with the year if it is not the current one. */
 export function formatDateTime(timestamp: string, timeZone: string): string {
   const date = new Date(timestamp);

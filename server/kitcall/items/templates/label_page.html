@@ -3,22 +3,29 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
-    <title>Kitcall</title>
-    <style>
-      body { display: grid; place-items: center; min-height: 100vh; margin: 0; background: linear-gradient(#1668cf 25%, #8dbdf0 55%, #f3f5f8 85%); color: #16191f; font: 16px/1.5 system-ui, sans-serif; }
-      main { max-width: 320px; margin: 16px; padding: 32px 24px 16px; border-radius: 24px; background: #fff; text-align: center; }
-      h1 { margin: 0; }
-      p { margin: 8px 0 24px; color: #5b6472; }
-      a { display: block; margin-bottom: 8px; padding: 14px 24px; border-radius: 26px; color: #0b63ce; font-weight: 600; text-decoration: none; }
-      a.primary { background: #0b63ce; color: #fff; }
-    </style>
+    <meta name="color-scheme" content="light dark" />
+    <title>{{ texts.heading }} · Kitcall</title>
+    {# Both public pages use the share page's styles. #}
+    <link rel="icon" href="../share/assets/logo.svg" />
+    <link rel="stylesheet" href="../share/assets/share.css" />
   </head>
   <body>
+    <header><img src="../share/assets/logo.svg" alt="" width="40" height="40" /> Kitcall</header>
     <main>
-      <h1>Kitcall</h1>
+      <div class="emblem" aria-hidden="true">
+        <svg viewBox="0 0 24 24">
+          <path d="M12.586 2.586A2 2 0 0 0 11.172 2H4a2 2 0 0 0-2 2v7.172a2 2 0 0 0 .586 1.414l8.704 8.704a2.426 2.426 0 0 0 3.42 0l6.58-6.58a2.426 2.426 0 0 0 0-3.42z" />
+          <circle cx="7.5" cy="7.5" r=".5" />
+        </svg>
+      </div>
+      <h1>{{ texts.heading }}</h1>
+      {% if item_id %}
       <p>{{ texts.explanation }}</p>
-      <a class="primary" href="kitcall://items/{{ item_id }}">{{ texts.open_app }}</a>
-      <a href="{{ public_url }}/app/">{{ texts.open_web }}</a>
+      <a class="button" href="kitcall://items/{{ item_id }}">{{ texts.open_app }}</a>
+      {% else %}
+      <p>{{ texts.incomplete_link }}</p>
+      {% endif %}
+      <a class="button secondary" href="{{ public_url }}/app/">{{ texts.open_web }}</a>
     </main>
   </body>
 </html>

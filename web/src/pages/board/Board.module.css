@@ -17,6 +17,20 @@
   }
 }
 
+.statuses {
+  display: flex;
+  gap: var(--spacing-sm);
+  /* The padding keeps the focus ring from being clipped. */
+  margin: calc(-1 * var(--spacing-xs));
+  padding: var(--spacing-xs);
+  overflow-x: auto;
+  scrollbar-width: none;
+
+  > * {
+    flex: none;
+  }
+}
+
 .itemColumn {
   width: 38%;
 }
@@ -42,18 +56,12 @@
 }
 
 .narrowDetails {
-  display: none;
-  padding-top: var(--spacing-xs);
-}
-
-@media (width < 760px) {
-  .itemColumn {
-    width: 100%;
-  }
-
-  .narrowDetails {
-    display: block;
-  }
+  display: flex;
+  align-items: center;
+  gap: var(--spacing-sm);
+  padding-block-start: var(--spacing-xs);
+  padding-inline-start: calc(var(--sizes-thumbnail) + var(--spacing-md));
+  color: var(--text);
 }
 
 .pagination {

@@ -98,7 +98,7 @@ function NoMatches({onClearFilters}: {onClearFilters(): void}) {
     <EmptyState
       icon={SearchX}
       title="No gear matches"
-      hint="Try another name, serial or tag.">
+      hint="Try another search, status or holder.">
       <Button variant="secondary" onClick={onClearFilters}>
         Clear filters
       </Button>

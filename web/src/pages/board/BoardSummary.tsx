@@ -63,7 +63,8 @@ function RingDial({counts}: {counts: Counts | undefined}) {
       </svg>
       {counts && (
         <p>
-          <span>{formatCount(available)}</span> of {formatCount(total)} in
+          <span>{formatCount(available)}</span>{' '}
+          {total > 0 ? `of ${formatCount(total)} in` : 'items'}
         </p>
       )}
     </div>

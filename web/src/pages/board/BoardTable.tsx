@@ -36,7 +36,7 @@ export const BoardTable = memo(function BoardTableView({rows}: {rows: Row[]}) {
           <th className={styles.column} data-wide-only>
             Due back
           </th>
-          <th>Status</th>
+          <th data-wide-only>Status</th>
         </tr>
       </thead>
       <tbody>
@@ -52,6 +52,11 @@ function BoardTableRow({row, timeZone}: {row: Row; timeZone: string}) {
   const {item, holderName, dueAt, isMissing} = row;
   const status = row.isOverdue ? 'overdue' : item.status;
   const dueTime = dueAt && formatDateTime(dueAt, timeZone);
+  const statusPill = isMissing ? (
+    <Pill tone="danger">Missing</Pill>
+  ) : (
+    <Pill tone={STATUS_TONES[status]}>{STATUS_LABELS[status]}</Pill>
+  );
   return (
     <tr>
       <td>
@@ -62,11 +67,10 @@ function BoardTableRow({row, timeZone}: {row: Row; timeZone: string}) {
             .filter(Boolean)
             .join(' · ')}
         />
-        {holderName && (
-          <small className={styles.narrowDetails}>
-            {[holderName, dueTime].filter(Boolean).join(' · ')}
-          </small>
-        )}
+        <small className={styles.narrowDetails} data-narrow-only>
+          {statusPill}
+          {[holderName, dueTime].filter(Boolean).join(' · ')}
+        </small>
       </td>
       <td className={styles.location} data-wide-only>
         {item.location}
@@ -85,13 +89,7 @@ function BoardTableRow({row, timeZone}: {row: Row; timeZone: string}) {
         data-wide-only>
         {dueTime}
       </td>
-      <td>
-        {isMissing ? (
-          <Pill tone="danger">Missing</Pill>
-        ) : (
-          <Pill tone={STATUS_TONES[status]}>{STATUS_LABELS[status]}</Pill>
-        )}
-      </td>
+      <td data-wide-only>{statusPill}</td>
     </tr>
   );
 }

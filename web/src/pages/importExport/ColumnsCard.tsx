@@ -22,7 +22,9 @@ export function ColumnsCard({columns, fields, onChange}: ColumnsCardProps) {
     const freed = fields.map(other =>
       isExclusive && other === field ? null : other,
     );
-    onChange(freed.map((other, i) => (i === columnIndex ? field : other)));
+    onChange(
+      freed.map((other, index) => (index === columnIndex ? field : other)),
+    );
   }
 
   const shownColumns = columns

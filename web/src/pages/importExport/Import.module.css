@@ -23,6 +23,7 @@
 }
 
 .dropZone {
+  padding-inline: var(--spacing-lg);
   border: 2px dashed var(--border);
   border-radius: var(--radii-card);
 
@@ -112,6 +113,14 @@ tr .lastColumn {
   text-align: end;
 }
 
+.problemDetails {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: var(--spacing-sm);
+  padding-top: var(--spacing-xs);
+}
+
 .item {
   overflow-wrap: anywhere;
 
@@ -134,9 +143,29 @@ tr .lastColumn {
   border: 1px solid var(--border);
   border-radius: var(--radii-card);
   background: var(--card);
-  box-shadow: 0 4px 24px rgb(14 17 22 / 16%);
+  box-shadow: 0 0 24px rgb(0 0 0 / 28%);
 
   p {
     color: var(--muted-text);
+  }
+
+  @media (width < 560px) {
+    padding: var(--spacing-md);
+
+    p {
+      font: var(--font-caption);
+      text-align: center;
+    }
+
+    .row > *,
+    button {
+      flex-grow: 1;
+    }
+
+    button {
+      height: var(--sizes-touch-target);
+      min-height: 0;
+      padding-inline: var(--spacing-md);
+    }
   }
 }

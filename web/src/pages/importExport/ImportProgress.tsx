@@ -1,16 +1,14 @@
 import {useQuery} from '@tanstack/react-query';
-import {CircleCheck, FileSpreadsheet, TriangleAlert} from 'lucide-react';
-import {useNavigate} from 'react-router';
-import type {Schemas} from '../../../../src/services/types';
+import {Clock, FileSpreadsheet, TriangleAlert} from 'lucide-react';
+import {getApiError} from '../../api/errors';
 import {buildImportQuery} from '../../api/imports';
 import {Button} from '../../components/Button';
-import {ActionRow, Card} from '../../components/Card';
+import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {Notice} from '../../components/Notice';
 import {ProgressBar} from '../../components/ProgressBar';
 import {QueryContent} from '../../components/QueryContent';
-import {formatQuantity} from '../../utils/format';
-import {ImportCounts} from './ImportCounts';
+import {ImportResult} from './ImportResult';
 import {getImportErrorMessage} from './importTexts';
 
 interface ImportProgressProps {
@@ -25,6 +23,19 @@ export function ImportProgress({
   onStartOver,
 }: ImportProgressProps) {
   const query = useQuery(buildImportQuery(importId));
+  const errorCode = getApiError(query.error)?.code;
+  if (errorCode === 'not_found' || errorCode === 'invalid_input') {
+    return (
+      <Card>
+        <EmptyState
+          icon={Clock}
+          title="This import is no longer listed"
+          hint="An import’s result is kept for a day. The gear that it brought in stays.">
+          <Button onClick={onStartOver}>Import another file</Button>
+        </EmptyState>
+      </Card>
+    );
+  }
   return (
     <Card>
       <QueryContent query={query}>
@@ -59,45 +70,5 @@ export function ImportProgress({
         <Notice tone="warning">{getImportErrorMessage(query.error)}</Notice>
       )}
     </Card>
-  );
-}
-
-interface ImportResultProps {
-  counts: Schemas['ImportCounts'];
-  onStartOver(): void;
-}
-
-function ImportResult({counts, onStartOver}: ImportResultProps) {
-  const navigate = useNavigate();
-  const {checkedOutCount, generatedTagCount} = counts;
-  const sentences = [
-    'It’s on your team’s phones now.',
-    checkedOutCount > 0 &&
-      `${formatQuantity(checkedOutCount, 'item')} arrived checked out.`,
-    generatedTagCount > 0 &&
-      `${formatQuantity(generatedTagCount, 'item')} got a new tag.`,
-  ];
-  return (
-    <>
-      <EmptyState
-        icon={CircleCheck}
-        title="Your gear is in"
-        hint={sentences.filter(Boolean).join(' ')}>
-        <ActionRow>
-          <Button onClick={() => navigate('/')}>See your gear</Button>
-          {generatedTagCount > 0 && (
-            <Button
-              variant="secondary"
-              onClick={() => navigate('/labels?query=KC-')}>
-              Print labels
-            </Button>
-          )}
-          <Button variant="secondary" onClick={onStartOver}>
-            Import another file
-          </Button>
-        </ActionRow>
-      </EmptyState>
-      <ImportCounts counts={counts} />
-    </>
   );
 }

@@ -5,7 +5,8 @@ import {ActionRow, Card} from '../../components/Card';
 import {Chip} from '../../components/Chip';
 import {formatCount} from '../../utils/format';
 import {ImportCounts} from './ImportCounts';
-import {ItemTable, ProblemTable} from './PreviewTables';
+import {ItemTable} from './ItemTable';
+import {ProblemTable} from './ProblemTable';
 
 type Tab = 'problems' | Schemas['ImportAction'];
 

@@ -31,6 +31,10 @@ export function UploadCard({uploader}: {uploader: Uploader}) {
     <Card
       title="Import gear"
       description="Your own spreadsheet, or an export from Snipe-IT, Shelf or Kitcall. You see a preview before anything changes.">
+      {isTooLarge && <Notice tone="danger">{FILE_TOO_LARGE_MESSAGE}</Notice>}
+      {uploader.error && (
+        <Notice tone="danger">{getImportErrorMessage(uploader.error)}</Notice>
+      )}
       <div
         className={styles.dropZone}
         data-active={isDraggedOver}
@@ -77,10 +81,6 @@ export function UploadCard({uploader}: {uploader: Uploader}) {
           }}
         />
       </div>
-      {isTooLarge && <Notice tone="danger">{FILE_TOO_LARGE_MESSAGE}</Notice>}
-      {uploader.error && (
-        <Notice tone="danger">{getImportErrorMessage(uploader.error)}</Notice>
-      )}
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import {useInfiniteQuery, useMutation} from '@tanstack/react-query';
-import {Package, Search, SearchX} from 'lucide-react';
+import {Package, SearchX} from 'lucide-react';
 import {useState} from 'react';
 import {useNavigate, useSearchParams} from 'react-router';
 import {MAX_LABEL_COUNT} from '../../../../src/domain/labels';
@@ -8,8 +8,8 @@ import {buildItemsQuery, fetchMatchingIds} from '../../api/labels';
 import {Button} from '../../components/Button';
 import {ActionRow, Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
+import {GearSearchInput} from '../../components/GearSearchInput';
 import {Identity} from '../../components/Identity';
-import {Input} from '../../components/Input';
 import {ItemThumbnail} from '../../components/ItemThumbnail';
 import {Notice} from '../../components/Notice';
 import {Pill} from '../../components/Pill';
@@ -36,7 +36,7 @@ export function LabelItemsCard({
 
   // Printed items are left out, so that a large inventory prints in successive batches.
   const unprintedIds = selectedIds.filter(id => !printedIds.has(id));
-  const selectingAll = useMutation({
+  const selectAllMutation = useMutation({
     mutationFn: () =>
       fetchMatchingIds(
         query,
@@ -45,7 +45,7 @@ export function LabelItemsCard({
       ),
     onSuccess: ids => onChange([...unprintedIds, ...ids]),
   });
-  const error = selectingAll.error ?? (items.data && items.error);
+  const error = selectAllMutation.error ?? (items.data && items.error);
 
   function toggleItem(id: string, isSelected: boolean) {
     const otherIds = selectedIds.filter(other => other !== id);
@@ -67,22 +67,13 @@ export function LabelItemsCard({
             variant="secondary"
             isCompact
             disabled={!items.data?.pages[0]?.results.length}
-            isLoading={selectingAll.isPending}
-            onClick={() => selectingAll.mutate()}>
+            isLoading={selectAllMutation.isPending}
+            onClick={() => selectAllMutation.mutate()}>
             {printedIds.size > 0 ? 'Select the rest' : 'Select all'}
           </Button>
         </ActionRow>
       }>
-      <Input
-        type="search"
-        icon={Search}
-        isCompact
-        aria-label="Search gear"
-        placeholder="Name, serial or tag"
-        maxLength={200}
-        value={query}
-        onChange={event => setQuery(event.target.value)}
-      />
+      <GearSearchInput query={query} onChange={setQuery} />
       {isFull && (
         <Notice tone="info">
           One PDF holds {formatCount(MAX_LABEL_COUNT)} labels. Download these,
@@ -95,7 +86,7 @@ export function LabelItemsCard({
           pages[0]?.results.length === 0 ? (
             <NoItems query={query} onClearQuery={() => setQuery('')} />
           ) : (
-            <div>
+            <div className={styles.items}>
               {pages
                 .flatMap(page => page.results)
                 .map(item => (

@@ -84,7 +84,7 @@ export function LabelSheetCard({itemIds, onPrinted}: LabelSheetCardProps) {
           {stock.size}.{' '}
           {isRoll
             ? 'One label a page.'
-            : 'Partly used sheet? Click its first free label.'}
+            : 'Partly used sheet? Pick its first free label.'}
         </small>
       </div>
       {download.isError && (

@@ -6,7 +6,7 @@
 
   > :last-child {
     position: sticky;
-    top: 96px;
+    top: var(--spacing-lg);
     text-align: center;
   }
 
@@ -15,8 +15,15 @@
 
     > :last-child {
       position: static;
-      order: -1;
     }
+  }
+}
+
+/* In one column, the list scrolls so that the download button stays near. */
+@media (width < 860px) {
+  .items {
+    max-height: 50vh;
+    overflow-y: auto;
   }
 }
 

@@ -1,6 +1,5 @@
 import {useQueryClient} from '@tanstack/react-query';
-import {Check, Copy} from 'lucide-react';
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {object} from 'yup';
 import type {Schemas} from '../../../../src/services/types';
 import {
@@ -12,9 +11,9 @@ import {ApiForm} from '../../components/ApiForm';
 import {Button} from '../../components/Button';
 import {Dialog} from '../../components/Dialog';
 import {CheckboxField, SelectField, TextField} from '../../components/Field';
-import {Input} from '../../components/Input';
 import {Notice} from '../../components/Notice';
 import {emailSchema} from '../../utils/validation';
+import {InvitationLink} from './InvitationLink';
 
 const schema = object({email: emailSchema});
 
@@ -51,7 +50,7 @@ export function InviteDialog({
           This link lets {result.email} join. It is shown only now, so copy it
           if you want to pass it on yourself.
         </p>
-        <CopyableLink url={result.url} />
+        <InvitationLink url={result.url} />
         <Button onClick={onClose}>Done</Button>
       </Dialog>
     );
@@ -69,42 +68,15 @@ export function InviteDialog({
           type="email"
           autoComplete="off"
         />
-        <SelectField name="role" label="Role">
-          <option value="member">Member: gear, shoots and tasks</option>
-          <option value="admin">Admin: also the office and the team</option>
+        <SelectField
+          name="role"
+          label="Role"
+          hint="Members work with gear, shoots and tasks. Admins also run the office and the team.">
+          <option value="member">Member</option>
+          <option value="admin">Admin</option>
         </SelectField>
         <CheckboxField name="sendMail" label="Send the link by e-mail" />
       </ApiForm>
     </Dialog>
-  );
-}
-
-function CopyableLink({url}: {url: string}) {
-  const inputRef = useRef<HTMLInputElement>(null);
-  const [isCopied, setIsCopied] = useState(false);
-
-  async function copyLink() {
-    // The selection lets the user copy by keyboard where the browser withholds the clipboard.
-    inputRef.current?.select();
-    await navigator.clipboard.writeText(url);
-    setIsCopied(true);
-  }
-
-  return (
-    <Input
-      ref={inputRef}
-      readOnly
-      aria-label="Invitation link"
-      value={url}
-      accessory={
-        <Button
-          variant="secondary"
-          isCompact
-          icon={isCopied ? Check : Copy}
-          onClick={copyLink}>
-          {isCopied ? 'Copied' : 'Copy'}
-        </Button>
-      }
-    />
   );
 }

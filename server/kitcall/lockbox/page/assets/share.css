@@ -167,6 +167,13 @@ dd {
   text-decoration: none;
   cursor: pointer;
 }
+.button.secondary {
+  background: var(--accent-tint);
+  color: var(--accent);
+}
+.button + .button.secondary {
+  margin-top: 8px;
+}
 .button:hover {
   filter: brightness(1.08);
 }

@@ -2,54 +2,12 @@ import type {Schemas} from '../../../../src/services/types';
 import {useProfile} from '../../api/profile';
 import {Pill} from '../../components/Pill';
 import {Table} from '../../components/Table';
+import {formatMoney} from '../../utils/format';
 import styles from './Import.module.css';
-import {FIELD_LABELS, formatColumnName} from './importTexts';
-
-interface ProblemTableProps {
-  problems: Schemas['ImportProblem'][];
-  columns: Schemas['ImportColumn'][];
-}
-
-export function ProblemTable({problems, columns}: ProblemTableProps) {
-  return (
-    <Table label="Problems">
-      <thead>
-        <tr>
-          <th className={styles.rowNumber}>Row</th>
-          <th>Column</th>
-          <th>Problem</th>
-          <th className={styles.lastColumn}>Result</th>
-        </tr>
-      </thead>
-      <tbody>
-        {problems.map((problem, index) => (
-          <tr key={index}>
-            <td className={styles.rowNumber}>{problem.rowNumber}</td>
-            <td>
-              {problem.columnIndex !== null &&
-                formatColumnName(columns, problem.columnIndex)}
-            </td>
-            <td>{problem.message}</td>
-            <td className={styles.lastColumn}>
-              {problem.isRowSkipped ? (
-                <Pill tone="danger">Row skipped</Pill>
-              ) : (
-                <Pill tone="warning">Row imports</Pill>
-              )}
-            </td>
-          </tr>
-        ))}
-      </tbody>
-    </Table>
-  );
-}
+import {FIELD_LABELS} from './importTexts';
 
 export function ItemTable({items}: {items: Schemas['ImportedItem'][]}) {
   const {currency} = useProfile().workspace;
-  const moneyFormat = new Intl.NumberFormat('en-GB', {
-    style: 'currency',
-    currency,
-  });
   return (
     <Table label="Items">
       <thead>
@@ -89,7 +47,7 @@ export function ItemTable({items}: {items: Schemas['ImportedItem'][]}) {
             </td>
             <td className={styles.lastColumn} data-wide-only>
               {item.replacementValue &&
-                moneyFormat.format(Number(item.replacementValue))}
+                formatMoney(item.replacementValue, currency)}
             </td>
           </tr>
         ))}
