@@ -61,6 +61,41 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'new recovery code',
+    async run(context) {
+      await unlockLockbox(context);
+      await context.press('New recovery code');
+      await context.capture('new-recovery-code');
+    },
+  },
+  {
+    name: 'other file',
+    async run(context) {
+      const {page, press, capture, runOnDevice} = context;
+      const pickSpreadsheet = async (byteCount: number) => {
+        await runOnDevice((device, length) => {
+          device.documentPicker.nextDocument = {
+            name: 'Rate card.ods',
+            mimeType: 'application/octet-stream',
+            bytes: new Uint8Array(length),
+          };
+        }, byteCount);
+        await press(/Choose a file/);
+      };
+      await unlockLockbox(context);
+      await press('Add document');
+      await pickSpreadsheet(30_000_000);
+      await capture('file-too-large');
+      await pickSpreadsheet(2000);
+      await press('Encrypt and upload');
+      await page.getByText('Added to the Lockbox').waitFor();
+      await press(/Rate card/);
+      await press('View');
+      await page.getByRole('button', {name: 'Open in another app'}).waitFor();
+      await capture('viewer-no-preview');
+    },
+  },
+  {
     name: 'upload',
     async run(context) {
       const {page, press, capture, runOnDevice, setFaults} = context;

@@ -8,6 +8,9 @@ export const scenarios: Scenario[] = [
       await capture('parcels');
       await press('Spare screen for the Shogun 7');
       await capture('late parcel');
+      await press(/^Status/);
+      await capture('parcel status');
+      await press('Close');
       await scroll(600);
       await capture('late parcel, scrolled');
       await press('Scan tracking barcode');

@@ -35,27 +35,30 @@ export function ForgotPasswordScreen({
 
   return (
     <AuthLayout
-      title={t('settings.forgotPassword.title')}
+      title={t('auth.passwordReset.title')}
+      onBack={navigation.goBack}
       link={{
-        label: t('settings.forgotPassword.back'),
+        label: t('auth.passwordReset.back'),
         onPress: navigation.goBack,
       }}>
-      <Text isMuted>{t('settings.forgotPassword.hint')}</Text>
-      <EmailField form={form} />
+      <Text isMuted>{t('auth.passwordReset.hint')}</Text>
+      <EmailField
+        form={form}
+        returnKeyType="send"
+        onSubmitEditing={form.submitForm}
+      />
       {isSent && (
         <Notice
           tone="success"
-          title={t('settings.forgotPassword.sentTitle')}
-          text={t('settings.forgotPassword.sent', {email: recipient})}
+          title={t('auth.passwordReset.sentTitle')}
+          text={t('auth.passwordReset.sent', {email: recipient})}
         />
       )}
       {!!form.status && <Notice tone="danger" text={form.status} />}
       <Button
         variant={isSent ? 'secondary' : 'primary'}
         label={t(
-          isSent
-            ? 'settings.forgotPassword.sendAgain'
-            : 'settings.forgotPassword.send',
+          isSent ? 'auth.passwordReset.sendAgain' : 'auth.passwordReset.send',
         )}
         isLoading={form.isSubmitting}
         onPress={form.submitForm}

@@ -1,11 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {useFormik} from 'formik';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
 import {object, string} from 'yup';
 import {Button, FormField, Notice} from '../../components';
 import {useSessionManager} from '../../hooks';
 import {AuthRouteName} from '../../navigation/routeNames';
 import {logIn} from '../../services/auth.api';
+import {buildNextFieldProps} from '../../utils/focus';
 import {buildOptionalEmail} from '../../utils/validation';
 import {useAuthContext} from './AuthContext';
 import {AuthLayout} from './AuthLayout';
@@ -17,6 +20,7 @@ export function SignInScreen() {
   const navigation = useNavigation();
   const sessionManager = useSessionManager();
   const {lastEmail, signOutReason} = useAuthContext();
+  const passwordRef = useRef<TextInput>(null);
 
   const initialValues = {email: lastEmail, password: ''};
   const form = useFormik({
@@ -44,10 +48,11 @@ export function SignInScreen() {
       {signOutReason && signOutReason !== 'requested' && (
         <Notice tone="info" text={t(`auth.signedOut.${signOutReason}`)} />
       )}
-      <EmailField form={form} />
+      <EmailField form={form} {...buildNextFieldProps(passwordRef)} />
       <FormField
         form={form}
         name="password"
+        ref={passwordRef}
         label={t('auth.password')}
         secureTextEntry
         autoComplete="current-password"

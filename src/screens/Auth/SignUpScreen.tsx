@@ -1,10 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useFormik} from 'formik';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
 import {object} from 'yup';
 import {Button, FormField, Notice} from '../../components';
 import {useDevice, useSessionManager} from '../../hooks';
 import {signUp} from '../../services/auth.api';
+import {buildNextFieldProps} from '../../utils/focus';
 import {
   buildNewPassword,
   buildOptionalEmail,
@@ -21,6 +24,9 @@ export function SignUpScreen() {
   const navigation = useNavigation();
   const sessionManager = useSessionManager();
   const {localization} = useDevice();
+  const nameRef = useRef<TextInput>(null);
+  const emailRef = useRef<TextInput>(null);
+  const passwordRef = useRef<TextInput>(null);
 
   const form = useFormik({
     initialValues: INITIAL_VALUES,
@@ -45,6 +51,8 @@ export function SignUpScreen() {
   return (
     <AuthLayout
       title={t('auth.createWorkspace')}
+      hasLongForm
+      onBack={navigation.goBack}
       link={{
         prompt: t('auth.haveAccount'),
         label: t('auth.signIn'),
@@ -54,22 +62,30 @@ export function SignUpScreen() {
         form={form}
         name="workspaceName"
         label={t('auth.workspaceName')}
-        placeholder={t('auth.workspaceHint')}
+        hint={t('auth.workspaceHint')}
         autoCapitalize="words"
+        {...buildNextFieldProps(nameRef)}
       />
       <FormField
         form={form}
         name="name"
+        ref={nameRef}
         label={t('auth.name')}
         autoComplete="name"
         autoCapitalize="words"
+        {...buildNextFieldProps(emailRef)}
       />
-      <EmailField form={form} />
+      <EmailField
+        form={form}
+        ref={emailRef}
+        {...buildNextFieldProps(passwordRef)}
+      />
       <FormField
         form={form}
         name="password"
+        ref={passwordRef}
         label={t('auth.password')}
-        placeholder={t('auth.passwordHint')}
+        hint={t('auth.passwordHint')}
         secureTextEntry
         autoComplete="new-password"
         autoCapitalize="none"

@@ -1,20 +1,23 @@
+import Mail from 'lucide-react-native/icons/mail';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Phone from 'lucide-react-native/icons/phone';
 import {StyleSheet, View} from 'react-native';
 import {
   Avatar,
   Card,
   ContactButtons,
   Divider,
+  type Icon,
   PendingPill,
   Text,
 } from '../../components';
 import type {Customer} from '../../domain/office';
 import {useIsPending} from '../../hooks';
-import {spacing} from '../../theme';
+import {spacing, useColors} from '../../theme';
 
 export function CustomerCard({customer}: {customer: Customer}) {
   const isPending = useIsPending(customer.id);
   const {name, email, phone, address, notes} = customer;
-  const contactDetails = [address, email, phone].filter(Boolean).join('\n');
 
   return (
     <Card>
@@ -24,10 +27,16 @@ export function CustomerCard({customer}: {customer: Customer}) {
           <Text role="heading" variant="title">
             {name}
           </Text>
-          {isPending && <PendingPill />}
+          {isPending && (
+            <View style={styles.pill}>
+              <PendingPill />
+            </View>
+          )}
         </View>
       </View>
-      {!!contactDetails && <Text selectable>{contactDetails}</Text>}
+      {!!address && <ContactDetail icon={MapPin} text={address} />}
+      {!!phone && <ContactDetail icon={Phone} text={phone} />}
+      {!!email && <ContactDetail icon={Mail} text={email} />}
       <ContactButtons phone={phone} email={email} />
       {!!notes && (
         <>
@@ -41,7 +50,28 @@ export function CustomerCard({customer}: {customer: Customer}) {
   );
 }
 
+function ContactDetail({
+  icon: IconComponent,
+  text,
+}: {
+  icon: Icon;
+  text: string;
+}) {
+  const colors = useColors();
+  return (
+    <View style={styles.detail}>
+      <IconComponent color={colors.mutedText} size={18} />
+      <Text selectable style={styles.detailText}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   identity: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  name: {flex: 1, alignItems: 'flex-start'},
+  name: {flex: 1, gap: spacing.xs},
+  pill: {alignSelf: 'flex-start'},
+  detail: {flexDirection: 'row', gap: spacing.md},
+  detailText: {flex: 1},
 });

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {
   Button,
   ButtonRow,
+  Card,
   HeaderButton,
   ListScreen,
   MissingRecordScreen,
@@ -90,9 +91,9 @@ export function CustomerDetailScreen({
           )
         }
         emptyState={
-          <Text isMuted align="center">
-            {t('customers.noRecords')}
-          </Text>
+          <Card>
+            <Text isMuted>{t('customers.noRecords')}</Text>
+          </Card>
         }
         listFooter={
           rows.length === 0 && (

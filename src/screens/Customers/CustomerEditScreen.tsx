@@ -6,6 +6,7 @@ import {
   FormField,
   InvalidFormHint,
   MissingRecordScreen,
+  OutdatedNotice,
   Screen,
 } from '../../components';
 import type {Customer} from '../../domain/office';
@@ -60,7 +61,7 @@ function CustomerEditor({
     ),
   };
   const [customerId] = useState(() => input.id ?? generateId());
-  const {form, saveAndLeave} = useRecordForm({
+  const {form, isOutdated, reloadForm, saveAndLeave} = useRecordForm({
     storedValues: customer && toCustomerValues(customer),
     initialValues: toCustomerValues(input),
     validationSchema: buildCustomerSchema(t),
@@ -83,6 +84,7 @@ function CustomerEditor({
           />
         </>
       }>
+      {isOutdated && <OutdatedNotice onReload={reloadForm} />}
       <Card>
         <FormField
           form={form}

@@ -4,12 +4,12 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Divider,
+  EmptyState,
   IconTile,
   ListRow,
   SearchField,
   SelectRow,
   Sheet,
-  Text,
   VirtualList,
 } from '../../components';
 import {searchCustomers} from '../../domain/office';
@@ -102,9 +102,11 @@ function CustomerSheet({
         />
       )}
       {customers.size === 0 && !name && (
-        <Text isMuted align="center">
-          {t('customers.picker.empty')}
-        </Text>
+        <EmptyState
+          icon={Contact}
+          title={t('customers.empty.title')}
+          hint={t('customers.picker.empty')}
+        />
       )}
       <VirtualList
         data={matches}

@@ -6,6 +6,7 @@ import {createStyles, spacing} from '../../theme';
 
 const TILE_SIZE = 88;
 const FRAME_WIDTH = 6;
+const MAX_HEADLINE_LENGTH = 40;
 
 interface IconHeaderCardProps {
   icon: Icon;
@@ -32,7 +33,10 @@ export function IconHeaderCard({
         </View>
       )}
       <View style={styles.heading}>
-        <Text role="heading" variant="headline" align="center">
+        <Text
+          role="heading"
+          variant={title.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}
+          align="center">
           {title}
         </Text>
         <Text isMuted align="center">

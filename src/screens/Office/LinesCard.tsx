@@ -80,7 +80,7 @@ export function LinesCard({
           />
         ))}
         <View style={styles.actions}>
-          {lines.length === 0 && (
+          {lines.length === 0 && !error && (
             <Text isMuted align="center">
               {t('office.lines.empty')}
             </Text>

@@ -27,7 +27,8 @@ import type {ScreenProps} from '../../navigation/types';
 import {deleteParcel} from '../../sync/operations/parcels.operations';
 import {useColors} from '../../theme';
 import {formatDate} from '../../utils/dates';
-import {ParcelStatusRow} from './ParcelStatusRow';
+import {StatusButton} from '../Office/StatusButton';
+import {PARCEL_STATE_TONES, PARCEL_STATUSES} from './parcelDisplay';
 import {TrackingScanner} from './TrackingScanner';
 import {type ParcelFormOptions, useParcelForm} from './useParcelForm';
 
@@ -85,6 +86,17 @@ function ParcelEditor(options: ParcelFormOptions) {
   return (
     <Screen
       title={t(options.parcel ? 'parcels.parcel' : 'parcels.new')}
+      actions={
+        <StatusButton
+          options={PARCEL_STATUSES.map(value => ({
+            value,
+            label: t(`parcels.state.${value}`),
+          }))}
+          status={values.status}
+          tone={PARCEL_STATE_TONES[values.status]}
+          onChange={status => form.setFieldValue('status', status)}
+        />
+      }
       footer={
         <>
           <InvalidFormHint form={form} />
@@ -159,10 +171,6 @@ function ParcelEditor(options: ParcelFormOptions) {
           onChange={({start, end}) =>
             form.setValues({...values, transitFrom: start, transitTo: end})
           }
-        />
-        <ParcelStatusRow
-          status={values.status}
-          onChange={status => form.setFieldValue('status', status)}
         />
       </RowCard>
       <Card>

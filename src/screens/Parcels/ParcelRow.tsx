@@ -10,23 +10,11 @@ import {
   PendingPill,
   Pill,
 } from '../../components';
-import {
-  getParcelState,
-  type Parcel,
-  type ParcelState,
-} from '../../domain/parcels';
+import {getParcelState, type Parcel} from '../../domain/parcels';
 import {useIsNarrow, useIsPending} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
-import type {Tone} from '../../theme';
 import {formatDateRange} from '../../utils/dates';
-
-const STATE_TONES: Record<ParcelState, Tone> = {
-  created: 'neutral',
-  in_transit: 'info',
-  delivered: 'success',
-  exception: 'warning',
-  late: 'danger',
-};
+import {PARCEL_STATE_TONES} from './parcelDisplay';
 
 export const ParcelRow = memo(function ParcelRowView({
   parcel,
@@ -59,7 +47,10 @@ export const ParcelRow = memo(function ParcelRowView({
         isPending ? (
           <PendingPill />
         ) : (
-          <Pill label={t(`parcels.state.${state}`)} tone={STATE_TONES[state]} />
+          <Pill
+            label={t(`parcels.state.${state}`)}
+            tone={PARCEL_STATE_TONES[state]}
+          />
         )
       }
       onPress={() =>

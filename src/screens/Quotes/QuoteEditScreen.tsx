@@ -25,10 +25,14 @@ import {AdjustmentsCard} from '../Office/AdjustmentsCard';
 import {LineScanner} from '../Office/LineScanner';
 import {LinesCard} from '../Office/LinesCard';
 import {MergedLinesNotice} from '../Office/MergedLinesNotice';
+import {StatusButton} from '../Office/StatusButton';
 import {TotalsSummary} from '../Office/TotalsSummary';
 import {AcceptedQuoteCard} from './AcceptedQuoteCard';
-import {formatQuoteTitle} from './quoteDisplay';
-import {QuoteStatusButton} from './QuoteStatusButton';
+import {
+  formatQuoteTitle,
+  QUOTE_STATUS_TONES,
+  QUOTE_STATUSES,
+} from './quoteDisplay';
 import {type QuoteFormOptions, useQuoteForm} from './useQuoteForm';
 import {useShareQuotePdf} from './useShareQuotePdf';
 
@@ -96,8 +100,14 @@ function QuoteEditor(options: QuoteFormOptions) {
     <Screen
       title={title}
       actions={
-        <QuoteStatusButton
+        <StatusButton
+          options={QUOTE_STATUSES.map(value => ({
+            value,
+            label: t(`quotes.status.${value}`),
+            description: t(`quotes.statusHint.${value}`),
+          }))}
           status={status}
+          tone={QUOTE_STATUS_TONES[status]}
           onChange={value => form.setFieldValue('status', value)}
         />
       }

@@ -1,5 +1,7 @@
 import {useFormik} from 'formik';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
 import {object, string} from 'yup';
 import {
   Button,
@@ -12,12 +14,14 @@ import {
 import {useDiscardGuard, useSession} from '../../hooks';
 import {changePassword} from '../../services/account.api';
 import type {Schemas} from '../../services/types';
+import {buildNextFieldProps} from '../../utils/focus';
 import {withFormErrors} from '../../utils/forms';
 import {buildNewPassword} from '../../utils/validation';
 
 export function ChangePasswordScreen() {
   const {t} = useTranslation();
   const session = useSession();
+  const newPasswordRef = useRef<TextInput>(null);
 
   const form = useFormik<Schemas['PasswordChange']>({
     initialValues: {currentPassword: '', newPassword: ''},
@@ -55,10 +59,12 @@ export function ChangePasswordScreen() {
           secureTextEntry
           autoComplete="current-password"
           autoCapitalize="none"
+          {...buildNextFieldProps(newPasswordRef)}
         />
         <FormField
           form={form}
           name="newPassword"
+          ref={newPasswordRef}
           label={t('settings.password.new')}
           hint={t('auth.passwordHint')}
           secureTextEntry

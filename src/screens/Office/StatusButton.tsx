@@ -2,21 +2,31 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Pill, SelectSheet, Touchable} from '../../components';
-import type {Quote} from '../../domain/quotes';
-import {sizes} from '../../theme';
-import {QUOTE_STATUS_TONES, QUOTE_STATUSES} from './quoteDisplay';
+import {
+  Pill,
+  type SelectOption,
+  SelectSheet,
+  Touchable,
+} from '../../components';
+import {sizes, type Tone} from '../../theme';
 
-interface QuoteStatusButtonProps {
-  status: Quote['status'];
-  onChange: (status: Quote['status']) => void;
+interface StatusButtonProps<Status> {
+  options: SelectOption<Status>[];
+  status: Status;
+  tone: Tone;
+  onChange: (status: Status) => void;
 }
 
 /** The header's status pill, which opens the choice of status. */
-export function QuoteStatusButton({status, onChange}: QuoteStatusButtonProps) {
+export function StatusButton<Status extends string>({
+  options,
+  status,
+  tone,
+  onChange,
+}: StatusButtonProps<Status>) {
   const {t} = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const label = t(`quotes.status.${status}`);
+  const label = options.find(option => option.value === status)?.label ?? '';
   return (
     <>
       <Touchable
@@ -26,17 +36,13 @@ export function QuoteStatusButton({status, onChange}: QuoteStatusButtonProps) {
         <Pill
           label={label}
           icon={ChevronDown}
-          tone={status === 'draft' ? 'header' : QUOTE_STATUS_TONES[status]}
+          tone={tone === 'neutral' ? 'header' : tone}
         />
       </Touchable>
       {isOpen && (
         <SelectSheet
           title={t('office.status')}
-          options={QUOTE_STATUSES.map(value => ({
-            value,
-            label: t(`quotes.status.${value}`),
-            description: t(`quotes.statusHint.${value}`),
-          }))}
+          options={options}
           value={status}
           onSelect={onChange}
           onClose={() => setIsOpen(false)}
