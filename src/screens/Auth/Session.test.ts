@@ -3,7 +3,6 @@ import {
   createWorkspace,
   launchApp,
   PASSWORD,
-  Phone,
   press,
   screen,
   typeInto,
