@@ -11,7 +11,7 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 /** An axios instance whose failures are ApiErrors. */
 export type ApiClient = AxiosInstance;
 
-export interface Credentials {
+interface Credentials {
   getToken(): string;
   onUnauthorized(error: ApiError): void;
 }

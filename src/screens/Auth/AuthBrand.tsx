@@ -26,7 +26,7 @@ export function AuthBrand({isCompact, onBack}: AuthBrandProps) {
   return (
     <View style={[styles.brand, !isFullSize && styles.compactBrand]}>
       {onBack && (
-        <View style={styles.back}>
+        <View style={[styles.back, isFullSize && styles.backAtTop]}>
           <HeaderButton
             icon={ChevronLeft}
             label={t('common.back')}
@@ -65,12 +65,12 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.gradientStart,
   },
   compactBrand: {
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.lg,
+    paddingVertical: spacing.md,
     flexDirection: 'row',
     gap: spacing.md,
   },
-  back: {position: 'absolute', top: spacing.xs, left: 10},
+  back: {position: 'absolute', left: 10},
+  backAtTop: {top: spacing.xs},
   logo: {
     width: 88,
     height: 88,

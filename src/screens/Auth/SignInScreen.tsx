@@ -4,7 +4,7 @@ import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
 import {object, string} from 'yup';
-import {Button, FormField, Notice} from '../../components';
+import {Button, Notice} from '../../components';
 import {useSessionManager} from '../../hooks';
 import {AuthRouteName} from '../../navigation/routeNames';
 import {logIn} from '../../services/auth.api';
@@ -13,6 +13,7 @@ import {buildOptionalEmail} from '../../utils/validation';
 import {useAuthContext} from './AuthContext';
 import {AuthLayout} from './AuthLayout';
 import {EmailField} from './EmailField';
+import {PasswordField} from './PasswordField';
 import {useAuthSubmit} from './useAuthSubmit';
 
 export function SignInScreen() {
@@ -49,14 +50,14 @@ export function SignInScreen() {
         <Notice tone="info" text={t(`auth.signedOut.${signOutReason}`)} />
       )}
       <EmailField form={form} {...buildNextFieldProps(passwordRef)} />
-      <FormField
+      <PasswordField
         form={form}
         name="password"
         ref={passwordRef}
         label={t('auth.password')}
-        secureTextEntry
+
         autoComplete="current-password"
-        autoCapitalize="none"
+
         returnKeyType="go"
         onSubmitEditing={form.submitForm}
       />

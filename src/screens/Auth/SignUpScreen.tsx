@@ -15,6 +15,7 @@ import {
 } from '../../utils/validation';
 import {AuthLayout} from './AuthLayout';
 import {EmailField} from './EmailField';
+import {PasswordField} from './PasswordField';
 import {useAuthSubmit} from './useAuthSubmit';
 
 const INITIAL_VALUES = {workspaceName: '', name: '', email: '', password: ''};
@@ -80,15 +81,15 @@ export function SignUpScreen() {
         ref={emailRef}
         {...buildNextFieldProps(passwordRef)}
       />
-      <FormField
+      <PasswordField
         form={form}
         name="password"
         ref={passwordRef}
         label={t('auth.password')}
         hint={t('auth.passwordHint')}
-        secureTextEntry
+
         autoComplete="new-password"
-        autoCapitalize="none"
+
         returnKeyType="go"
         onSubmitEditing={form.submitForm}
       />

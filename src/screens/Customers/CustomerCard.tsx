@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
   name: {flex: 1, gap: spacing.xs},
   pill: {alignSelf: 'flex-start'},
   detail: {flexDirection: 'row', gap: spacing.md},
-  detailText: {flex: 1},
+  detailText: {flex: 1, minWidth: 0},
 });

@@ -2,9 +2,21 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Share from 'lucide-react-native/icons/share';
 import {useTranslation} from 'react-i18next';
 import {Button, showErrorToast, Text} from '../../components';
-import {useDevice, useWorkspace} from '../../hooks';
+import {useDevice, useIsNarrow, useWorkspace} from '../../hooks';
 import {createStyles, radii, spacing} from '../../theme';
 import {IconHeaderCard} from './IconHeaderCard';
+
+// Below this, four groups do not fit on a line.
+const MIN_FOUR_GROUP_WIDTH = 300;
+
+function formatCodeLines(code: string, groupsPerLine: number): string {
+  const groups = code.split('-');
+  const lines = [];
+  for (let index = 0; index < groups.length; index += groupsPerLine) {
+    lines.push(groups.slice(index, index + groupsPerLine).join(' '));
+  }
+  return lines.join('\n');
+}
 
 export function RecoveryCodeCard({code}: {code: string}) {
   const {t} = useTranslation();
@@ -13,7 +25,7 @@ export function RecoveryCodeCard({code}: {code: string}) {
   const shareTitle = t('lockbox.code.shareTitle', {
     workspace: useWorkspace().name,
   });
-  const groups = code.split('-');
+  const groupsPerLine = useIsNarrow(MIN_FOUR_GROUP_WIDTH) ? 2 : 4;
 
   return (
     <IconHeaderCard
@@ -21,7 +33,7 @@ export function RecoveryCodeCard({code}: {code: string}) {
       title={t('lockbox.code.saveTitle')}
       hint={t('lockbox.code.saveHint')}>
       <Text selectable variant="title" align="center" style={styles.code}>
-        {`${groups.slice(0, 4).join(' ')}\n${groups.slice(4).join(' ')}`}
+        {formatCodeLines(code, groupsPerLine)}
       </Text>
       <Button
         variant="secondary"

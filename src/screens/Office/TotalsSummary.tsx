@@ -95,6 +95,11 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
     gap: spacing.xs,
   },
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  amount: {flex: 1},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  amount: {flexGrow: 1},
 });

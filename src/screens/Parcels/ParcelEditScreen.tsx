@@ -21,7 +21,7 @@ import {
 } from '../../components';
 import {getTrackingUrl} from '../../domain/carriers';
 import {isParcelLate} from '../../domain/parcels';
-import {useRecord, useToday} from '../../hooks';
+import {useIsNarrow, useRecord, useToday} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {deleteParcel} from '../../sync/operations/parcels.operations';
@@ -47,6 +47,7 @@ export function ParcelEditScreen({route}: ScreenProps<RouteName.ParcelEdit>) {
 function ParcelEditor(options: ParcelFormOptions) {
   const {t} = useTranslation();
   const colors = useColors();
+  const isNarrow = useIsNarrow();
   const today = useToday();
   const {
     form,
@@ -85,7 +86,7 @@ function ParcelEditor(options: ParcelFormOptions) {
 
   return (
     <Screen
-      title={t(options.parcel ? 'parcels.parcel' : 'parcels.new')}
+      title={t(options.parcel || isNarrow ? 'parcels.parcel' : 'parcels.new')}
       actions={
         <StatusButton
           options={PARCEL_STATUSES.map(value => ({

@@ -78,7 +78,7 @@ function QuoteEditor(options: QuoteFormOptions) {
         {kind, number: storedQuote.number},
         {omitsKind: isNarrow},
       )
-    : t(`quotes.new.${kind}`);
+    : t(isNarrow ? `quotes.kind.${kind}` : `quotes.new.${kind}`);
 
   if (isScanning) {
     return <LineScanner {...lineEditor} onClose={() => setIsScanning(false)} />;

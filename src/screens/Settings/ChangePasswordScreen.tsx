@@ -3,20 +3,14 @@ import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
 import {object, string} from 'yup';
-import {
-  Button,
-  Card,
-  FormField,
-  Notice,
-  Screen,
-  showToast,
-} from '../../components';
+import {Button, Card, Notice, Screen, showToast} from '../../components';
 import {useDiscardGuard, useSession} from '../../hooks';
 import {changePassword} from '../../services/account.api';
 import type {Schemas} from '../../services/types';
 import {buildNextFieldProps} from '../../utils/focus';
 import {withFormErrors} from '../../utils/forms';
 import {buildNewPassword} from '../../utils/validation';
+import {PasswordField} from '../Auth/PasswordField';
 
 export function ChangePasswordScreen() {
   const {t} = useTranslation();
@@ -52,24 +46,24 @@ export function ChangePasswordScreen() {
       }>
       {!!form.status && <Notice tone="danger" text={form.status} />}
       <Card>
-        <FormField
+        <PasswordField
           form={form}
           name="currentPassword"
           label={t('settings.password.current')}
-          secureTextEntry
+
           autoComplete="current-password"
-          autoCapitalize="none"
+
           {...buildNextFieldProps(newPasswordRef)}
         />
-        <FormField
+        <PasswordField
           form={form}
           name="newPassword"
           ref={newPasswordRef}
           label={t('settings.password.new')}
           hint={t('auth.passwordHint')}
-          secureTextEntry
+
           autoComplete="new-password"
-          autoCapitalize="none"
+
           returnKeyType="go"
           onSubmitEditing={form.submitForm}
         />

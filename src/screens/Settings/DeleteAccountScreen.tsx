@@ -8,7 +8,6 @@ import {
   Card,
   Divider,
   EmptyState,
-  FormField,
   Notice,
   Screen,
   Text,
@@ -20,6 +19,7 @@ import {
   useSyncCounts,
   useWorkspace,
 } from '../../hooks';
+import {PasswordField} from '../Auth/PasswordField';
 import {useAccountDeletion} from './useAccountDeletion';
 import {useOpenWebPage} from './useOpenWebPage';
 
@@ -68,14 +68,13 @@ export function DeleteAccountScreen() {
         <AccountConsequences />
       )}
       <Card>
-        <FormField
+        <PasswordField
           form={form}
           name="password"
           label={t('auth.password')}
           hint={t('settings.deletion.passwordHint')}
-          secureTextEntry
+
           autoComplete="current-password"
-          autoCapitalize="none"
         />
       </Card>
     </Screen>

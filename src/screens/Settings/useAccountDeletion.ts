@@ -13,7 +13,7 @@ import {deleteAccount} from '../../services/account.api';
 import {withFormErrors} from '../../utils/forms';
 
 /** What a deletion covers. It is `blocked` for the last admin of a team. */
-export type DeletionScope = 'account' | 'workspace' | 'blocked';
+type DeletionScope = 'account' | 'workspace' | 'blocked';
 
 function getDeletionScope(
   member: Member,
