@@ -77,7 +77,7 @@ def collect_references(rows: Sequence[ImportRow]) -> References:
 
 @dataclass(frozen=True)
 class InventoryLoader:
-    """Fills an Inventory. Text identifiers are scanned and compared here, as the planner does."""
+    """Fills an Inventory. Serials are compared here, as SQL's upper() depends on the locale."""
 
     connection: AsyncConnection
     workspace_id: UUID

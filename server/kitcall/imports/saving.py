@@ -1,7 +1,6 @@
 """Writes a plan's items in bulk statements."""
 
-from collections import defaultdict
-from collections.abc import Awaitable, Callable, Sequence
+from collections.abc import Awaitable, Callable, Mapping, Sequence
 from typing import Any
 from uuid import UUID, uuid4
 
@@ -11,7 +10,7 @@ from kitcall.imports.assignments import save_checkouts, save_kits
 from kitcall.imports.planned import Plan, PlannedItem
 from kitcall.imports.values import COLUMN_NAMES
 from kitcall.items.history import record_item_events
-from kitcall.items.models import Item, ItemCode, ItemEventKind, ItemStatus
+from kitcall.items.models import Item, ItemCode, ItemEvent, ItemEventKind, ItemStatus
 from kitcall.items.search import build_search_fields
 from kitcall.notes.models import GearNote
 from kitcall.repairs.models import RepairTicket, TicketStatus
@@ -92,12 +91,28 @@ async def update_stored_items(transaction: Transaction, items: Sequence[PlannedI
     await update_rows(transaction, Item, rows)
     transaction.mark_changed(Item, [item.id for item in items])
 
-    moved_ids_by_location: dict[str, list[UUID]] = defaultdict(list)
-    for item in items:
-        if "location" in item.get_changed_columns():
-            moved_ids_by_location[item.values.location].append(item.id)
-    for location, item_ids in moved_ids_by_location.items():
-        await record_item_events(transaction, item_ids, ItemEventKind.MOVED, detail=location)
+    locations_by_id = {
+        item.id: item.values.location for item in items if "location" in item.get_changed_columns()
+    }
+    await insert_events(transaction, ItemEventKind.MOVED, locations_by_id)
+
+
+async def insert_events(
+    transaction: Transaction, kind: ItemEventKind, details_by_item_id: Mapping[UUID, str | None]
+) -> None:
+    """Unlike record_item_events, this takes one statement for any number of different details."""
+    shared_values = {
+        "version": transaction.version,
+        "position": transaction.get_next_position(),
+        "kind": kind,
+        "occurred_at": transaction.occurred_at,
+        "actor_id": transaction.member.id,
+    }
+    rows = [
+        {"item_id": item_id, "detail": detail, **shared_values}
+        for item_id, detail in details_by_item_id.items()
+    ]
+    await insert_rows(transaction, ItemEvent, rows)
 
 
 async def insert_codes(transaction: Transaction, items: Sequence[PlannedItem]) -> None:

@@ -7,7 +7,13 @@ from kitcall.core.clock import get_now
 from kitcall.imports.commit_job import run_imports
 from kitcall.imports.jobs import delete_expired_imports
 from tests.support.gear import create_item
-from tests.support.imports import commit_import, import_file, preview_file, upload_file
+from tests.support.imports import (
+    commit_import,
+    import_file,
+    import_items,
+    preview_file,
+    upload_file,
+)
 from tests.support.sync_pages import get_changed_records
 
 ONE_ROW = "Name,Tag\nTripod,A-1\n"
@@ -45,6 +51,15 @@ async def test_item_created_after_preview_is_updated(admin):
     counts = (await commit_import(admin, preview))["counts"]
 
     assert (counts["createdCount"], counts["updatedCount"]) == (0, 1)
+
+
+async def test_each_moved_item_has_its_new_location_in_its_history(admin):
+    await import_file(admin, "Name,Tag\nTripod,A-1\nSlate,A-2\n")
+
+    items = await import_items(admin, "Name,Tag,Location\nTripod,A-1,Van\nSlate,A-2,Bay 2\n")
+
+    [event, _] = (await admin.get_json(f"/items/{items['Slate']['id']}/history"))["results"]
+    assert (event["kind"], event["detail"]) == ("moved", "Bay 2")
 
 
 async def test_concurrent_jobs_import_once(admin, context):
