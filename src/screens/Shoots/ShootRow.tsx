@@ -90,6 +90,7 @@ const useStyles = createStyles(colors => ({
   },
   content: {flex: 1},
   status: {
+    marginTop: 2,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
