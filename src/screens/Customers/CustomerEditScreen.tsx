@@ -1,12 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  Button,
   Card,
   FormField,
-  InvalidFormHint,
   MissingRecordScreen,
   OutdatedNotice,
+  SaveFooter,
   Screen,
 } from '../../components';
 import type {Customer} from '../../domain/office';
@@ -74,16 +73,7 @@ function CustomerEditor({
   return (
     <Screen
       title={t(customer ? 'customers.edit' : 'customers.new')}
-      footer={
-        <>
-          <InvalidFormHint form={form} />
-          <Button
-            label={t('common.save')}
-            isDisabled={form.isSubmitting}
-            onPress={saveAndLeave}
-          />
-        </>
-      }>
+      footer={<SaveFooter form={form} onSave={saveAndLeave} />}>
       {isOutdated && <OutdatedNotice onReload={reloadForm} />}
       <Card>
         <FormField
