@@ -67,8 +67,8 @@ export function ListScreen<Row extends {id: string}>({
       <View
         style={[
           styles.row,
-          isFirst && styles.firstRow,
-          isLast ? styles.lastRow : styles.innerRow,
+          isFirst ? styles.firstRow : styles.laterRow,
+          isLast && styles.lastRow,
         ]}>
         {!isFirst && <Divider />}
         {renderRow(row)}
@@ -128,7 +128,7 @@ const useStyles = createStyles(colors => ({
     borderTopRightRadius: radii.card,
   },
   // FlashList can leave a gap of one point between two rows, which would show the page.
-  innerRow: {boxShadow: `0 1px 0 ${colors.card}`},
+  laterRow: {boxShadow: `0 -1px 0 ${colors.card}`},
   lastRow: {
     paddingBottom: spacing.xs,
     borderBottomLeftRadius: radii.card,

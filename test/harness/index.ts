@@ -1,10 +1,4 @@
-export {
-  act,
-  fireEvent,
-  screen,
-  waitFor,
-  within,
-} from '@testing-library/react-native';
+export {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 export {openPath, openSection, press, typeInto, waitForServer} from './actions';
 export {addCleanup} from './cleanups';
 export {createWorkspace, generateEmail, PASSWORD, TestMember} from './members';
