@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {AccessibilityInfo, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 import {
@@ -36,10 +37,17 @@ const TOAST_CONFIG: ToastConfig = {
   error: ({text1}) => <ToastCard text={text1} isError />,
 };
 
+const NO_ANIMATION = {type: 'timing', duration: 0} as const;
+
 export function ToastHost() {
+  const isMotionReduced = useReducedMotion();
   // It sits under the header bar, so that it covers neither Back nor the primary action.
   return (
-    <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + 62} />
+    <Toast
+      config={TOAST_CONFIG}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+      topOffset={useSafeAreaInsets().top + 62}
+    />
   );
 }
 

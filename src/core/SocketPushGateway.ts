@@ -15,7 +15,7 @@ type MessageHandler = (message: PushMessage) => void;
  * Socket.IO room, which causes a pull. Each unread notification in the replica is delivered once,
  * so one that was sent while the phone was offline or closed arrives with the next pull.
  */
-export class SocketPushGateway implements PushGateway {
+class SocketPushGateway implements PushGateway {
   private readonly handlers = new Set<MessageHandler>();
   private unsubscribeFromEngine: (() => void) | undefined;
   private checkedNotifications: readonly PushMessage[] | undefined;
