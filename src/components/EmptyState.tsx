@@ -57,7 +57,13 @@ export function EmptyState({
   );
 }
 
-export function NoResultsState({onClear}: {onClear?: () => void}) {
+export function NoResultsState({
+  hasFilters,
+  onClear,
+}: {
+  hasFilters?: boolean;
+  onClear?: () => void;
+}) {
   const {t} = useTranslation();
   return (
     <EmptyState
@@ -66,7 +72,9 @@ export function NoResultsState({onClear}: {onClear?: () => void}) {
       hint={t('common.noResults.hint')}
       action={
         onClear && {
-          label: t('common.noResults.clear'),
+          label: t(
+            hasFilters ? 'common.noResults.clear' : 'common.clearSearch',
+          ),
           onPress: onClear,
           variant: 'secondary',
           icon: undefined,

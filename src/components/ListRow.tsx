@@ -7,7 +7,10 @@ import {Touchable} from './Touchable';
 // Below this width, the pill or the action moves under the text.
 const MIN_TEXT_WIDTH = 110;
 // At the normal text size. Larger text gets more lines, so that it shows as many words.
-const MAX_LINE_COUNT = 2;
+const MAX_TITLE_LINE_COUNT = 2;
+const MAX_SUBTITLE_LINE_COUNT = 3;
+// The no-break space keeps a wrapped line from starting with the dot.
+const DETAIL_SEPARATOR = '\u00a0· ';
 
 export interface ListRowProps {
   title: string;
@@ -27,7 +30,7 @@ export interface ListRowProps {
 export function joinDetails(
   parts: (string | null | undefined | false)[],
 ): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join(DETAIL_SEPARATOR);
 }
 
 export function ListRow({
@@ -41,18 +44,25 @@ export function ListRow({
   onPress,
 }: ListRowProps) {
   const {fontScale} = useWindowDimensions();
-  const maxLineCount = Math.ceil(MAX_LINE_COUNT * Math.max(fontScale, 1));
+  const scaleLineCount = (lineCount: number) =>
+    Math.ceil(lineCount * Math.max(fontScale, 1));
   const details = Array.isArray(subtitle) ? joinDetails(subtitle) : subtitle;
+  const contentStyle = [styles.content, !!leading && styles.contentWithLeading];
   const content = (
     <>
       {leading}
       <View style={styles.body}>
         <View style={[styles.text, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
-          <Text variant="row" numberOfLines={maxLineCount}>
+          <Text
+            variant="row"
+            numberOfLines={scaleLineCount(MAX_TITLE_LINE_COUNT)}>
             {title}
           </Text>
           {!!details && (
-            <Text variant="caption" isMuted numberOfLines={maxLineCount}>
+            <Text
+              variant="caption"
+              isMuted
+              numberOfLines={scaleLineCount(MAX_SUBTITLE_LINE_COUNT)}>
               {details}
             </Text>
           )}
@@ -68,11 +78,11 @@ export function ListRow({
           aria-selected={isSelected}
           aria-expanded={isExpanded}
           onPress={onPress}
-          style={styles.content}>
+          style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {!!action && <View style={styles.action}>{action}</View>}
     </View>
@@ -89,12 +99,15 @@ const styles = StyleSheet.create({
   },
   content: {
     flexGrow: 1,
-    flexBasis: sizes.thumbnail + spacing.md + MIN_TEXT_WIDTH,
+    flexBasis: MIN_TEXT_WIDTH,
     minHeight: 56,
     paddingVertical: 11,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+  },
+  contentWithLeading: {
+    flexBasis: sizes.thumbnail + spacing.md + MIN_TEXT_WIDTH,
   },
   body: {
     flex: 1,

@@ -49,7 +49,7 @@ export function SearchableListScreen<Row extends {id: string}>({
       listHeader={hasRecords && filters}
       emptyState={
         hasRecords && isClearable ? (
-          <NoResultsState onClear={clearSearch} />
+          <NoResultsState hasFilters={!!onClearFilters} onClear={clearSearch} />
         ) : (
           <EmptyState {...emptyState} action={createAction} />
         )

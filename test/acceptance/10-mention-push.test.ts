@@ -38,7 +38,7 @@ test.each([
     await waitFor(() =>
       expect(phone.device.localNotifications.shown).toMatchObject([
         {
-          title: 'Mara Okafor mentioned you · Harbour documentary',
+          title: 'Mara Okafor mentioned you\u00a0· Harbour documentary',
           body: 'Rain covers, please @Jon Keller',
           path: `comments/shoot/${shoot.id}`,
         },

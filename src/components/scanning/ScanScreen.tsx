@@ -196,6 +196,8 @@ const useStyles = createStyles(colors => ({
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
     backgroundColor: colors.card,
+    // In the dark scheme, the sheet has almost the colour of the screen behind it.
+    boxShadow: `0 -1px 0 ${colors.border}`,
   },
   // It spans the sheet, so that it does not clip a button that overlaps the padding.
   results: {marginHorizontal: -SHEET_PADDING},
