@@ -26,7 +26,7 @@ export function AuthBrand({isCompact, onBack}: AuthBrandProps) {
   return (
     <View style={[styles.brand, !isFullSize && styles.compactBrand]}>
       {onBack && (
-        <View style={[styles.back, isFullSize && styles.backAtTop]}>
+        <View style={styles.back}>
           <HeaderButton
             icon={ChevronLeft}
             label={t('common.back')}
@@ -69,8 +69,7 @@ const useStyles = createStyles(colors => ({
     flexDirection: 'row',
     gap: spacing.md,
   },
-  back: {position: 'absolute', left: 10},
-  backAtTop: {top: spacing.xs},
+  back: {position: 'absolute', top: spacing.md, left: 10},
   logo: {
     width: 88,
     height: 88,

@@ -150,7 +150,7 @@ export function CartScreen({navigation}: ScreenProps<RouteName.Cart>) {
           <EmptyState
             icon={ShoppingCart}
             title={t('cart.empty.title')}
-            hint={t(`cart.${cart.mode}.scanTitle`)}
+            hint={t(`cart.empty.${cart.mode}Hint`)}
             action={{
               label: t('navigation.scan'),
               icon: ScanLine,

@@ -4,10 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {Avatar, ListRow} from '../../components';
 import {findPerson} from '../../domain/people';
 import type {Checkout} from '../../domain/records';
-import {useDataSelector, useRecord} from '../../hooks';
+import {useDataSelector, useNow, useRecord} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import {formatRelativeDate} from '../../utils/dates';
 import {CheckoutStatusPill} from './CheckoutStatusPill';
+import {describeDueDate} from './describeDueDate';
 
 export function useAssigneeName({assigneeId}: Checkout): string {
   const {t} = useTranslation();
@@ -24,6 +25,7 @@ export const CheckoutRow = memo(function CheckoutRowView({
 }) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const now = useNow();
   const assigneeName = useAssigneeName(checkout);
   const shoot = useRecord('shoots', checkout.shootId);
   const {itemIds, returnedItemIds, state, closedAt, dueAt, createdAt} =
@@ -38,9 +40,7 @@ export const CheckoutRow = memo(function CheckoutRowView({
       : t('common.itemCount', {count: itemIds.length});
   const dateText =
     dueAt && !closedAt
-      ? t('checkouts.due', {
-          date: formatRelativeDate(dueAt, {isInSentence: true}),
-        })
+      ? describeDueDate(t, dueAt, now)
       : formatRelativeDate(closedAt ?? createdAt);
 
   return (

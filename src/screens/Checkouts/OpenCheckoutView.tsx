@@ -8,6 +8,7 @@ import {
   ItemRow,
   ListScreen,
   Pill,
+  SyncPill,
 } from '../../components';
 import {getOpenItemIds} from '../../domain/checkouts';
 import type {Checkout, Item} from '../../domain/records';
@@ -107,7 +108,12 @@ export function OpenCheckoutView({checkout}: {checkout: Checkout}) {
   return (
     <ListScreen
       title={t('checkouts.detailTitle')}
-      actions={<ManifestButton checkoutId={checkout.id} />}
+      actions={
+        <>
+          <SyncPill isHiddenWhenSynced />
+          <ManifestButton checkoutId={checkout.id} />
+        </>
+      }
       listHeader={
         <CheckoutSummary checkout={checkout}>
           <DateRow

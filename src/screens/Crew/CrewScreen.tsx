@@ -67,6 +67,7 @@ export function CrewScreen({navigation}: ScreenProps<RouteName.Crew>) {
       renderRow={person => (
         <PersonRow
           person={person}
+          isInSection
           onPress={() =>
             navigation.navigate(RouteName.PersonDetail, {personId: person.id})
           }

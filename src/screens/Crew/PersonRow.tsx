@@ -14,13 +14,14 @@ export function getRoleLabel(t: TFunction, person: Person): string {
     : t('crew.formerMember');
 }
 
-export function PersonRow({
-  person,
-  onPress,
-}: {
+interface PersonRowProps {
   person: Person;
+  /** The row is under the title Team or Outside crew, which it does not repeat. */
+  isInSection?: boolean;
   onPress: () => void;
-}) {
+}
+
+export function PersonRow({person, isInSection, onPress}: PersonRowProps) {
   const {t} = useTranslation();
   const isPending = useIsPending(person.id);
   const heldCount = useDataSelector(
@@ -28,11 +29,10 @@ export function PersonRow({
   );
   const company = isMember(person) ? null : person.company;
   // The usual role is left out beside a job title, to keep the row short.
-  const isRoleImplied =
-    isMember(person) &&
-    person.isActive &&
-    person.role === 'member' &&
-    !!person.jobTitle;
+  const hasUsualRole = isMember(person)
+    ? person.isActive && person.role === 'member'
+    : isInSection;
+  const isRoleImplied = hasUsualRole && !!person.jobTitle;
   return (
     <ListRow
       title={person.name}

@@ -1,5 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -9,6 +10,7 @@ import {
   HeaderButton,
   ListScreen,
   MissingRecordScreen,
+  SyncPill,
   Text,
 } from '../../components';
 import {searchQuotes, searchSales} from '../../domain/office';
@@ -73,13 +75,16 @@ export function CustomerDetailScreen({
       <ListScreen<Quote | Sale>
         title={t('office.customer')}
         actions={
-          <HeaderButton
-            icon={Pencil}
-            label={t('customers.edit')}
-            onPress={() =>
-              navigation.navigate(RouteName.CustomerEdit, {customerId})
-            }
-          />
+          <>
+            <SyncPill isHiddenWhenSynced />
+            <HeaderButton
+              icon={Pencil}
+              label={t('customers.edit')}
+              onPress={() =>
+                navigation.navigate(RouteName.CustomerEdit, {customerId})
+              }
+            />
+          </>
         }
         listHeader={<CustomerCard customer={customer} />}
         rows={rows}
@@ -99,6 +104,7 @@ export function CustomerDetailScreen({
           rows.length === 0 && (
             <Button
               variant="danger"
+              icon={Trash}
               label={t('customers.delete.action')}
               onPress={confirmDeletion}
             />
