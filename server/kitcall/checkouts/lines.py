@@ -15,9 +15,7 @@ from kitcall.checkouts.models import (
 )
 from kitcall.checkouts.queries import LineStatuses, load_line_statuses
 from kitcall.core.id_arrays import IsAnyOf, bind_ids
-from kitcall.core.rows import (
-    get_table,
-)
+from kitcall.core.rows import get_table
 from kitcall.items.bulk import IS_LISTED_ITEM, ITEMS
 from kitcall.shoots.kit_state import refresh_kit_state
 from kitcall.writes.transaction import WORKSPACE_ID, Transaction

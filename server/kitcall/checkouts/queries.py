@@ -2,7 +2,7 @@ from collections import defaultdict
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import Text, and_, bindparam, cast, func
+from sqlalchemy import ColumnElement, ScalarSelect, and_, bindparam
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -14,38 +14,39 @@ from kitcall.checkouts.models import (
     LineStatus,
 )
 from kitcall.checkouts.schemas import CheckoutLinePublic, CheckoutPublic, CheckoutWithLines
-from kitcall.core.id_arrays import IsAnyOf, bind_ids
-from kitcall.core.pagination import Page, PageRequest, fetch_rows
+from kitcall.core.id_arrays import IsAnyOf, bind_ids, select_id_list
+from kitcall.core.pagination import Page, PageRequest, fetch_page
 from kitcall.core.records import get_record_or_raise
-from kitcall.core.rows import (
-    RowValues,
-    convert_rows,
-    fetch_row_values,
-    get_table,
-)
+from kitcall.core.rows import get_table
 
 LineStatuses = dict[UUID, LineStatus]
 
 LINE = get_table(CheckoutLine).c
-IS_REQUESTED_LINE = and_(
-    LINE.workspace_id == bindparam("workspace_id"),
-    IsAnyOf(LINE.checkout_id, bind_ids("checkout_ids")),
-)
+STATE = get_table(Checkout).c.state
 SELECT_LINE_STATUSES = (
     select(LINE.checkout_id, LINE.item_id, LINE.status)
-    .where(IS_REQUESTED_LINE)
+    .where(
+        LINE.workspace_id == bindparam("workspace_id"),
+        IsAnyOf(LINE.checkout_id, bind_ids("checkout_ids")),
+    )
     .order_by(LINE.checkout_id, LINE.item_id)
 )
-JOINED_ITEM_IDS = func.aggregate_strings(cast(LINE.item_id, Text), ",")
-SELECT_ID_LISTS = (
-    select(
-        LINE.checkout_id,
-        JOINED_ITEM_IDS.label("item_ids"),
-        JOINED_ITEM_IDS.filter(LINE.closed_at.is_not(None)).label("returned_item_ids"),
-        JOINED_ITEM_IDS.filter(LINE.status == LineStatus.MISSING).label("missing_item_ids"),
-    )
-    .where(IS_REQUESTED_LINE)
-    .group_by(LINE.checkout_id)
+
+
+def select_item_ids(*conditions: ColumnElement[bool]) -> ScalarSelect[list[str]]:
+    is_own_line = and_(LINE.workspace_id == Checkout.workspace_id, LINE.checkout_id == Checkout.id)
+    return select_id_list(LINE.item_id, is_own_line, *conditions)
+
+
+# The fields of CheckoutPublic that come from the lines. The state rules out one of the scans.
+ITEM_ID_COLUMNS = (
+    select_item_ids().label("item_ids"),
+    select_item_ids(LINE.closed_at.is_not(None), STATE != CheckoutState.OPEN).label(
+        "returned_item_ids"
+    ),
+    select_item_ids(LINE.status == LineStatus.MISSING, STATE != CheckoutState.CLOSED).label(
+        "missing_item_ids"
+    ),
 )
 
 
@@ -71,20 +72,6 @@ async def load_line_statuses(
     return line_statuses
 
 
-async def add_line_ids(
-    session: AsyncSession, workspace_id: UUID, checkouts: list[RowValues]
-) -> list[RowValues]:
-    """Add the item id lists of CheckoutPublic to each checkout."""
-    parameters = {"workspace_id": workspace_id, "checkout_ids": [row["id"] for row in checkouts]}
-    id_lists = {
-        row.pop("checkout_id"): {
-            name: sorted(ids.split(",")) if ids else [] for name, ids in row.items()
-        }
-        for row in await fetch_row_values(session, SELECT_ID_LISTS, parameters)
-    }
-    return [{**checkout, **id_lists[checkout["id"]]} for checkout in checkouts]
-
-
 async def list_checkouts(
     session: AsyncSession,
     workspace_id: UUID,
@@ -98,11 +85,14 @@ async def list_checkouts(
         statement = statement.where(Checkout.state == state)
     if shoot_id:
         statement = statement.where(Checkout.shoot_id == shoot_id)
-    checkouts, next_cursor = await fetch_rows(
-        session, statement, page_request, sort_fields=("created_at", "id"), descending=True
+    return await fetch_page(
+        session,
+        statement.add_columns(*ITEM_ID_COLUMNS),
+        CheckoutPublic,
+        page_request,
+        sort_fields=("created_at", "id"),
+        descending=True,
     )
-    results = convert_rows(CheckoutPublic, await add_line_ids(session, workspace_id, checkouts))
-    return Page(results=results, next_cursor=next_cursor)
 
 
 async def get_checkout_with_lines(

@@ -11,7 +11,6 @@ from sqlalchemy import BigInteger, Date, Integer, Select, String, Uuid, literal,
 from sqlalchemy.sql.elements import NamedColumn
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import SelectOfScalar
 from sqlmodel.sql.sqltypes import AutoString, UTCDateTime
 
 from kitcall.core.cursors import MAX_CURSOR_LENGTH, decode_cursor, encode_cursor
@@ -19,8 +18,8 @@ from kitcall.core.fields import NO_NUL_PATTERN, Timestamp
 from kitcall.core.rows import RowValues, SchemaT, convert_rows, fetch_row_values, get_table
 from kitcall.core.schemas import ApiModel
 
-RowT = TypeVar("RowT", bound=SQLModel)
-SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
+AnySelect = Select[*tuple[Any, ...]]
+SelectT = TypeVar("SelectT", bound=AnySelect)
 SortKey = tuple[Any, ...]
 StorableText = Annotated[str, StringConstraints(pattern=NO_NUL_PATTERN)]
 
@@ -82,7 +81,7 @@ class Keyset:
         return statement.order_by(*self._order).limit(row_count)
 
     async def fetch_page_rows(
-        self, session: AsyncSession, statement: Select[*tuple[Any, ...]], page_request: PageRequest
+        self, session: AsyncSession, statement: AnySelect, page_request: PageRequest
     ) -> tuple[list[RowValues], str | None]:
         """Return one page of `statement`, and the next cursor."""
         last_key = self.decode_last_key(page_request)
@@ -104,7 +103,7 @@ def get_keyset(model: type[SQLModel], sort_fields: tuple[str, ...], *, descendin
 
 async def fetch_rows(
     session: AsyncSession,
-    statement: SelectOfScalar[RowT],
+    statement: AnySelect,
     page_request: PageRequest,
     *,
     sort_fields: tuple[str, ...],
@@ -118,7 +117,7 @@ async def fetch_rows(
 
 async def fetch_page(
     session: AsyncSession,
-    statement: SelectOfScalar[RowT],
+    statement: AnySelect,
     schema: type[SchemaT],
     page_request: PageRequest,
     *,

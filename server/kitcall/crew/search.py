@@ -8,12 +8,7 @@ from kitcall.accounts.models import Member
 from kitcall.core.cursors import decode_cursor, encode_cursor
 from kitcall.core.fields import Line
 from kitcall.core.pagination import Page, PageRequest
-from kitcall.core.rows import (
-    RowValues,
-    convert_rows,
-    fetch_row_values,
-    get_table,
-)
+from kitcall.core.rows import RowValues, convert_rows, fetch_row_values, get_table
 from kitcall.core.text import fold_text, split_search_terms
 from kitcall.crew.models import OutsideCrew, PersonType
 from kitcall.crew.schemas import PersonPublic

@@ -8,9 +8,7 @@ from sqlmodel import update
 
 from kitcall.core.clock import get_now
 from kitcall.core.id_arrays import IsAnyOf, bind_ids
-from kitcall.core.rows import (
-    get_table,
-)
+from kitcall.core.rows import get_table
 from kitcall.items.models import Item
 from kitcall.items.schemas import ItemPublic
 from kitcall.writes.transaction import WORKSPACE_ID, Transaction

@@ -7,9 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kitcall.core.id_arrays import IsAnyOf, bind_ids
 from kitcall.core.pagination import Page, PageRequest, fetch_page
-from kitcall.core.rows import (
-    get_table,
-)
+from kitcall.core.rows import get_table
 from kitcall.items.models import ItemStatus
 from kitcall.repairs.models import UNRESOLVED_TICKET_STATUSES, RepairTicket, TicketStatus
 from kitcall.repairs.schemas import TicketPublic

@@ -16,12 +16,8 @@ from kitcall.shoots.schemas import MAX_KIT_COUNT
 from kitcall.writes.transaction import Transaction
 
 
-async def get_assigned_kit_ids(transaction: Transaction, shoot: Shoot) -> list[UUID]:
-    return (await load_kit_ids(transaction.session, shoot.workspace_id, [shoot.id]))[shoot.id]
-
-
 async def apply_kit_change(transaction: Transaction, shoot: Shoot, change: IdListChange) -> None:
-    current_ids = await get_assigned_kit_ids(transaction, shoot)
+    current_ids = await load_kit_ids(transaction.session, shoot)
     existing_ids = await get_existing_ids(transaction.session, Kit, shoot.workspace_id, change.add)
     kit_ids = merge_ids(current_ids, change, existing_ids, max_count=MAX_KIT_COUNT, field="kitIds")
     if change.remove:

@@ -1,20 +1,12 @@
-from collections import defaultdict
-from collections.abc import Collection
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from kitcall.core.id_arrays import IsAnyOf, bind_ids
-from kitcall.core.pagination import Page, PageRequest, fetch_rows
-from kitcall.core.rows import (
-    RowValues,
-    convert_rows,
-    fetch_row_values,
-    get_table,
-)
+from kitcall.core.id_arrays import select_id_list
+from kitcall.core.pagination import Page, PageRequest, fetch_page
+from kitcall.core.rows import get_table
 from kitcall.items.contents import expand_cases
 from kitcall.kits.id_lists import parse_ids
 from kitcall.kits.models import Kit
@@ -22,26 +14,18 @@ from kitcall.shoots.models import Shoot, ShootKit
 from kitcall.shoots.schemas import ShootPublic
 
 ASSIGNMENT = get_table(ShootKit).c
-SELECT_KIT_IDS = (
-    select(ASSIGNMENT.shoot_id, ASSIGNMENT.kit_id)
-    .where(
-        ASSIGNMENT.workspace_id == bindparam("workspace_id"),
-        IsAnyOf(ASSIGNMENT.shoot_id, bind_ids("shoot_ids")),
+KIT_IDS = select_id_list(
+    ASSIGNMENT.kit_id,
+    ASSIGNMENT.workspace_id == Shoot.workspace_id,
+    ASSIGNMENT.shoot_id == Shoot.id,
+).label("kit_ids")
+
+
+async def load_kit_ids(session: AsyncSession, shoot: Shoot) -> list[UUID]:
+    statement = select(ShootKit.kit_id).where(
+        ShootKit.workspace_id == shoot.workspace_id, ShootKit.shoot_id == shoot.id
     )
-    .order_by(ASSIGNMENT.shoot_id, ASSIGNMENT.kit_id)
-)
-
-
-async def load_kit_ids(
-    session: AsyncSession, workspace_id: UUID, shoot_ids: Collection[UUID]
-) -> dict[UUID, list[UUID]]:
-    """Return the ids of the assigned kits, by shoot id."""
-    parameters = {"workspace_id": workspace_id, "shoot_ids": shoot_ids}
-    await session.flush()
-    kit_ids: dict[UUID, list[UUID]] = defaultdict(list)
-    for row in await fetch_row_values(session, SELECT_KIT_IDS, parameters):
-        kit_ids[row["shoot_id"]].append(row["kit_id"])
-    return kit_ids
+    return sorted(await session.exec(statement))
 
 
 async def load_kit_item_ids(session: AsyncSession, shoot: Shoot) -> set[UUID]:
@@ -56,16 +40,8 @@ async def load_kit_item_ids(session: AsyncSession, shoot: Shoot) -> set[UUID]:
     return await expand_cases(session, shoot.workspace_id, item_ids)
 
 
-async def add_kit_ids(
-    session: AsyncSession, workspace_id: UUID, shoots: list[RowValues]
-) -> list[RowValues]:
-    kit_ids = await load_kit_ids(session, workspace_id, [shoot["id"] for shoot in shoots])
-    return [{**shoot, "kit_ids": kit_ids[shoot["id"]]} for shoot in shoots]
-
-
 async def load_public_shoot(session: AsyncSession, shoot: Shoot) -> ShootPublic:
-    [values] = await add_kit_ids(session, shoot.workspace_id, [shoot.model_dump()])
-    return ShootPublic(**values)
+    return ShootPublic(**shoot.model_dump(), kit_ids=await load_kit_ids(session, shoot))
 
 
 async def list_shoots(
@@ -82,8 +58,10 @@ async def list_shoots(
         statement = statement.where(Shoot.end >= first_day)
     if last_day:
         statement = statement.where(Shoot.start <= last_day)
-    shoots, next_cursor = await fetch_rows(
-        session, statement, page_request, sort_fields=("start", "id")
+    return await fetch_page(
+        session,
+        statement.add_columns(KIT_IDS),
+        ShootPublic,
+        page_request,
+        sort_fields=("start", "id"),
     )
-    results = convert_rows(ShootPublic, await add_kit_ids(session, workspace_id, shoots))
-    return Page(results=results, next_cursor=next_cursor)

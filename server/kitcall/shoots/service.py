@@ -11,9 +11,9 @@ from kitcall.kits.id_lists import (
     merge_ids,
     parse_ids,
 )
-from kitcall.shoots.assignments import apply_kit_change, get_assigned_kit_ids
+from kitcall.shoots.assignments import apply_kit_change
 from kitcall.shoots.models import Shoot
-from kitcall.shoots.queries import load_public_shoot
+from kitcall.shoots.queries import load_kit_ids, load_public_shoot
 from kitcall.shoots.schemas import MAX_CREW_COUNT, ShootCreate, ShootPublic, ShootUpdate
 from kitcall.writes.transaction import Transaction
 
@@ -40,7 +40,7 @@ async def update_shoot(
         change = build_replacement(parse_ids(shoot.crew_ids), crew_ids)
         await apply_crew_change(transaction, shoot, change)
     if (kit_ids := changes.pop("kit_ids", None)) is not None:
-        change = build_replacement(await get_assigned_kit_ids(transaction, shoot), kit_ids)
+        change = build_replacement(await load_kit_ids(transaction.session, shoot), kit_ids)
         await apply_kit_change(transaction, shoot, change)
     shoot.sqlmodel_update(changes)
     check_date_order(shoot)

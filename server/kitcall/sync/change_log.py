@@ -8,10 +8,7 @@ from sqlalchemy import select, true
 from sqlalchemy.dialects.postgresql import insert
 
 from kitcall.core.id_arrays import UnnestIds, bind_ids
-from kitcall.core.rows import (
-    bind_columns,
-    get_table,
-)
+from kitcall.core.rows import bind_columns, get_table
 from kitcall.realtime.publisher import Event
 from kitcall.realtime.rooms import get_admin_room, get_member_room, get_workspace_room
 from kitcall.sync.models import Change

@@ -1,23 +1,15 @@
-from collections.abc import Awaitable, Callable
 from dataclasses import KW_ONLY, dataclass
 from functools import cached_property
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Executable, bindparam, select
+from sqlalchemy import Executable, Label, bindparam, select
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kitcall.core.id_arrays import IsAnyOf, bind_ids
-from kitcall.core.rows import (
-    ColumnValues,
-    RowValues,
-    fetch_column_values,
-    fetch_row_values,
-    get_table,
-)
+from kitcall.core.rows import ColumnValues, fetch_column_values, get_table
 from kitcall.core.schemas import ApiModel
-
-RowExtender = Callable[[AsyncSession, UUID, list[RowValues]], Awaitable[list[RowValues]]]
 
 
 @dataclass(frozen=True)
@@ -31,29 +23,25 @@ class SyncedType:
     schema: type[ApiModel]
     _: KW_ONLY
     is_admin_only: bool = False
-    # Adds the fields of `schema` that are not columns of `model`.
-    extend_rows: RowExtender | None = None
+    # The fields of `schema` that are not columns of `model`.
+    extra_columns: tuple[Label[Any], ...] = ()
 
     async def load_columns(
         self, session: AsyncSession, workspace_id: UUID, record_ids: list[UUID]
     ) -> ColumnValues:
         """Return the records' values, by field name."""
-        names = self.schema.model_fields
         if not record_ids:
-            return {name: [] for name in names}
+            return dict.fromkeys(self.schema.model_fields, ())
         parameters = {"workspace_id": workspace_id, "record_ids": record_ids}
-        if self.extend_rows is None:
-            return await fetch_column_values(session, self._select_rows, parameters)
-        rows = await fetch_row_values(session, self._select_rows, parameters)
-        rows = await self.extend_rows(session, workspace_id, rows)
-        return {name: [row[name] for row in rows] for name in names}
+        return await fetch_column_values(session, self._select_rows, parameters)
 
     @cached_property
     def _select_rows(self) -> Executable:
         columns = get_table(self.model).c
         workspace_column = columns.get("workspace_id", columns.id)
         return select(
-            *(column for column in columns if column.name in self.schema.model_fields)
+            *(column for column in columns if column.name in self.schema.model_fields),
+            *self.extra_columns,
         ).where(
             workspace_column == bindparam("workspace_id"),
             IsAnyOf(columns.id, bind_ids("record_ids")),

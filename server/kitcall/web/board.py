@@ -1,10 +1,9 @@
 """The queries of the gear board, which reads one page at a time and keeps no replica."""
 
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, bindparam, func, select
+from sqlalchemy import ColumnElement, bindparam, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kitcall.accounts.models import Member
@@ -12,7 +11,7 @@ from kitcall.checkouts.models import Checkout, CheckoutLine, LineStatus
 from kitcall.checkouts.open_lines import IS_OPEN_LINE, build_overdue_condition
 from kitcall.core.clock import get_now
 from kitcall.core.id_arrays import IsAnyOf, bind_ids
-from kitcall.core.pagination import Keyset, Page, PageRequest
+from kitcall.core.pagination import AnySelect, Keyset, Page, PageRequest
 from kitcall.core.rows import RowValues, convert_rows, fetch_row_values, get_table
 from kitcall.core.text import split_search_terms
 from kitcall.crew.models import OutsideCrew
@@ -89,9 +88,7 @@ def has_holder(workspace_id: UUID, holder_id: UUID) -> ColumnElement[bool]:
     return ITEM.id.in_(item_ids)
 
 
-def select_overdue_lines(
-    workspace_id: UUID, query: str, holder_id: UUID | None
-) -> Select[*tuple[Any, ...]]:
+def select_overdue_lines(workspace_id: UUID, query: str, holder_id: UUID | None) -> AnySelect:
     statement = SELECT_LINES.where(LINE.workspace_id == workspace_id, build_overdue_condition())
     if holder_id:
         statement = statement.where(CHECKOUT.assignee_id == holder_id)

@@ -8,15 +8,7 @@ from collections.abc import Iterable, Mapping, Sequence
 from typing import Any
 
 from pydantic_core import to_json
-from sqlalchemy import (
-    String,
-    Table,
-    TableValuedAlias,
-    bindparam,
-    insert,
-    select,
-    update,
-)
+from sqlalchemy import String, Table, TableValuedAlias, bindparam, insert, select, update
 from sqlalchemy.ext.compiler import compiles
 from sqlalchemy.sql.compiler import SQLCompiler
 from sqlalchemy.sql.functions import FunctionElement

@@ -5,9 +5,7 @@ import time_machine
 
 from kitcall.core.clock import get_now
 from tests.support.clients import PASSWORD, MemberClient, generate_email
-from tests.support.items import (
-    get_error,
-)
+from tests.support.items import get_error
 
 
 async def log_in(anonymous, email, password=PASSWORD):

@@ -6,9 +6,7 @@ from sqlmodel import select
 
 from kitcall.accounts.models import Workspace
 from tests.support.clients import PASSWORD, generate_email, sign_up
-from tests.support.items import (
-    get_error,
-)
+from tests.support.items import get_error
 
 
 def build_signup_body(**fields):

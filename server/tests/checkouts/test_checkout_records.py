@@ -1,9 +1,7 @@
 import pytest
 
 from tests.support.gear import check_out, create_item, return_items
-from tests.support.items import (
-    get_error,
-)
+from tests.support.items import get_error
 
 
 @pytest.mark.parametrize(

@@ -1,9 +1,5 @@
 from tests.support.gear import check_out, create_item, get_item, return_items
-from tests.support.items import (
-    get_error,
-    get_item_status,
-    report_missing,
-)
+from tests.support.items import get_error, get_item_status, report_missing
 
 
 async def return_damaged(client, checkout, item):

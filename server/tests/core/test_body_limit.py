@@ -3,10 +3,7 @@ from uuid import UUID, uuid4
 import pytest
 
 from kitcall.core.body_limit import MAX_JSON_BODY_BYTES, MAX_MULTIPART_BODY_BYTES
-from tests.support.items import (
-    get_error,
-    upload_photo,
-)
+from tests.support.items import get_error, upload_photo
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 

@@ -6,9 +6,7 @@ import pytest
 
 from tests.support.clients import PASSWORD, generate_email
 from tests.support.gear import build_checkout_body, create_item
-from tests.support.items import (
-    get_error,
-)
+from tests.support.items import get_error
 
 
 async def post_raw(client, path, content, content_type="application/json"):

@@ -2,10 +2,7 @@ import asyncio
 from uuid import uuid4
 
 from tests.support.gear import create_item, get_item
-from tests.support.items import (
-    create_case,
-    get_error,
-)
+from tests.support.items import create_case, get_error
 
 
 async def change_contents(client, case, *, add=(), remove=()):

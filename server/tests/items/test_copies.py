@@ -3,10 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.gear import check_out, create_item
-from tests.support.items import (
-    get_error,
-    get_event_kinds,
-)
+from tests.support.items import get_error, get_event_kinds
 
 
 async def add_copies(client, item, asset_tags, **fields):

@@ -1,9 +1,7 @@
 import pytest
 
 from tests.support.gear import check_out, create_item
-from tests.support.items import (
-    get_event_kinds,
-)
+from tests.support.items import get_event_kinds
 
 
 async def list_names(client, **params):

@@ -1,9 +1,7 @@
 import pytest
 
 from tests.support.gear import create_item, get_item
-from tests.support.items import (
-    get_error,
-)
+from tests.support.items import get_error
 
 UID = "04A224B2C35E80"
 

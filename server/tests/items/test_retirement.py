@@ -1,10 +1,5 @@
 from tests.support.gear import build_checkout_body, check_out, create_item
-from tests.support.items import (
-    get_error,
-    get_event_kinds,
-    open_ticket,
-    report_missing,
-)
+from tests.support.items import get_error, get_event_kinds, open_ticket, report_missing
 
 
 async def retire_item(client, item):

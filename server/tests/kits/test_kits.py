@@ -1,12 +1,5 @@
 from tests.support.gear import create_item
-from tests.support.shoots import (
-    create_kit,
-    create_shoot,
-    get_ids,
-    get_kit,
-    get_shoot,
-    pick_up_kit,
-)
+from tests.support.shoots import create_kit, create_shoot, get_ids, get_kit, get_shoot, pick_up_kit
 
 
 async def test_kit_lists_each_item_once_in_the_order_given(admin):

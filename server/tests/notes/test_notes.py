@@ -1,9 +1,7 @@
 import pytest
 
 from tests.support.gear import create_item
-from tests.support.items import (
-    get_error,
-)
+from tests.support.items import get_error
 
 
 async def add_note(client, item, text="Fan is loud"):

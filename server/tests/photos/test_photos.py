@@ -8,12 +8,7 @@ from PIL import ExifTags, Image
 from kitcall.core.clock import get_now
 from kitcall.photos.jobs import delete_unused_photos
 from tests.support.gear import create_item
-from tests.support.items import (
-    build_image,
-    get_error,
-    open_ticket,
-    upload_photo,
-)
+from tests.support.items import build_image, get_error, open_ticket, upload_photo
 
 
 @pytest.fixture

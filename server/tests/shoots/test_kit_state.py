@@ -6,13 +6,7 @@ import pytest
 
 from kitcall.shoots.models import derive_shoot_kit_id
 from tests.support.gear import create_item, get_item, return_items
-from tests.support.shoots import (
-    create_kit,
-    create_shoot,
-    get_kit,
-    get_shoot_kit_state,
-    pick_up_kit,
-)
+from tests.support.shoots import create_kit, create_shoot, get_kit, get_shoot_kit_state, pick_up_kit
 
 VECTORS = json.loads((Path(__file__).parents[3] / "test/vectors/shoot-kit-ids.json").read_text())
 
