@@ -80,6 +80,22 @@ test('gear from the search is billed for 2 days in a window from Sunday to Monda
   expect(await screen.findByText('1 × €170.00 × 2 days')).toBeOnTheScreen();
 });
 
+test('gear that is quoted for sale starts at its replacement value', async () => {
+  const admin = await createWorkspace();
+  await admin.createItem({
+    name: 'Sony FX6',
+    dayRate: '170',
+    replacementValue: '5900',
+  });
+  await openQuote(admin, await createQuote(admin, {kind: 'quote', lines: []}));
+
+  await press('Gear');
+  await press('Sony FX6');
+  await press('Done');
+
+  expect(await screen.findByLabelText('Total: €5,900.00')).toBeOnTheScreen();
+});
+
 test('an amount typed with a decimal comma is unchanged after saving again', async () => {
   const admin = await createWorkspace();
   const quote = await createQuote(admin);

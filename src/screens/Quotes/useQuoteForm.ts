@@ -85,7 +85,9 @@ export function useQuoteForm({
     currency,
     isBilledByDay: values.kind === 'rental',
     buildItemLine: item =>
-      buildGearLine(item, item.dayRate, countRentalDays(values)),
+      values.kind === 'rental'
+        ? buildGearLine(item, item.dayRate, countRentalDays(values))
+        : buildGearLine(item, item.replacementValue, 1),
     onChange: lines => setFieldValue('lines', lines),
   };
 
