@@ -11,7 +11,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Nfc from 'lucide-react-native/icons/nfc';
 import Package from 'lucide-react-native/icons/package';
 import QrCode from 'lucide-react-native/icons/qr-code';
-import Receipt from 'lucide-react-native/icons/receipt';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Settings from 'lucide-react-native/icons/settings';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
@@ -35,7 +35,7 @@ export const SECTION_ICONS = {
   [RouteName.Labels]: QrCode,
   [RouteName.Customers]: Contact,
   [RouteName.Quotes]: FileText,
-  [RouteName.Sales]: Receipt,
+  [RouteName.Sales]: ReceiptText,
   [RouteName.Parcels]: Truck,
   [RouteName.Lockbox]: Lock,
   [RouteName.Notifications]: Bell,

@@ -32,7 +32,7 @@ export const scenarios: Scenario[] = [
       await press('Sound kit');
       await capture('kit clash');
       await press('Done');
-      await fill('Travel rate a day', '62,5');
+      await fill('Daily travel rate', '62,5');
       await scroll(700);
       await capture('editor');
       await press('Save');

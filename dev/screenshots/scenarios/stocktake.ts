@@ -11,7 +11,7 @@ export const scenarios: Scenario[] = [
       await capture('start');
       await press(/^Bay 2/);
       await setOffline(true);
-      await press('Start scanning');
+      await press('Scan items');
       for (const tag of ['C-0001', 'L-0110', 'K-0003']) {
         await scanCode(tag);
       }

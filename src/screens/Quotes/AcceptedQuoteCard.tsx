@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import Receipt from 'lucide-react-native/icons/receipt';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -77,7 +77,7 @@ export function AcceptedQuoteCard({
           <Button
             isCompact
             variant="secondary"
-            icon={Receipt}
+            icon={ReceiptText}
             label={t(
               sale ? 'quotes.accepted.openSale' : 'quotes.accepted.createSale',
             )}

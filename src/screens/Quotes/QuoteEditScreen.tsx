@@ -1,3 +1,4 @@
+import Trash from 'lucide-react-native/icons/trash';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -14,7 +15,7 @@ import {
   Screen,
 } from '../../components';
 import {expandCases} from '../../domain/kits';
-import {getLineItemIds} from '../../domain/quotes';
+import {getLineItemIds, isAcceptedRental} from '../../domain/quotes';
 import {useCollection, useIsNarrow, useRecord} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
@@ -104,7 +105,9 @@ function QuoteEditor(options: QuoteFormOptions) {
           options={QUOTE_STATUSES.map(value => ({
             value,
             label: t(`quotes.status.${value}`),
-            description: t(`quotes.statusHint.${value}`),
+            description: isAcceptedRental({kind, status: value})
+              ? t('quotes.statusHint.acceptedRental')
+              : t(`quotes.statusHint.${value}`),
           }))}
           status={status}
           tone={QUOTE_STATUS_TONES[status]}
@@ -187,6 +190,7 @@ function QuoteEditor(options: QuoteFormOptions) {
       {storedQuote && (
         <Button
           variant="danger"
+          icon={Trash}
           label={t(`quotes.delete.action.${kind}`)}
           onPress={confirmDeletion}
         />

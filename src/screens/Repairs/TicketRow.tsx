@@ -23,7 +23,7 @@ export const TicketRow = memo(({ticket}: {ticket: RepairTicket}) => {
   return item ? (
     <ItemRow
       item={item}
-      subtitle={[ticket.issue, formatShortDate(ticket.createdAt)]}
+      subtitle={[formatShortDate(ticket.createdAt), ticket.issue]}
       trailing={
         isPending ? (
           <PendingPill />

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
+import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -121,6 +122,7 @@ function SaleEditor(options: SaleFormOptions) {
       {options.sale && (
         <Button
           variant="danger"
+          icon={Trash}
           label={t('sales.delete.action')}
           onPress={confirmDeletion}
         />

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import Receipt from 'lucide-react-native/icons/receipt';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconTile, ListRow} from '../../components';
@@ -33,7 +33,7 @@ export const SaleRow = memo(function SaleRowView({
     <ListRow
       title={customer?.name ?? summary}
       subtitle={[formatShortDate(sale.soldAt), customer && summary]}
-      leading={!isNarrow && <IconTile icon={Receipt} />}
+      leading={!isNarrow && <IconTile icon={ReceiptText} />}
       trailing={<AmountWithPill record={sale} />}
       onPress={() => navigation.navigate(RouteName.SaleEdit, {saleId: sale.id})}
     />

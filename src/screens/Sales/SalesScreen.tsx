@@ -1,4 +1,4 @@
-import Receipt from 'lucide-react-native/icons/receipt';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SearchableListScreen} from '../../components';
@@ -33,7 +33,7 @@ export function SalesScreen({navigation}: ScreenProps<RouteName.Sales>) {
       rows={matches}
       renderRow={sale => <SaleRow sale={sale} />}
       emptyState={{
-        icon: Receipt,
+        icon: ReceiptText,
         title: t('sales.empty.title'),
         hint: t('sales.empty.hint'),
       }}

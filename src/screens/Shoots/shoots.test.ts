@@ -24,7 +24,7 @@ test('a shoot that is planned offline reaches the server with its crew, kit and 
   await press('New shoot');
 
   await typeInto('Name', 'Studio promo');
-  await typeInto('Travel rate a day', '1234,56');
+  await typeInto('Daily travel rate', '1234,56');
   await press('Crew');
   await press('Mara Okafor');
   await press('Done');

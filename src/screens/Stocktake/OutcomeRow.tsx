@@ -2,7 +2,12 @@ import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ItemRow, Pill} from '../../components';
 import type {Outcome, StocktakeScope} from '../../domain/stocktakes';
-import {useIsNarrow, usePersonName, useRecord} from '../../hooks';
+import {
+  useCurrentMember,
+  useIsNarrow,
+  usePersonName,
+  useRecord,
+} from '../../hooks';
 import {OUTCOME_TONES} from './outcomeDisplay';
 
 interface OutcomeRowProps extends Omit<
@@ -25,6 +30,10 @@ export function OutcomeRow({
   const {t} = useTranslation();
   const {assetTag, status, location, holderId, parentCaseId} = rowProps.item;
   const holderName = usePersonName(holderId);
+  const isMine = useCurrentMember().id === holderId;
+  const holderText = isMine
+    ? t('inventory.detail.heldByYou')
+    : t('inventory.detail.heldBy', {name: holderName});
   const parentCase = useRecord('items', parentCaseId);
   const caseName =
     parentCase?.id === scope.caseId ? undefined : parentCase?.name;
@@ -40,7 +49,7 @@ export function OutcomeRow({
         isLabelInline && label,
         assetTag,
         holderName
-          ? t('stocktake.outWith', {name: holderName})
+          ? holderText
           : status !== 'available' && t(`common.itemStatus.${status}`),
         caseName ?? (hasOtherLocation && location),
       ]}

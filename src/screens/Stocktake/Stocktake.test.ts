@@ -31,7 +31,7 @@ async function scanCodes(
   phone: Awaited<ReturnType<typeof launchApp>>,
   codes: string[],
 ) {
-  await press('Start scanning');
+  await press('Scan items');
   for (const code of codes) {
     await phone.scanCode(code);
   }
@@ -117,10 +117,10 @@ test('the contents of a scanned case are counted on request', async () => {
   const lensCase = await createItem('Lens case', 'Bay 2', {isCase: true});
   await createItem('Zeiss 50', '', {parentCaseId: lensCase.id});
   const phone = await startCount();
-  await press('Start scanning');
+  await press('Scan items');
   await phone.scanCode(lensCase.assetTag);
 
-  await press('Count the 1 item inside');
+  await press('Count the item inside');
 
   expect(await screen.findByText('Review 2 of 2 found')).toBeOnTheScreen();
 });
