@@ -55,7 +55,7 @@ export function KitProgressSummary({progress}: {progress: KitProgress}) {
         </Text>
         <View style={styles.pills}>
           {isPending && <PendingPill />}
-          <KitStatePill state={state} />
+          {itemCount > 0 && <KitStatePill state={state} />}
         </View>
       </View>
       <ProgressBar progress={outItems.length / itemCount} label={kit.name} />

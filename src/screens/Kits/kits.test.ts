@@ -41,6 +41,18 @@ test('a kit is picked up from Home as one checkout for the shoot', async () => {
   });
 });
 
+test('a kit without items is not shown as ready', async () => {
+  const admin = await createWorkspace();
+  const kit = await createKit(admin, []);
+  const shoot = await createShoot(admin, {kitIds: [kit.id]});
+  await launchApp(admin);
+
+  await openPath(`shoots/${shoot.id}/kits/${kit.id}`);
+
+  await screen.findByText('This kit is empty');
+  expect(screen.queryByText('Ready')).not.toBeOnTheScreen();
+});
+
 test('an item that someone else holds stays behind, with their name', async () => {
   const {admin, boom, kitPath} = await createProduction();
   await (await admin.inviteMember('Jon Keller')).checkOut([boom]);
