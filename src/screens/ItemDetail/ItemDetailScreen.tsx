@@ -6,6 +6,7 @@ import {
   RowCard,
   Screen,
   SectionHeader,
+  SyncPill,
 } from '../../components';
 import {useRecord} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
@@ -40,11 +41,14 @@ export function ItemDetailScreen({
         item.isCase ? 'inventory.detail.caseTitle' : 'inventory.detail.title',
       )}
       actions={
-        <HeaderButton
-          icon={Pencil}
-          label={t('inventory.editItem')}
-          onPress={() => navigation.navigate(RouteName.ItemEdit, {itemId})}
-        />
+        <>
+          <SyncPill isHiddenWhenSynced />
+          <HeaderButton
+            icon={Pencil}
+            label={t('inventory.editItem')}
+            onPress={() => navigation.navigate(RouteName.ItemEdit, {itemId})}
+          />
+        </>
       }
       footer={<ItemPrimaryAction item={item} />}>
       <ItemSummaryCard item={item} />

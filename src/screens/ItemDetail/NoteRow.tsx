@@ -25,7 +25,11 @@ export function NoteRow({note, maxLineCount, action}: NoteRowProps) {
         <Text selectable numberOfLines={maxLineCount}>
           {note.text}
         </Text>
-        {isPending && <PendingPill />}
+        {isPending && (
+          <View style={styles.pill}>
+            <PendingPill />
+          </View>
+        )}
       </View>
       {!!action && <View style={styles.action}>{action}</View>}
     </View>
@@ -35,5 +39,6 @@ export function NoteRow({note, maxLineCount, action}: NoteRowProps) {
 const styles = StyleSheet.create({
   row: {paddingVertical: spacing.md, flexDirection: 'row', gap: spacing.md},
   content: {flex: 1, alignItems: 'flex-start', gap: 2},
+  pill: {marginTop: spacing.xs},
   action: {marginRight: -spacing.md},
 });

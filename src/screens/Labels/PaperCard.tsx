@@ -19,6 +19,7 @@ import {
   type LabelLayout,
 } from '../../domain/labels';
 import {spacing} from '../../theme';
+import {formatNumber} from '../../utils/numbers';
 import {SheetPreview} from './SheetPreview';
 
 export interface Paper {
@@ -30,6 +31,11 @@ interface PaperCardProps {
   paper: Paper;
   labelCount: number;
   onChange: (paper: Paper) => void;
+}
+
+/** Writes the decimals of a size such as `63.5 × 38.1 mm` in the user's notation. */
+function formatLabelSize(size: string): string {
+  return size.replace(/\d+\.\d+/g, value => formatNumber(Number(value), 1));
 }
 
 export function PaperCard({
@@ -55,7 +61,7 @@ export function PaperCard({
               paper: option.paper,
               labels: getLabelsPerPage(option),
             }),
-      description: `${option.product} · ${option.size}`,
+      description: `${option.product} · ${formatLabelSize(option.size)}`,
     };
   });
 
@@ -84,7 +90,7 @@ export function PaperCard({
                   })}
             </Text>
             <Text variant="caption" isMuted>
-              {stock.size}
+              {formatLabelSize(stock.size)}
             </Text>
             <Text variant="caption" isMuted>
               {t('labels.scaleHint')}

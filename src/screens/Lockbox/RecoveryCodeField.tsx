@@ -10,7 +10,7 @@ export function RecoveryCodeField({form}: {form: RecoveryCodeForm}) {
       name="code"
       label={t('lockbox.code.label')}
       hint={t('lockbox.code.hint')}
-      placeholder="XXXX XXXX XXXX XXXX XXXX XXXX XXXX XXXX"
+      placeholder={'XXXX XXXX XXXX XXXX\nXXXX XXXX XXXX XXXX'}
       autoCapitalize="characters"
       autoComplete="off"
       autoCorrect={false}

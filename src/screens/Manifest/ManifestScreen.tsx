@@ -115,7 +115,10 @@ function ManifestList({manifest, subject}: ManifestListProps) {
       rows={[
         ...incompleteLines,
         ...flattenSections([
-          {title: t('manifests.complete'), rows: completeLines},
+          {
+            title: t(count > 0 ? 'manifests.complete' : 'manifests.gear'),
+            rows: completeLines,
+          },
         ]),
       ]}
       renderRow={line => (

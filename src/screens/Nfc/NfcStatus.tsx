@@ -6,6 +6,7 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {type Icon, Text} from '../../components';
+import type {Item} from '../../domain/records';
 import {spacing, type Tone} from '../../theme';
 import {NfcRings} from './NfcRings';
 import type {NfcWriteState} from './useNfcWrite';
@@ -30,14 +31,14 @@ const APPEARANCES: Partial<Record<Step, Appearance>> = {
 
 export function NfcStatus({
   step,
-  previousItemName,
+  previousItem,
 }: {
   step: Step;
-  previousItemName?: string;
+  previousItem?: Item;
 }) {
   const {t} = useTranslation();
   const appearance = APPEARANCES[step] ?? FAILURE_APPEARANCE;
-  const title = t(`nfc.steps.${step}.title`, {name: previousItemName});
+  const title = t(`nfc.steps.${step}.title`, {name: previousItem?.name});
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
@@ -49,7 +50,7 @@ export function NfcStatus({
           {title}
         </Text>
         <Text isMuted align="center">
-          {t(`nfc.steps.${step}.hint`)}
+          {t(`nfc.steps.${step}.hint`, {assetTag: previousItem?.assetTag})}
         </Text>
       </View>
     </View>

@@ -1,16 +1,23 @@
 import Nfc from 'lucide-react-native/icons/nfc';
+import Pencil from 'lucide-react-native/icons/pencil';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
   ButtonRow,
+  IconButton,
   ItemPickerSheet,
   ItemRow,
   RowCard,
   Screen,
 } from '../../components';
 import type {Item} from '../../domain/records';
-import {useDevice, useIsNfcSupported, useRecord} from '../../hooks';
+import {
+  useDevice,
+  useIsNarrow,
+  useIsNfcSupported,
+  useRecord,
+} from '../../hooks';
 import {RouteName} from '../../navigation/routeNames';
 import type {ScreenProps} from '../../navigation/types';
 import {NfcStatus} from './NfcStatus';
@@ -23,6 +30,7 @@ export function NfcWriteScreen({
   const {t} = useTranslation();
   const {nfc} = useDevice();
   const isNfcSupported = useIsNfcSupported();
+  const isNarrow = useIsNarrow();
   const item = useRecord('items', route.params?.itemId);
   const {state, writeSticker, reset} = useNfcWrite();
   const [isChoosingItem, setIsChoosingItem] = useState(false);
@@ -38,6 +46,11 @@ export function NfcWriteScreen({
   const selectItem = ({id}: Item) => {
     reset();
     navigation.setParams({itemId: id});
+  };
+  const changeAction = {
+    label: t('nfc.change'),
+    isDisabled: state.step === 'waiting',
+    onPress: openPicker,
   };
 
   const renderActions = (itemId: string) => {
@@ -122,23 +135,19 @@ export function NfcWriteScreen({
             onPress={null}
             trailing={null}
             action={
-              <Button
-                isCompact
-                variant="secondary"
-                label={t('nfc.change')}
-                isDisabled={state.step === 'waiting'}
-                onPress={openPicker}
-              />
+              isNarrow ? (
+                <IconButton icon={Pencil} {...changeAction} />
+              ) : (
+                <Button isCompact variant="secondary" {...changeAction} />
+              )
             }
           />
         </RowCard>
       )}
       <NfcStatus
         step={item ? state.step : 'noItem'}
-        previousItemName={
-          state.step === 'occupied'
-            ? `${state.previousItem.name} (${state.previousItem.assetTag})`
-            : undefined
+        previousItem={
+          state.step === 'occupied' ? state.previousItem : undefined
         }
       />
       {isChoosingItem && (

@@ -1,5 +1,6 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -139,6 +140,7 @@ function ParcelEditor(options: ParcelFormOptions) {
           form={form}
           name="trackingNo"
           label={t('parcels.fields.trackingNo')}
+          placeholder={t('parcels.placeholders.trackingNo')}
           autoCapitalize="characters"
           autoCorrect={false}
           onChangeText={changeTrackingNumber}
@@ -155,12 +157,14 @@ function ParcelEditor(options: ParcelFormOptions) {
           form={form}
           name="carrier"
           label={t('parcels.fields.carrier')}
+          placeholder={t('parcels.placeholders.carrier')}
           autoCorrect={false}
         />
         <FormField
           form={form}
           name="contents"
           label={t('parcels.fields.contents')}
+          placeholder={t('parcels.placeholders.contents')}
         />
       </Card>
       <RowCard>
@@ -179,6 +183,7 @@ function ParcelEditor(options: ParcelFormOptions) {
           form={form}
           name="notifyEmail"
           label={t('parcels.fields.notifyEmail')}
+          placeholder={t('parcels.placeholders.notifyEmail')}
           hint={t('parcels.notifyHint')}
           keyboardType="email-address"
           autoCapitalize="none"
@@ -188,6 +193,7 @@ function ParcelEditor(options: ParcelFormOptions) {
       {options.parcel && (
         <Button
           variant="danger"
+          icon={Trash}
           label={t('parcels.delete.action')}
           onPress={confirmDeletion}
         />
