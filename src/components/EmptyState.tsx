@@ -69,7 +69,9 @@ export function NoResultsState({
     <EmptyState
       icon={SearchX}
       title={t('common.noResults.title')}
-      hint={t('common.noResults.hint')}
+      hint={t(
+        hasFilters ? 'common.noResults.filterHint' : 'common.noResults.hint',
+      )}
       action={
         onClear && {
           label: t(
