@@ -1,6 +1,6 @@
 """SQL conditions that join Checkout to its open lines, through the partial index on them."""
 
-from sqlalchemy import ColumnElement, and_
+from sqlalchemy import and_, bindparam
 from sqlmodel import col
 
 from kitcall.checkouts.models import Checkout, CheckoutLine, CheckoutState
@@ -14,7 +14,8 @@ IS_OPEN_LINE = and_(
     col(CheckoutLine.checkout_id) == Checkout.id,
     col(CheckoutLine.closed_at).is_(None),
 )
-
-
-def build_overdue_condition() -> ColumnElement[bool]:
-    return and_(IS_OPEN_LINE, col(Checkout.closed_at).is_(None), col(Checkout.due_at) < get_now())
+IS_OVERDUE_LINE = and_(
+    IS_OPEN_LINE,
+    col(Checkout.closed_at).is_(None),
+    col(Checkout.due_at) < bindparam("now", callable_=get_now),
+)

@@ -11,7 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kitcall.accounts.models import Member, Workspace
 from kitcall.checkouts.models import Checkout, CheckoutLine, LineStatus
-from kitcall.checkouts.open_lines import build_overdue_condition
+from kitcall.checkouts.open_lines import IS_OVERDUE_LINE
 from kitcall.core.clock import get_now
 from kitcall.core.context import AppContext
 from kitcall.core.models import WorkspaceTable
@@ -37,7 +37,7 @@ class OverdueReminder(WorkspaceTable, table=True):
 
 
 async def send_overdue_mail(context: AppContext) -> None:
-    workspace_ids = select(Checkout.workspace_id).where(build_overdue_condition())
+    workspace_ids = select(Checkout.workspace_id).where(IS_OVERDUE_LINE)
     async with context.open_session() as session:
         statement = select(Workspace).where(col(Workspace.id).in_(workspace_ids))
         workspaces = (await session.exec(statement)).all()
@@ -75,7 +75,7 @@ async def load_unreminded_lines(
     statement = (
         select(Checkout.assignee_id, CheckoutLine, Checkout.due_at)
         .where(
-            build_overdue_condition(),
+            IS_OVERDUE_LINE,
             Checkout.workspace_id == workspace_id,
             CheckoutLine.status == LineStatus.OUT,
             col(Checkout.assignee_id).not_in(reminded_ids),

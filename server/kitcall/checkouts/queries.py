@@ -17,7 +17,7 @@ from kitcall.checkouts.schemas import CheckoutLinePublic, CheckoutPublic, Checko
 from kitcall.core.id_arrays import IsAnyOf, bind_ids, select_id_list
 from kitcall.core.pagination import Page, PageRequest, fetch_page
 from kitcall.core.records import get_record_or_raise
-from kitcall.core.rows import get_table
+from kitcall.core.rows import get_table, omit_none, select_by_columns
 
 LineStatuses = dict[UUID, LineStatus]
 
@@ -80,18 +80,15 @@ async def list_checkouts(
     state: CheckoutState | None,
     shoot_id: UUID | None,
 ) -> Page[CheckoutPublic]:
-    statement = select(Checkout).where(Checkout.workspace_id == workspace_id)
-    if state:
-        statement = statement.where(Checkout.state == state)
-    if shoot_id:
-        statement = statement.where(Checkout.shoot_id == shoot_id)
+    parameters = omit_none(workspace_id=workspace_id, state=state, shoot_id=shoot_id)
     return await fetch_page(
         session,
-        statement.add_columns(*ITEM_ID_COLUMNS),
+        select_by_columns(Checkout, tuple(parameters), *ITEM_ID_COLUMNS),
         CheckoutPublic,
         page_request,
         sort_fields=("created_at", "id"),
         descending=True,
+        parameters=parameters,
     )
 
 

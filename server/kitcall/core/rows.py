@@ -5,7 +5,7 @@ from functools import cache
 from typing import Any, TypeVar, cast
 
 from pydantic import TypeAdapter
-from sqlalchemy import BindParameter, Executable, Table, bindparam, inspect
+from sqlalchemy import BindParameter, Executable, Label, Select, Table, bindparam, inspect, select
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -26,6 +26,21 @@ def get_table(model: type[SQLModel]) -> Table:
 def bind_columns(table: Table, names: Iterable[str]) -> list[BindParameter[Any]]:
     """Return one parameter for each column, with its name and type, for an INSERT from a SELECT."""
     return [bindparam(name, type_=table.c[name].type) for name in names]
+
+
+def omit_none(**values: Any) -> dict[str, Any]:
+    return {name: value for name, value in values.items() if value is not None}
+
+
+@cache
+def select_by_columns(
+    model: type[SQLModel], column_names: tuple[str, ...], *extra_columns: Label[Any]
+) -> Select[*tuple[Any, ...]]:
+    """Select the rows in which each of `column_names` equals the parameter of that name."""
+    columns = get_table(model).c
+    return select(model, *extra_columns).where(
+        *(columns[name] == bindparam(name) for name in column_names)
+    )
 
 
 async def fetch_row_values(

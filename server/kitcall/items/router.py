@@ -19,7 +19,7 @@ from kitcall.items import (
     search,
     service,
 )
-from kitcall.items.filters import build_item_conditions
+from kitcall.items.filters import build_item_filter
 from kitcall.items.models import Item, ItemStatus
 from kitcall.items.schemas import (
     CaseContentsChange,
@@ -48,12 +48,11 @@ async def list_items(
     category: Annotated[SearchQuery, Query()] = "",
 ) -> Page[ItemPublic]:
     """By name, with names that start with the first term first. An empty filter is ignored."""
+    item_filter = build_item_filter(
+        caller.workspace.id, query, status=status or None, category=category
+    )
     rows, next_cursor = await search.search_items(
-        session,
-        caller.workspace.id,
-        page_request,
-        query=query,
-        conditions=build_item_conditions(status=status or None, category=category),
+        session, ItemPublic, item_filter, page_request, query=query
     )
     return Page(results=convert_rows(ItemPublic, rows), next_cursor=next_cursor)
 

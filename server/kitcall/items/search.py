@@ -1,24 +1,21 @@
-from collections.abc import Sequence
+from functools import lru_cache
 from typing import Any
-from uuid import UUID
 
-from sqlalchemy import ColumnElement, tuple_
-from sqlmodel import col, select
+from sqlalchemy import bindparam, select
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import SelectOfScalar
 
-from kitcall.core.pagination import Keyset, PageRequest, SortKey
-from kitcall.core.rows import RowValues, fetch_row_values, get_table
+from kitcall.core.pagination import AnySelect, Keyset, PageRequest
+from kitcall.core.rows import RowValues, fetch_row_values
+from kitcall.core.schemas import ApiModel
 from kitcall.core.text import fold_text, split_search_terms
-from kitcall.items.models import Item
+from kitcall.items.filters import ITEM, LIKE_ESCAPE, ItemFilter, build_conditions, escape_wildcards
 
 # Folding can expand a character, and both must fit in a B-tree index entry of about 2,700 bytes.
 MAX_SORT_NAME_LENGTH = 200
 MAX_SEARCH_TEXT_BYTES = 1800
-BY_NAME = Keyset(get_table(Item).c["sort_name", "id"])
-ITEM_KEY = tuple_(col(Item.id), col(Item.workspace_id))
 
-Conditions = Sequence[ColumnElement[bool]]
+BY_NAME = Keyset(ITEM["sort_name", "id"])
+HAS_PREFIX = ITEM.sort_name.like(bindparam("prefix_pattern"), escape=LIKE_ESCAPE)
 
 
 def build_search_fields(name: str, asset_tag: str, serial: str | None) -> dict[str, Any]:
@@ -29,66 +26,61 @@ def build_search_fields(name: str, asset_tag: str, serial: str | None) -> dict[s
     }
 
 
-def match_terms(terms: Sequence[str]) -> Conditions:
-    """Return the conditions that an item's name, tag or serial contain every term."""
-    return [col(Item.search_text).contains(term, autoescape=True) for term in terms]
+@lru_cache
+def select_matches(schema: type[ApiModel], filter_names: tuple[str, ...]) -> AnySelect:
+    return select(*ITEM[*schema.model_fields], ITEM.sort_name).where(
+        *build_conditions(filter_names)
+    )
+
+
+@lru_cache
+def select_prefix_matches(schema: type[ApiModel], filter_names: tuple[str, ...]) -> AnySelect:
+    return select_matches(schema, filter_names).where(HAS_PREFIX)
+
+
+@lru_cache
+def select_page_of_other_matches(
+    schema: type[ApiModel], filter_names: tuple[str, ...], has_last_key: bool
+) -> AnySelect:
+    """Select the page's ids first, so that the name index alone rejects the other items."""
+    ids = select(ITEM.id).where(*build_conditions(filter_names), ~HAS_PREFIX)
+    return (
+        select_matches(schema, ("workspace_id",))
+        .where(ITEM.id.in_(BY_NAME.select_page(ids, has_last_key)))
+        .order_by(ITEM.sort_name, ITEM.id)
+    )
 
 
 async def search_items(
     session: AsyncSession,
-    workspace_id: UUID,
+    schema: type[ApiModel],
+    item_filter: ItemFilter,
     page_request: PageRequest,
     *,
     query: str,
-    conditions: Conditions,
 ) -> tuple[list[RowValues], str | None]:
-    """Return a page of the items that meet `conditions` and match `query`, and the next cursor."""
+    """Return a page of rows with the fields of `schema`, and the next cursor.
+
+    The names that start with the first term of `query` come first. They are one range of the name
+    index, whereas in plain name order a search for a brand would read every item before it.
+    """
+    filter_names = tuple(item_filter)
     terms = split_search_terms(query)
-    conditions = [col(Item.workspace_id) == workspace_id, *conditions, *match_terms(terms)]
+    if not terms:
+        statement = select_matches(schema, filter_names)
+        return await BY_NAME.fetch_page_rows(session, statement, page_request, item_filter)
+
+    parameters = {**item_filter, "prefix_pattern": f"{escape_wildcards(terms[0])}%"}
     last_key = BY_NAME.decode_last_key(page_request)
     row_count = page_request.limit + 1
-    if terms:
-        rows = await fetch_prefix_matches_first(session, conditions, terms[0], last_key, row_count)
-    else:
-        rows = await fetch_row_values(session, select_items(conditions, last_key, row_count))
-    return BY_NAME.split_page(rows, page_request.limit)
-
-
-async def fetch_prefix_matches_first(
-    session: AsyncSession,
-    conditions: Conditions,
-    prefix: str,
-    last_key: SortKey | None,
-    row_count: int,
-) -> list[RowValues]:
-    """Return the names that start with `prefix`, then the others, each in name order.
-
-    The first group is one range of the name index. In plain name order, a search for a brand
-    would read every item that sorts before it.
-    """
-    has_prefix = col(Item.sort_name).startswith(prefix, autoescape=True)
     rows = []
-    if last_key is None or last_key[0].startswith(prefix):
-        statement = select_items([*conditions, has_prefix], last_key, row_count)
-        rows = await fetch_row_values(session, statement)
-        last_key = None
+    if not last_key or last_key[0].startswith(terms[0]):
+        statement = BY_NAME.select_page(select_prefix_matches(schema, filter_names), bool(last_key))
+        page_parameters = BY_NAME.bind_page(last_key, row_count)
+        rows = await fetch_row_values(session, statement, parameters | page_parameters)
+        last_key = ()
     if len(rows) < row_count:
-        others = [*conditions, ~has_prefix]
-        statement = select_items_by_key(others, last_key, row_count - len(rows))
-        rows += await fetch_row_values(session, statement)
-    return rows
-
-
-def select_items(
-    conditions: Conditions, last_key: SortKey | None, row_count: int
-) -> SelectOfScalar[Item]:
-    return BY_NAME.select_rows_after(select(Item).where(*conditions), last_key, row_count)
-
-
-def select_items_by_key(
-    conditions: Conditions, last_key: SortKey | None, row_count: int
-) -> SelectOfScalar[Item]:
-    """Select the page's keys first, so that the name index alone rejects the other items."""
-    keys = select(Item.id).where(*conditions).add_columns(col(Item.workspace_id))
-    page_keys = BY_NAME.select_rows_after(keys, last_key, row_count)
-    return select_items([ITEM_KEY.in_(page_keys)], None, row_count)
+        statement = select_page_of_other_matches(schema, filter_names, bool(last_key))
+        page_parameters = BY_NAME.bind_page(last_key, row_count - len(rows))
+        rows += await fetch_row_values(session, statement, parameters | page_parameters)
+    return BY_NAME.split_page(rows, page_request.limit)

@@ -1,10 +1,10 @@
 from uuid import UUID
 
-from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kitcall.core.errors import InvalidInputError
 from kitcall.core.pagination import Page, PageRequest, fetch_page
+from kitcall.core.rows import omit_none, select_by_columns
 from kitcall.quotes.bookings import delete_booking, is_accepted_rental, refresh_booking
 from kitcall.quotes.models import Quote, QuoteCounter
 from kitcall.quotes.pricing import check_base_lines, price_record
@@ -15,11 +15,15 @@ from kitcall.writes.transaction import Transaction
 async def list_quotes(
     session: AsyncSession, workspace_id: UUID, page_request: PageRequest, customer_id: UUID | None
 ) -> Page[QuotePublic]:
-    statement = select(Quote).where(Quote.workspace_id == workspace_id)
-    if customer_id:
-        statement = statement.where(Quote.customer_id == customer_id)
+    parameters = omit_none(workspace_id=workspace_id, customer_id=customer_id)
     return await fetch_page(
-        session, statement, QuotePublic, page_request, sort_fields=("number",), descending=True
+        session,
+        select_by_columns(Quote, tuple(parameters)),
+        QuotePublic,
+        page_request,
+        sort_fields=("number",),
+        descending=True,
+        parameters=parameters,
     )
 
 

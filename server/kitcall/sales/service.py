@@ -1,9 +1,9 @@
 from uuid import UUID
 
-from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kitcall.core.pagination import Page, PageRequest, fetch_page
+from kitcall.core.rows import omit_none, select_by_columns
 from kitcall.items.models import ItemEventKind
 from kitcall.items.retirement import retire_items
 from kitcall.quotes.models import Quote
@@ -16,11 +16,15 @@ from kitcall.writes.transaction import Transaction
 async def list_sales(
     session: AsyncSession, workspace_id: UUID, page_request: PageRequest, customer_id: UUID | None
 ) -> Page[SalePublic]:
-    statement = select(Sale).where(Sale.workspace_id == workspace_id)
-    if customer_id:
-        statement = statement.where(Sale.customer_id == customer_id)
+    parameters = omit_none(workspace_id=workspace_id, customer_id=customer_id)
     return await fetch_page(
-        session, statement, SalePublic, page_request, sort_fields=("sold_at", "id"), descending=True
+        session,
+        select_by_columns(Sale, tuple(parameters)),
+        SalePublic,
+        page_request,
+        sort_fields=("sold_at", "id"),
+        descending=True,
+        parameters=parameters,
     )
 
 

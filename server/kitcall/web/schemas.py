@@ -1,8 +1,9 @@
 from datetime import datetime
 from enum import StrEnum, auto
+from uuid import UUID
 
 from kitcall.core.schemas import ApiModel
-from kitcall.items.schemas import ItemPublic
+from kitcall.items.models import ItemStatus
 
 
 class BoardFilter(StrEnum):
@@ -15,8 +16,20 @@ class BoardFilter(StrEnum):
     OVERDUE = auto()
 
 
+class BoardItem(ApiModel):
+    id: UUID
+    name: str
+    asset_tag: str
+    serial: str | None
+    category: str
+    location: str
+    photo_url: str | None
+    is_case: bool
+    status: ItemStatus
+
+
 class BoardRow(ApiModel):
-    item: ItemPublic
+    item: BoardItem
     holder_name: str | None
     due_at: datetime | None
     is_overdue: bool

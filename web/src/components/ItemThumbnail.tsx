@@ -36,7 +36,7 @@ const ICONS: Record<ItemKind, LucideIcon> = {
   other: Package,
 };
 
-export function ItemThumbnail({item}: {item: Schemas['ItemPublic']}) {
+export function ItemThumbnail({item}: {item: Schemas['BoardItem']}) {
   const Icon = ICONS[getItemKind(item)];
   return (
     <Thumbnail>
