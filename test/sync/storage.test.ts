@@ -37,6 +37,19 @@ test('an operation that cannot be stored is refused and never sent', async () =>
   expect([client.queue, await fetchAssetTags(admin)]).toEqual([[], []]);
 });
 
+test('a discard that cannot be stored leaves the queue as it was', async () => {
+  client.link.setOffline(true);
+  await client.enqueue(buildNewItem('A-1'), buildNewItem('A-2'));
+  const {queue} = client;
+  client.device.storage.isFull = true;
+
+  await expect(
+    client.session.engine.queue.discardOperation(queue[0].id),
+  ).rejects.toMatchObject({code: 'storage_full'});
+
+  expect(client.queue).toEqual(queue);
+});
+
 test('operations stored before the storage filled up are still sent', async () => {
   client.link.setOffline(true);
   await client.enqueue(buildNewItem('A-1'));

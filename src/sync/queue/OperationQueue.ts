@@ -1,3 +1,4 @@
+import type {Action} from '@reduxjs/toolkit';
 import type {PersistedStore} from '../../core/store';
 import type {Collections} from '../../domain/records';
 import {generateId} from '../../utils/ids';
@@ -28,8 +29,8 @@ export class OperationQueue {
     }));
     await this.storeOperations(
       operations,
-      queueActions.addOperations(operations),
-      queueActions.removeOperations(operations.map(({id}) => id)),
+      [queueActions.addOperations(operations)],
+      [queueActions.removeOperations(operations.map(({id}) => id))],
     );
   };
 
@@ -64,29 +65,40 @@ export class OperationQueue {
 
   /** Removes an operation, and rejects those that refer to a record that it would have created. */
   async discardOperation(operationId: string): Promise<void> {
-    const {store, flush} = this.persistedStore;
-    const operation = this.findOperation(operationId);
+    const {queue} = this.persistedStore.store.getState();
+    const index = queue.findIndex(({id}) => id === operationId);
+    const operation = queue[index];
     if (operation?.status === 'acknowledged') {
-      store.dispatch(
-        queueActions.changeOperations([
-          {id: operationId, rejection: undefined},
-        ]),
-      );
+      await this.changeOperations([{...operation, rejection: undefined}]);
     } else if (operation) {
       const hasFailed = ({id, status}: PendingOp) =>
         id === operationId && status !== 'settled';
-      const dependents = [
-        ...findBlockers(store.getState().queue, hasFailed).keys(),
-      ].map(id => ({
-        id,
-        status: 'rejected' as const,
-        rejection: DEPENDENCY_DISCARDED,
-      }));
-      store.dispatch(queueActions.changeOperations(dependents));
-      store.dispatch(queueActions.removeOperations([operationId]));
+      const blockers = findBlockers(queue, hasFailed);
+      const dependents = queue.filter(({id}) => blockers.has(id));
+      await this.storeOperations(
+        [],
+        [
+          queueActions.changeOperations(
+            dependents.map(({id}) => ({
+              id,
+              status: 'rejected',
+              rejection: DEPENDENCY_DISCARDED,
+            })),
+          ),
+          queueActions.removeOperations([operationId]),
+        ],
+        [
+          queueActions.insertOperation({operation, index}),
+          queueActions.changeOperations(
+            dependents.map(({id, status, rejection}) => ({
+              id,
+              status,
+              rejection,
+            })),
+          ),
+        ],
+      );
     }
-    await flush();
-    this.onSendable();
   }
 
   /** Dismisses one rejected line, and the whole operation with its last line. */
@@ -151,26 +163,26 @@ export class OperationQueue {
     );
     return this.storeOperations(
       operations,
-      queueActions.changeOperations(operations),
-      queueActions.changeOperations(previousOperations),
+      [queueActions.changeOperations(operations)],
+      [queueActions.changeOperations(previousOperations)],
     );
   }
 
   /** Keeps `operations` from being sent until the write is confirmed, and undoes it otherwise. */
   private async storeOperations(
     operations: PendingOp[],
-    action: {type: string},
-    undoAction: {type: string},
+    actions: Action[],
+    undoActions: Action[],
   ): Promise<void> {
     const {store, flush} = this.persistedStore;
     operations.forEach(({clientOpId}) =>
       this.unstoredClientOpIds.add(clientOpId),
     );
-    store.dispatch(action);
+    actions.forEach(action => store.dispatch(action));
     try {
       await flush();
     } catch (error) {
-      store.dispatch(undoAction);
+      undoActions.forEach(action => store.dispatch(action));
       throw error;
     } finally {
       operations.forEach(({clientOpId}) =>

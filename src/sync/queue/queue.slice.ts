@@ -22,6 +22,12 @@ export const queueSlice = createSlice({
     },
     removeOperations: (queue, action: PayloadAction<string[]>) =>
       queue.filter(({id}) => !action.payload.includes(id)),
+    insertOperation(
+      queue,
+      action: PayloadAction<{operation: PendingOp; index: number}>,
+    ) {
+      queue.splice(action.payload.index, 0, action.payload.operation);
+    },
     countAttempt(queue, action: PayloadAction<PendingOp>) {
       changeOperation(queue, {
         id: action.payload.id,
