@@ -26,6 +26,7 @@ interface CollectionChanges {
 }
 
 const METADATA_KEY = 'metadata';
+const PARSE_BATCH_SIZE = 200;
 
 // A replica in another format is pulled again. Increase the number when a record's shape changes.
 const FORMAT = `1:${COLLECTION_NAMES.join()}`;
@@ -33,6 +34,18 @@ const FORMAT = `1:${COLLECTION_NAMES.join()}`;
 function createEmptyReplica(): Replica {
   const collections = buildCollections(() => Collection.from());
   return {collections, cursor: null, isComplete: false, totalCount: 0};
+}
+
+/** Parses the records in batches, which is faster than a call for each or one for all. */
+function readRecords(storage: KeyValueStorage, keys: string[]): Identified[] {
+  const records: Identified[] = [];
+  for (let index = 0; index < keys.length; index += PARSE_BATCH_SIZE) {
+    const texts = keys
+      .slice(index, index + PARSE_BATCH_SIZE)
+      .map(key => storage.getString(key));
+    records.push(...JSON.parse(`[${texts.join()}]`));
+  }
+  return records;
 }
 
 /** One replica, in memory and in its own store, with one key for each record. */
@@ -52,16 +65,15 @@ export class ReplicaSlot {
       return;
     }
 
-    const recordsByName = new Map(
-      COLLECTION_NAMES.map(name => [name as string, [] as Identified[]]),
+    const keysByName = new Map(
+      COLLECTION_NAMES.map(name => [name as string, [] as string[]]),
     );
     for (const key of this.storage.getAllKeys()) {
-      const records = recordsByName.get(key.slice(0, key.indexOf('/')));
-      records?.push(JSON.parse(this.storage.getString(key) ?? ''));
+      keysByName.get(key.slice(0, key.indexOf('/')))?.push(key);
     }
     this.replica = {
       collections: buildCollections(name =>
-        Collection.from(recordsByName.get(name)),
+        Collection.from(readRecords(this.storage, keysByName.get(name) ?? [])),
       ),
       // The old records stay readable offline until a full pull replaces them.
       cursor: metadata.format === FORMAT ? metadata.cursor : null,
