@@ -27,7 +27,10 @@ export const scenarios: Scenario[] = [
       await press('Save');
       await capture('invalid customer');
       await fill('Name', LONG_NAME);
-      await fill('E-mail', 'produktionsleitung@dokumentarfilm-nordwest.example');
+      await fill(
+        'E-mail',
+        'produktionsleitung@dokumentarfilm-nordwest.example',
+      );
       await press('Save');
       await capture('pending customer');
       await press(LONG_NAME);
