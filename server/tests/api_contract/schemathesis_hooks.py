@@ -1,6 +1,7 @@
 """Points most generated ids at stored records, so that requests get past the look-up."""
 
 import json
+import os
 from contextlib import suppress
 from pathlib import Path
 from uuid import UUID
@@ -11,6 +12,8 @@ from tests.api_contract.references import get_table_name
 
 IDS_BY_TABLE = json.loads(Path("ids.json").read_text())
 UNKNOWN_ID_PERIOD = 8
+# Schemathesis also reuses ids from responses, and removing the caller would end the run.
+CALLER_ID = os.environ["FUZZ_CALLER_ID"]
 
 
 def replace_ids(name, value):
@@ -21,7 +24,8 @@ def replace_ids(name, value):
     if isinstance(value, str) and (stored_ids := IDS_BY_TABLE.get(get_table_name(name))):
         with suppress(ValueError):
             index, remainder = divmod(UUID(value).int, UNKNOWN_ID_PERIOD)
-            return stored_ids[index % len(stored_ids)] if remainder else value
+            is_kept = remainder == 0 and value != CALLER_ID
+            return value if is_kept else stored_ids[index % len(stored_ids)]
     return value
 
 

@@ -69,7 +69,11 @@ def test_no_response_is_a_server_error_or_outside_the_schema(server, admin, work
         "--suppress-health-check=all",
         "--no-shrink",
     ]
-    environment = {**os.environ, "SCHEMATHESIS_HOOKS": "tests.api_contract.schemathesis_hooks"}
+    environment = {
+        **os.environ,
+        "SCHEMATHESIS_HOOKS": "tests.api_contract.schemathesis_hooks",
+        "FUZZ_CALLER_ID": admin.id,
+    }
 
     result = subprocess.run(
         [*command, *options], cwd=working_directory, env=environment, timeout=TIMEOUT_SECONDS
